@@ -1,0 +1,24 @@
+"""The demo family. Each module that defines `add_demo_data(session, demo)` adds its records to it."""
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.demo.family import DEMO_ACCOUNTS, DemoFamily, create_demo_family
+from porchlight.discovery import import_submodules
+from porchlight.jobs.runner import JobContext
+from porchlight.models.accounts import User
+
+
+async def seed_demo_family(session: AsyncSession, context: JobContext, *, email_domain: str) -> DemoFamily:
+    demo = await create_demo_family(session, context, email_domain=email_domain)
+    for module in import_submodules(__name__, __path__):
+        if hasattr(module, "add_demo_data"):
+            await module.add_demo_data(session, demo)
+    return demo
+
+
+async def seed_demo_family_once(context: JobContext) -> None:
+    async with context.database.begin() as session:
+        await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("seed_demo_family"))))
+        if not await session.scalar(select(exists().where(User.email == DEMO_ACCOUNTS[0].get_email()))):
+            await seed_demo_family(session, context, email_domain="example.com")

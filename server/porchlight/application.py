@@ -1,0 +1,40 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from porchlight.database import Database
+from porchlight.gateways import Gateways
+from porchlight.jobs import get_jobs
+from porchlight.jobs.runner import JobContext, schedule_jobs
+from porchlight.routes import get_routers
+from porchlight.routes.body_limit import BodyLimitMiddleware
+from porchlight.routes.error_handlers import EXCEPTION_HANDLERS
+from porchlight.schemas.errors import ErrorRead
+from porchlight.settings import Settings
+
+
+def create_app(settings: Settings, database: Database, gateways: Gateways) -> FastAPI:
+    @asynccontextmanager
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        async with schedule_jobs(get_jobs(), JobContext(settings, database, gateways)):
+            yield
+        await database.close()
+
+    app = FastAPI(
+        title="Porchlight",
+        version="0.1.0",
+        lifespan=run_lifespan,
+        exception_handlers=EXCEPTION_HANDLERS,
+        responses={"4XX": {"model": ErrorRead}},
+        generate_unique_id_function=lambda route: route.name,
+        # scripts/write_openapi.py writes the schema to a file; the running server does not publish it.
+        openapi_url=None,
+    )
+    app.state.settings = settings
+    app.state.database = database
+    app.state.gateways = gateways
+    app.add_middleware(BodyLimitMiddleware)
+    for router in get_routers():
+        app.include_router(router)
+    return app

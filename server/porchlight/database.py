@@ -1,0 +1,69 @@
+"""Connection pools and transactions."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+
+import structlog
+from pydantic_core import to_json
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, async_sessionmaker, create_async_engine
+
+POOL_SIZE = 10
+AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
+
+# For queries that both reads and writes run.
+Executor = AsyncConnection | AsyncSession
+
+logger = structlog.get_logger()
+
+
+def build_asyncpg_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+asyncpg")
+
+
+class Database:
+    """Reads and writes use separate pools, so transactions that wait for row locks never delay a read."""
+
+    def __init__(self, database_url: str) -> None:
+        self.url = build_asyncpg_url(database_url)
+        self._read_engine = create_async_engine(
+            self.url,
+            pool_size=POOL_SIZE,
+            max_overflow=0,
+            hide_parameters=True,
+            isolation_level="AUTOCOMMIT",
+            pool_reset_on_return=None,
+        )
+        self._write_engine = create_async_engine(
+            self.url,
+            pool_size=POOL_SIZE,
+            max_overflow=0,
+            hide_parameters=True,
+            json_serializer=lambda value: to_json(value).decode(),
+        )
+        self._create_session = async_sessionmaker(self._write_engine, expire_on_commit=False)
+
+    def connect(self) -> AsyncConnection:
+        """Return an autocommit connection, for use with `async with`."""
+        return self._read_engine.connect()
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on normal exit and rolls back on an exception."""
+        async with self._create_session() as session:
+            yield session
+            await session.commit()
+        for callback in session.info.get(AFTER_COMMIT_CALLBACKS, []):
+            try:
+                await callback()
+            except Exception:
+                logger.exception("after_commit_callback_failed")
+
+    async def close(self) -> None:
+        await self._read_engine.dispose()
+        await self._write_engine.dispose()
+
+
+def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[None]]) -> None:
+    """Defer `callback` until `session` commits. Its failure is logged and does not fail the committed write."""
+    session.info.setdefault(AFTER_COMMIT_CALLBACKS, []).append(callback)

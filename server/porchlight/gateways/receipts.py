@@ -1,0 +1,40 @@
+from dataclasses import dataclass
+from decimal import Decimal
+from enum import StrEnum
+from typing import Protocol
+
+from porchlight.errors import BadRequestError
+
+
+class StorePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class PurchaseStatus(StrEnum):
+    PENDING = "pending"
+    PAID = "paid"
+    FAILED = "failed"
+    REFUNDED = "refunded"
+
+
+@dataclass(frozen=True)
+class VerifiedReceipt:
+    provider_ref: str
+    status: PurchaseStatus
+    amount: Decimal | None
+
+
+class InvalidReceiptError(BadRequestError):
+    def __init__(self, detail: str) -> None:
+        super().__init__("invalid_receipt", detail)
+
+
+class ReceiptVerifier(Protocol):
+    async def verify(self, platform: StorePlatform, receipt: str) -> VerifiedReceipt:
+        """Raises InvalidReceiptError if the store did not issue `receipt` for this app's unlock product."""
+
+
+class StoreReceiptVerifier:
+    async def verify(self, platform: StorePlatform, receipt: str) -> VerifiedReceipt:
+        raise InvalidReceiptError(f"No store is configured for platform '{platform}'.")

@@ -1,0 +1,37 @@
+from datetime import date
+from enum import StrEnum
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped
+
+from porchlight.models.record import Record
+from porchlight.permissions import Area, Member
+
+
+class PrimaryHome(StrEnum):
+    A = "A"
+    B = "B"
+    BOTH = "both"
+
+
+class Child(Record):
+    __tablename__ = "children"
+    __table_args__ = (Index(None, "family_id", "created_at", "id"),)
+
+    record_type = "child"
+    area = Area.CHILDREN
+
+    name: Mapped[str]
+    birth_date: Mapped[date | None]
+    primary_home: Mapped[PrimaryHome]
+    allergies: Mapped[str | None]
+    medication: Mapped[str | None]
+    school: Mapped[str | None]
+    clothing_sizes: Mapped[str | None]
+    notes: Mapped[str | None]
+
+    def get_label(self) -> str:
+        return self.name
+
+    def is_editable_by(self, member: Member) -> bool:
+        return member.is_parent

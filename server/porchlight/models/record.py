@@ -1,0 +1,40 @@
+from datetime import datetime
+from typing import ClassVar
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from porchlight.models.base import Base, CreationTime, FamilyId, PrimaryKey, UserId
+from porchlight.permissions import Area, Member
+
+
+class Record(Base):
+    """A family's record with the behaviour of `services.records`: replay, last write wins and soft delete."""
+
+    __abstract__ = True
+
+    record_type: ClassVar[str]
+    area: ClassVar[Area]
+    # Each set of attribute names counts as one field in conflict detection.
+    field_groups: ClassVar[tuple[frozenset[str], ...]] = ()
+
+    id: Mapped[PrimaryKey] = mapped_column(sort_order=-2)
+    family_id: Mapped[FamilyId] = mapped_column(sort_order=-1)
+    created_by: Mapped[UserId]
+    created_at: Mapped[CreationTime]
+    updated_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+    deleted_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+    def get_label(self) -> str:
+        """Return the text that names this record in the change history."""
+        raise NotImplementedError
+
+    def is_editable_by(self, member: Member) -> bool:
+        """Whether `member`, given level `edit` for the area, may change, delete and restore this record."""
+        return member.is_parent or self.created_by == member.user_id
+
+
+def get_record_models() -> list[type[Record]]:
+    return Record.__subclasses__()

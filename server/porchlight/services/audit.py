@@ -1,0 +1,88 @@
+"""The change history. Conflict detection, live updates and notifications derive from it."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.models.audit import AuditAction, AuditEntry
+from porchlight.models.record import Record
+from porchlight.permissions import Area, Audience
+from porchlight.schemas.base import Schema
+
+CHANGE_CHANNEL = "family_changes"
+
+
+@dataclass(frozen=True, kw_only=True)
+class AuditSubject:
+    """The thing that changed. `area` and `audience` decide who may know about it."""
+
+    family_id: UUID
+    record_type: str
+    record_id: UUID
+    label: str | None
+    area: Area | None
+    audience: Audience = Audience.MEMBERS
+
+
+class ChangeNotice(Schema):
+    """The payload on CHANGE_CHANNEL. It holds identifiers and no family content."""
+
+    family_id: UUID
+    record_type: str
+    record_id: UUID
+    area: Area | None
+    audience: Audience
+
+
+def describe_record(record: Record) -> AuditSubject:
+    return AuditSubject(
+        family_id=record.family_id,
+        record_type=record.record_type,
+        record_id=record.id,
+        label=record.get_label(),
+        area=record.area,
+    )
+
+
+def compute_changes(old_values: Mapping[str, Any], new_values: Mapping[str, Any]) -> dict[str, Any]:
+    """Return the `changes` of an audit entry. Both arguments are keyed by attribute name."""
+    return {
+        to_camel(name): {"from": old_values.get(name), "to": value}
+        for name, value in new_values.items()
+        if value != old_values.get(name)
+    }
+
+
+async def append_audit_entry(
+    session: AsyncSession,
+    subject: AuditSubject,
+    *,
+    actor_id: UUID | None,
+    action: AuditAction,
+    changes: dict[str, Any] | None = None,
+    edited_at: datetime | None = None,
+) -> None:
+    """Store the change and announce it. PostgreSQL delivers the NOTIFY only if `session` commits."""
+    session.add(
+        AuditEntry(
+            family_id=subject.family_id,
+            actor_id=actor_id,
+            area=subject.area,
+            audience=subject.audience,
+            record_type=subject.record_type,
+            record_id=subject.record_id,
+            action=action,
+            label=subject.label,
+            changes=changes or {},
+            edited_at=edited_at,
+        )
+    )
+    await session.execute(
+        select(func.pg_notify(CHANGE_CHANNEL, ChangeNotice.model_validate(subject).model_dump_json()))
+    )

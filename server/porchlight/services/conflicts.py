@@ -1,0 +1,35 @@
+"""Last write wins, field by field."""
+
+from collections.abc import Iterable, Mapping
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_jsonable_python
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.errors import StaleWriteError
+from porchlight.models.audit import AuditEntry
+
+
+def expand_field_groups(names: Iterable[str], field_groups: Iterable[frozenset[str]]) -> set[str]:
+    expanded_names = set(names)
+    return expanded_names.union(*(group for group in field_groups if group & expanded_names))
+
+
+async def reject_stale_write(
+    session: AsyncSession, *, record_id: UUID, edited_at: datetime, current_values: Mapping[str, Any]
+) -> None:
+    """Raise StaleWriteError if an edit later than `edited_at` changed an attribute named in `current_values`."""
+    later_fields = set(
+        await session.scalars(
+            select(func.jsonb_object_keys(AuditEntry.changes)).where(
+                AuditEntry.record_id == record_id, AuditEntry.edited_at > edited_at
+            )
+        )
+    )
+    conflicts = {to_camel(name): value for name, value in current_values.items() if to_camel(name) in later_fields}
+    if conflicts:
+        raise StaleWriteError(to_jsonable_python(conflicts))

@@ -1,0 +1,15 @@
+"""Settings, read from environment variables."""
+
+from pathlib import Path
+
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings
+
+
+class DatabaseSettings(BaseSettings):
+    database_url: str
+
+
+class Settings(DatabaseSettings):
+    media_directory: Path
+    secret_key: SecretStr
