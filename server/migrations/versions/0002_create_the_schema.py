@@ -142,6 +142,58 @@ def upgrade() -> None:
         op.f("ix_children_family_id_created_at_id"), "children", ["family_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("all_day", sa.Boolean(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("home", sa.Enum("A", "B", "none", name="eventhome", native_enum=False, length=32), nullable=False),
+        sa.Column("child_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("repeat", sa.Enum("none", "weekly", name="repeat", native_enum=False, length=32), nullable=False),
+        sa.Column("repeat_until", sa.Date(), nullable=True),
+        sa.Column("source_request_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "first_date",
+            sa.Date(),
+            sa.Computed(
+                "COALESCE(start_date, (start_at AT TIME ZONE 'UTC')::date)",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "last_date",
+            sa.Date(),
+            sa.Computed(
+                "CASE WHEN repeat = 'weekly' THEN COALESCE(repeat_until + 7, '9999-12-31') ELSE COALESCE(end_date, (end_at AT TIME ZONE 'UTC')::date) END",
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_events_created_by")),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_events_deleted_by")),
+        sa.ForeignKeyConstraint(["family_id"], ["families.id"], name=op.f("fk_events_family_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint("source_request_id", name=op.f("uq_events_source_request_id")),
+    )
+    op.create_index(
+        op.f("ix_events_family_id_created_at_id"), "events", ["family_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_events_family_id_last_date_first_date"),
+        "events",
+        ["family_id", "last_date", "first_date"],
+        unique=False,
+    )
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
@@ -215,3 +267,22 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("membership_id", "key", name=op.f("pk_idempotency_keys")),
     )
+    op.create_table(
+        "occurrence_exceptions",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("week_index", sa.Integer(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("overrides", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("moved_first_date", sa.Date(), nullable=True),
+        sa.Column("moved_last_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_occurrence_exceptions_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_occurrence_exceptions_family_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "week_index", name=op.f("pk_occurrence_exceptions")),
+    )
+    op.create_index(op.f("ix_occurrence_exceptions_family_id"), "occurrence_exceptions", ["family_id"], unique=False)
