@@ -1,6 +1,7 @@
 """Stand-ins for the gateways that reach outside this machine."""
 
 from dataclasses import dataclass, field
+from datetime import UTC, datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from porchlight.gateways.mailer import Mail
 from porchlight.gateways.receipts import InvalidReceiptError, PurchaseStatus, StorePlatform, VerifiedReceipt
 
 FAKE_PRICE = Decimal("9.99")
+FAKE_PURCHASE_TIME = datetime(2026, 1, 1, tzinfo=UTC)
 FAKE_STATUSES = (PurchaseStatus.PAID, PurchaseStatus.PENDING, PurchaseStatus.FAILED)
 
 logger = structlog.get_logger()
@@ -53,5 +55,11 @@ class FakeReceiptVerifier:
     async def verify(self, platform: StorePlatform, receipt: str) -> VerifiedReceipt:
         match receipt.split(":", 2):
             case ["fake", status, transaction_id] if status in FAKE_STATUSES and transaction_id:
-                return VerifiedReceipt(f"fake:{transaction_id}", PurchaseStatus(status), FAKE_PRICE)
+                return VerifiedReceipt(
+                    provider_ref=f"fake:{transaction_id}",
+                    status=PurchaseStatus(status),
+                    purchased_at=FAKE_PURCHASE_TIME,
+                    amount=FAKE_PRICE,
+                    currency="GBP",
+                )
         raise InvalidReceiptError("receipt must have the form fake:<paid|pending|failed>:<id>.")

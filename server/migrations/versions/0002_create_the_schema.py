@@ -10,6 +10,13 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "store_transactions",
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("is_refunded", sa.Boolean(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("provider_ref", name=op.f("pk_store_transactions")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -228,6 +235,39 @@ def upgrade() -> None:
         ["user_id"],
         unique=True,
         postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform", sa.Enum("ios", "android", name="storeplatform", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "paid", "failed", "refunded", name="purchasestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_purchases_buyer_id")),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_purchases_family_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_ref"], ["store_transactions.provider_ref"], name=op.f("fk_purchases_provider_ref")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_purchases_provider_ref")),
+    )
+    op.create_index(
+        op.f("ix_purchases_family_id_created_at_id"), "purchases", ["family_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "uq_purchases_paid_family", "purchases", ["family_id"], unique=True, postgresql_where=sa.text("status = 'paid'")
     )
     op.create_table(
         "guardian_permissions",

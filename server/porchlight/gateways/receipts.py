@@ -1,4 +1,7 @@
+"""What the server needs from an app store, independent of the store."""
+
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Protocol
@@ -18,11 +21,14 @@ class PurchaseStatus(StrEnum):
     REFUNDED = "refunded"
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, kw_only=True)
 class VerifiedReceipt:
     provider_ref: str
     status: PurchaseStatus
-    amount: Decimal | None
+    purchased_at: datetime
+    # Google's purchase resource has no price.
+    amount: Decimal | None = None
+    currency: str | None = None
 
 
 class InvalidReceiptError(BadRequestError):
