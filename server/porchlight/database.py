@@ -8,7 +8,11 @@ from pydantic_core import to_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, async_sessionmaker, create_async_engine
 
+from porchlight.database_outages import handle_outages
+
 POOL_SIZE = 10
+# In seconds. Without these, a request waits indefinitely when the network drops packets.
+CONNECTION_TIMEOUTS = {"timeout": 5, "command_timeout": 60}
 AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
 
 # For queries that both reads and writes run.
@@ -31,6 +35,7 @@ class Database:
             pool_size=POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,
+            connect_args=CONNECTION_TIMEOUTS,
             isolation_level="AUTOCOMMIT",
             pool_reset_on_return=None,
         )
@@ -39,8 +44,11 @@ class Database:
             pool_size=POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,
+            connect_args=CONNECTION_TIMEOUTS,
             json_serializer=lambda value: to_json(value).decode(),
         )
+        handle_outages(self._read_engine)
+        handle_outages(self._write_engine)
         self._create_session = async_sessionmaker(self._write_engine, expire_on_commit=False)
 
     def connect(self) -> AsyncConnection:

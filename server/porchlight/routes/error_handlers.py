@@ -3,15 +3,20 @@
 from collections.abc import Callable, Coroutine, Mapping
 from typing import Any
 
+import structlog
 from fastapi import Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from porchlight.errors import ApiError, InvalidInputError, WriteAlreadyAppliedError
+from porchlight.database_outages import DatabaseUnavailableError
+from porchlight.errors import ApiError, InvalidInputError, ServiceUnavailableError, WriteAlreadyAppliedError
 from porchlight.schemas.errors import ErrorRead
 
 CODE_BY_HTTP_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
+
+logger = structlog.get_logger()
 
 
 def build_error_response(status_code: int, body: ErrorRead, headers: Mapping[str, str] | None) -> Response:
@@ -19,6 +24,8 @@ def build_error_response(status_code: int, body: ErrorRead, headers: Mapping[str
 
 
 async def handle_api_error(_request: Request, error: ApiError) -> Response:
+    if isinstance(error, ServiceUnavailableError):
+        logger.warning(error.code, detail=error.detail, cause=type(error.__cause__).__name__)
     return build_error_response(error.status_code, ErrorRead.model_validate(error), error.headers)
 
 
@@ -36,6 +43,10 @@ async def handle_http_error(request: Request, error: HTTPException) -> Response:
     return build_error_response(error.status_code, ErrorRead(code=code, detail=error.detail), error.headers)
 
 
+async def handle_pool_timeout(request: Request, _error: PoolTimeoutError) -> Response:
+    return await handle_api_error(request, DatabaseUnavailableError())
+
+
 async def handle_applied_write(request: Request, _error: WriteAlreadyAppliedError) -> Response:
     """The original response is not stored, because it would outlive the purge of its record."""
     return Response(status_code=204) if request.method == "DELETE" else JSONResponse({"alreadyApplied": True})
@@ -45,5 +56,6 @@ EXCEPTION_HANDLERS: dict[int | type[Exception], Callable[[Request, Any], Corouti
     ApiError: handle_api_error,
     RequestValidationError: handle_validation_error,
     HTTPException: handle_http_error,
+    PoolTimeoutError: handle_pool_timeout,
     WriteAlreadyAppliedError: handle_applied_write,
 }

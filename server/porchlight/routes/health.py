@@ -1,7 +1,9 @@
 from typing import Literal
 
 from fastapi import APIRouter
+from sqlalchemy import select
 
+from porchlight.routes.dependencies import ReadConnection
 from porchlight.schemas.base import Schema
 
 router = APIRouter(prefix="/health", tags=["health"])
@@ -13,4 +15,10 @@ class HealthRead(Schema):
 
 @router.get("")
 async def check_liveness() -> HealthRead:
+    return HealthRead()
+
+
+@router.get("/ready")
+async def check_readiness(connection: ReadConnection) -> HealthRead:
+    await connection.execute(select(1))
     return HealthRead()
