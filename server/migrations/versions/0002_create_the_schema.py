@@ -135,6 +135,7 @@ def upgrade() -> None:
         sa.Column("school", sa.Text(), nullable=True),
         sa.Column("clothing_sizes", sa.Text(), nullable=True),
         sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("photo_url", sa.Text(), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -148,6 +149,27 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_children_family_id_created_at_id"), "children", ["family_id", "created_at", "id"], unique=False
     )
+    op.create_table(
+        "contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("child_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_contacts_created_by")),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_contacts_deleted_by")),
+        sa.ForeignKeyConstraint(["family_id"], ["families.id"], name=op.f("fk_contacts_family_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
+    )
+    op.create_index(op.f("ix_contacts_family_id_name_id"), "contacts", ["family_id", "name", "id"], unique=False)
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -200,6 +222,43 @@ def upgrade() -> None:
         ["family_id", "last_date", "first_date"],
         unique=False,
     )
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "mime_type",
+            sa.Enum(
+                "image/jpeg",
+                "image/png",
+                "image/heic",
+                "application/pdf",
+                name="mimetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["family_id"], ["families.id"], name=op.f("fk_files_family_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["uploaded_by"], ["users.id"], name=op.f("fk_files_uploaded_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+    )
+    op.create_index(
+        op.f("ix_files_expires_at"),
+        "files",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_files_family_id"), "files", ["family_id"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -270,6 +329,65 @@ def upgrade() -> None:
         "uq_purchases_paid_family", "purchases", ["family_id"], unique=True, postgresql_where=sa.text("status = 'paid'")
     )
     op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("medical", "school", "id", "other", name="documentcategory", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_url", sa.Text(), nullable=False),
+        sa.Column(
+            "mime_type",
+            sa.Enum(
+                "image/jpeg",
+                "image/png",
+                "image/heic",
+                "application/pdf",
+                name="mimetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["child_id"], ["children.id"], name=op.f("fk_documents_child_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_documents_created_by")),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_documents_deleted_by")),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_documents_family_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(op.f("ix_documents_child_id"), "documents", ["child_id"], unique=False)
+    op.create_index(
+        op.f("ix_documents_family_id_created_at_id"), "documents", ["family_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "file_attachments",
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("record_type", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_file_attachments_family_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["files.id"], name=op.f("fk_file_attachments_file_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("file_id", "record_type", "record_id", name=op.f("pk_file_attachments")),
+    )
+    op.create_index(op.f("ix_file_attachments_family_id"), "file_attachments", ["family_id"], unique=False)
+    op.create_index(op.f("ix_file_attachments_record_id"), "file_attachments", ["record_id"], unique=False)
+    op.create_table(
         "guardian_permissions",
         sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -326,3 +444,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "week_index", name=op.f("pk_occurrence_exceptions")),
     )
     op.create_index(op.f("ix_occurrence_exceptions_family_id"), "occurrence_exceptions", ["family_id"], unique=False)
+    op.create_table(
+        "timeline_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("health", "school", "milestone", "general", name="timelinecategory", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["children.id"], name=op.f("fk_timeline_entries_child_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_timeline_entries_created_by")),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_timeline_entries_deleted_by")),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_timeline_entries_family_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timeline_entries")),
+    )
+    op.create_index(
+        op.f("ix_timeline_entries_child_id_created_at_id"),
+        "timeline_entries",
+        ["child_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timeline_entries_family_id_category_created_at_id"),
+        "timeline_entries",
+        ["family_id", "category", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timeline_entries_family_id_created_at_id"),
+        "timeline_entries",
+        ["family_id", "created_at", "id"],
+        unique=False,
+    )

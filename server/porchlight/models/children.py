@@ -4,6 +4,7 @@ from enum import StrEnum
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
+from porchlight.models.files import IMAGE_MIME_TYPES, FileField
 from porchlight.models.record import Record
 from porchlight.permissions import Area, Member
 
@@ -20,6 +21,7 @@ class Child(Record):
 
     record_type = "child"
     area = Area.CHILDREN
+    file_fields = (FileField("photo_url", IMAGE_MIME_TYPES),)
 
     name: Mapped[str]
     birth_date: Mapped[date | None]
@@ -29,6 +31,7 @@ class Child(Record):
     school: Mapped[str | None]
     clothing_sizes: Mapped[str | None]
     notes: Mapped[str | None]
+    photo_url: Mapped[str | None]
 
     def get_label(self) -> str:
         return self.name

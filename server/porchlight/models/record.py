@@ -2,30 +2,32 @@ from datetime import datetime
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ColumnElement, ForeignKey, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
-from porchlight.models.base import Base, CreationTime, FamilyId, PrimaryKey, UserId
-from porchlight.permissions import Area, Member
+from porchlight.models.base import CreationTime, FamilyId, UserId
+from porchlight.models.files import FileOwner
+from porchlight.permissions import Member
 
 
-class Record(Base):
+class Record(FileOwner):
     """A family's record with the behaviour of `services.records`: replay, last write wins and soft delete."""
 
     __abstract__ = True
 
-    record_type: ClassVar[str]
-    area: ClassVar[Area]
     # Each set of attribute names counts as one field in conflict detection.
     field_groups: ClassVar[tuple[frozenset[str], ...]] = ()
 
-    id: Mapped[PrimaryKey] = mapped_column(sort_order=-2)
     family_id: Mapped[FamilyId] = mapped_column(sort_order=-1)
     created_by: Mapped[UserId]
     created_at: Mapped[CreationTime]
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
     deleted_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+    @classmethod
+    def build_read_condition(cls, member: Member) -> ColumnElement[bool]:
+        return and_(cls.family_id == member.family_id, cls.deleted_at.is_(None))
 
     def get_label(self) -> str:
         """Return the text that names this record in the change history."""

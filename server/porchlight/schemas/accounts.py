@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
 from porchlight.schemas.base import Schema, allow_omission
-from porchlight.schemas.fields import Name, constrain_text
+from porchlight.schemas.fields import Name, Phone
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
@@ -19,7 +19,6 @@ Email = Annotated[EmailStr, AfterValidator(str.lower)]
 SignInCode = Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$"), BeforeValidator(remove_whitespace)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
 EnteredPassword = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
-Phone = Annotated[str, constrain_text(max_length=40)]
 
 
 class UserRead(Schema):

@@ -3,6 +3,7 @@ from datetime import date
 from porchlight.models.children import PrimaryHome
 from porchlight.schemas.base import RecordCreate, RecordPatch, RecordRead, Schema, allow_omission
 from porchlight.schemas.fields import CalendarDate, LongText, Name, ShortText
+from porchlight.schemas.files import FileUrl
 
 
 class ChildOptionalFields(Schema):
@@ -12,6 +13,7 @@ class ChildOptionalFields(Schema):
     school: ShortText | None = None
     clothing_sizes: ShortText | None = None
     notes: LongText | None = None
+    photo_url: FileUrl | None = None
 
 
 class ChildCreate(RecordCreate, ChildOptionalFields):
@@ -33,3 +35,4 @@ class ChildRead(RecordRead):
     school: str | None
     clothing_sizes: str | None
     notes: str | None
+    photo_url: str | None

@@ -1,5 +1,6 @@
 """Constrained types for request fields."""
 
+import unicodedata
 from datetime import UTC, date, datetime
 from typing import Annotated
 from uuid import UUID
@@ -29,10 +30,16 @@ def remove_duplicate_ids(ids: list[UUID]) -> list[UUID]:
     return list(dict.fromkeys(ids))
 
 
+def remove_format_characters(text: str) -> str:
+    """Address books wrap phone numbers in invisible direction marks such as U+202A and U+202C."""
+    return "".join(character for character in text if unicodedata.category(character) != "Cf").strip()
+
+
 Name = Annotated[str, constrain_text(min_length=1, max_length=80)]
 Title = Annotated[str, constrain_text(min_length=1, max_length=200)]
 ShortText = Annotated[str, constrain_text(max_length=500)]
 LongText = Annotated[str, constrain_text(max_length=5000)]
+Phone = Annotated[str, constrain_text(max_length=40), AfterValidator(remove_format_characters)]
 CalendarDate = Annotated[date, Field(ge=MIN_DATE, le=MAX_DATE)]
 Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
 ChildIds = Annotated[list[UUID], Field(max_length=100), AfterValidator(remove_duplicate_ids)]

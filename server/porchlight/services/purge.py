@@ -9,6 +9,7 @@ from porchlight.clock import get_current_time
 from porchlight.models.audit import AuditEntry
 from porchlight.models.children import Child
 from porchlight.models.record import Record, get_record_models
+from porchlight.services.file_attachments import release_files
 
 RESTORE_PERIOD = timedelta(days=30)
 
@@ -44,7 +45,9 @@ def build_child_reference_condition(model: type[Record]) -> ColumnElement[bool] 
 
 
 async def purge_records(session: AsyncSession, model: type[Record], condition: ColumnElement[bool]) -> None:
-    """Delete the matching rows and the field values in their history. Who acted, and when, remains."""
+    """Delete the matching rows, their files and the field values in their history. Who acted, and when, remains."""
+    if model.file_fields:
+        await release_files(session, model, record_ids=select(model.id).where(condition).with_for_update())
     purged = delete(model).where(condition).returning(model.id).cte()
     await session.execute(
         update(AuditEntry)

@@ -18,6 +18,7 @@ from porchlight.schemas.base import Schema
 from porchlight.services.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.child_references import require_added_children
 from porchlight.services.conflicts import expand_field_groups, reject_stale_write
+from porchlight.services.file_attachments import attach_files
 
 RecordT = TypeVar("RecordT", bound=Record)
 SchemaT = TypeVar("SchemaT", bound=Schema)
@@ -64,6 +65,7 @@ async def create_record(
         await require_added_children(session, family_id=member.family_id, old_values={}, new_values=values)
         record = await session.scalar(statement.on_conflict_do_nothing(index_elements=["id"]).returning(model))
         if record is not None:
+            await attach_files(session, member, record)
             changes = compute_changes({}, {name: value for name, value in values.items() if name != "id"})
             await append_audit_entry(
                 session, describe_record(record), actor_id=member.user_id, action=AuditAction.CREATED, changes=changes
@@ -109,6 +111,7 @@ async def update_record(
 
     for name, value in changed_values.items():
         setattr(record, name, value)
+    await attach_files(session, member, record, old_values=old_values)
     record.updated_at = max(record.updated_at, edited_at)
     await append_audit_entry(
         session,

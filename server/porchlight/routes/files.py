@@ -1,0 +1,43 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+from fastapi.responses import FileResponse
+
+from porchlight.routes.access import CurrentMember
+from porchlight.routes.dependencies import AppDatabase, AppGateways, ReadConnection
+from porchlight.routes.responses import send_create_result
+from porchlight.routes.upload_form import UPLOAD_REQUEST_BODY, UploadForm
+from porchlight.schemas.files import FileRead, FileSize
+from porchlight.services import file_access, uploads
+
+router = APIRouter(prefix="/files", tags=["files"])
+
+# No HTTP cache may answer for a caller who has since lost access.
+DOWNLOAD_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+
+
+@router.post("", status_code=201, openapi_extra={"requestBody": UPLOAD_REQUEST_BODY})
+async def upload_file(
+    member: CurrentMember, upload: UploadForm, database: AppDatabase, gateways: AppGateways, response: Response
+) -> FileRead:
+    result = await uploads.upload_file(
+        database, gateways.file_storage, member, file_id=upload.file_id, content=upload.content
+    )
+    return send_create_result(response, result)
+
+
+@router.get("/{file_id}", response_class=FileResponse)
+async def download_file(
+    file_id: UUID,
+    member: CurrentMember,
+    connection: ReadConnection,
+    gateways: AppGateways,
+    size: FileSize = FileSize.ORIGINAL,
+) -> FileResponse:
+    download = await file_access.get_download(connection, member, file_id=file_id, size=size)
+    return FileResponse(
+        gateways.file_storage.get_path(download.storage_key),
+        media_type=download.mime_type,
+        filename=download.filename,
+        headers=DOWNLOAD_HEADERS,
+    )
