@@ -1,13 +1,41 @@
 from fastapi import APIRouter
 
-from porchlight.routes.access import CurrentMember
-from porchlight.routes.dependencies import ReadConnection
-from porchlight.schemas.family import FamilyRead
-from porchlight.services import family
+from porchlight.routes.access import CurrentCaller, CurrentMember, CurrentOwner
+from porchlight.routes.dependencies import AppDatabase, ReadConnection, WriteSession
+from porchlight.schemas.family import FamilyCreate, FamilyPatch, FamilyRead
+from porchlight.schemas.invites import JoinRequest
+from porchlight.services import departures, family, family_deletion, joining
 
 router = APIRouter(prefix="/family", tags=["family"])
+
+
+@router.post("", status_code=201)
+async def create_family(body: FamilyCreate, caller: CurrentCaller, session: WriteSession) -> FamilyRead:
+    return await family.create_family(session, user_id=caller.user_id, body=body)
 
 
 @router.get("")
 async def get_family(member: CurrentMember, connection: ReadConnection) -> FamilyRead:
     return await family.get_family(connection, member)
+
+
+@router.patch("")
+async def update_family(body: FamilyPatch, member: CurrentOwner, session: WriteSession) -> FamilyRead:
+    return await family.update_family(session, member, body=body)
+
+
+@router.delete("", status_code=204)
+async def delete_family(member: CurrentOwner, session: WriteSession) -> None:
+    await family_deletion.delete_family(session, member)
+
+
+@router.post("/join")
+async def join_family(
+    body: JoinRequest, caller: CurrentCaller, session: WriteSession, database: AppDatabase
+) -> FamilyRead:
+    return await joining.join_family(session, database, user_id=caller.user_id, code=body.code)
+
+
+@router.post("/leave", status_code=204)
+async def leave_family(member: CurrentMember, session: WriteSession) -> None:
+    await departures.remove_member(session, member, user_id=member.user_id)

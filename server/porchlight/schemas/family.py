@@ -5,7 +5,7 @@ from zoneinfo import available_timezones
 
 from babel import Locale
 from babel.numbers import is_currency
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from porchlight.models.family import Home, MembershipStatus
 from porchlight.permissions import Level, Role
@@ -84,6 +84,7 @@ class MemberRead(Schema):
     home: Home | None
     joined_at: datetime
     permissions: PermissionsRead | None
+    needs_permission_review: bool = Field(description="The owner has not yet saved this guardian's levels.")
 
 
 class ChildSummary(Schema):

@@ -1,17 +1,22 @@
 """The family's details, with its members and the names of its children."""
 
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Row, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.database import Executor
 from porchlight.errors import MembershipRequiredError
 from porchlight.models.accounts import User
+from porchlight.models.audit import AuditAction
 from porchlight.models.children import Child
 from porchlight.models.family import HOME_BY_ROLE, Family, Membership, MembershipStatus
 from porchlight.permissions import Member, Role
-from porchlight.schemas.family import FamilyRead, MemberRead, PermissionsRead
-from porchlight.services.members import MEMBER_COLUMNS, build_member
+from porchlight.schemas.family import FamilyCreate, FamilyPatch, FamilyRead, MemberRead, PermissionsRead
+from porchlight.services.audit import AuditSubject, append_audit_entry, compute_changes
+from porchlight.services.members import MEMBER_COLUMNS, build_member, lock_family
+from porchlight.services.memberships import add_member
 
 FAMILY_QUERY = select(Family.__table__).where(Family.id == bindparam("family_id"))
 
@@ -40,7 +45,7 @@ async def get_family(executor: Executor, member: Member) -> FamilyRead:
     return FamilyRead.model_validate(
         {
             **family,
-            "members": [describe_member(row, viewer=member) for row in latest_memberships.values()],
+            "members": [build_member_read(row, viewer=member) for row in latest_memberships.values()],
             "children": (await executor.execute(CHILD_NAMES_QUERY, parameters)).all(),
             "membership_id": member.membership_id,
             "role": member.role,
@@ -49,7 +54,36 @@ async def get_family(executor: Executor, member: Member) -> FamilyRead:
     )
 
 
-def describe_member(row: Row[*tuple[Any, ...]], *, viewer: Member) -> MemberRead:
+async def create_family(session: AsyncSession, *, user_id: UUID, body: FamilyCreate) -> FamilyRead:
+    family = Family(**body.model_dump(), owner_id=user_id)
+    session.add(family)
+    await session.flush()
+    owner = await add_member(session, family_id=family.id, user_id=user_id, role=Role.OWNER)
+    await append_audit_entry(session, describe_family(family), actor_id=user_id, action=AuditAction.CREATED)
+    return await get_family(session, owner)
+
+
+async def update_family(session: AsyncSession, member: Member, *, body: FamilyPatch) -> FamilyRead:
+    family = await lock_family(session, family_id=member.family_id)
+    values = body.model_dump(exclude_unset=True)
+    if values.get("country_code", family.country_code) != family.country_code:
+        # A region code is meaningful only within its country.
+        values.setdefault("region_code", None)
+    changes = compute_changes({name: getattr(family, name) for name in values}, values)
+    for name, value in values.items():
+        setattr(family, name, value)
+    if changes:
+        await append_audit_entry(
+            session, describe_family(family), actor_id=member.user_id, action=AuditAction.UPDATED, changes=changes
+        )
+    return await get_family(session, member)
+
+
+def describe_family(family: Family) -> AuditSubject:
+    return AuditSubject(family_id=family.id, record_type="family", record_id=family.id, label=family.name, area=None)
+
+
+def build_member_read(row: Row[*tuple[Any, ...]], *, viewer: Member) -> MemberRead:
     """`row` is a row of MEMBERSHIPS_QUERY."""
     is_active = row.status is MembershipStatus.ACTIVE
     has_visible_levels = is_active and row.role is Role.GUARDIAN and viewer.is_parent
@@ -62,4 +96,5 @@ def describe_member(row: Row[*tuple[Any, ...]], *, viewer: Member) -> MemberRead
         home=HOME_BY_ROLE.get(row.role) if is_active else None,
         joined_at=row.joined_at,
         permissions=PermissionsRead.model_validate(build_member(row).permissions) if has_visible_levels else None,
+        needs_permission_review=has_visible_levels and row.stored_levels is None,
     )

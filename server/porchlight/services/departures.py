@@ -1,0 +1,39 @@
+"""Leaving a family and being removed from it."""
+
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.clock import get_current_time
+from porchlight.errors import ConflictError
+from porchlight.models.audit import AuditAction
+from porchlight.models.family import Membership, MembershipStatus
+from porchlight.permissions import Member, Role
+from porchlight.services.audit import append_audit_entry
+from porchlight.services.family_deletion import delete_family
+from porchlight.services.members import lock_family
+from porchlight.services.memberships import describe_membership, get_active_member, has_other_members
+
+
+async def remove_member(session: AsyncSession, actor: Member, *, user_id: UUID) -> None:
+    """`user_id` is the actor's own id when they leave. An owner who leaves as the only member deletes the family."""
+    await lock_family(session, family_id=actor.family_id)
+    member = await get_active_member(session, family_id=actor.family_id, user_id=user_id)
+    if member.role is not Role.OWNER:
+        await end_membership(session, member, actor_id=actor.user_id)
+    elif await has_other_members(session, member):
+        raise ConflictError("owner_cannot_leave", "The owner cannot leave while other members are active.")
+    else:
+        await delete_family(session, member)
+
+
+async def end_membership(session: AsyncSession, member: Member, *, actor_id: UUID) -> None:
+    """Apply every consequence of a departure. `session` must hold the family's lock. The member's records stay."""
+    await session.execute(
+        update(Membership)
+        .where(Membership.id == member.membership_id)
+        .values(status=MembershipStatus.REMOVED, left_at=get_current_time())
+    )
+    action = AuditAction.LEFT if actor_id == member.user_id else AuditAction.REMOVED
+    await append_audit_entry(session, describe_membership(member), actor_id=actor_id, action=action)
