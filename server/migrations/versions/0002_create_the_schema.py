@@ -10,6 +10,20 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "attempt_counters",
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("attempt_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.PrimaryKeyConstraint("scope", "subject", name=op.f("pk_attempt_counters")),
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
         "store_transactions",
         sa.Column("provider_ref", sa.Text(), nullable=False),
         sa.Column("is_refunded", sa.Boolean(), nullable=False),
@@ -259,6 +273,32 @@ def upgrade() -> None:
         postgresql_where=sa.text("expires_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_files_family_id"), "files", ["family_id"], unique=False)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "role", sa.Enum("owner", "coparent", "guardian", name="role", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("open", "used", "revoked", "expired", name="invitestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_invites_created_by")),
+        sa.ForeignKeyConstraint(["family_id"], ["families.id"], name=op.f("fk_invites_family_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["used_by"], ["users.id"], name=op.f("fk_invites_used_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+    )
+    op.create_index(
+        op.f("ix_invites_family_id_created_at_id"), "invites", ["family_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -98,7 +98,15 @@ async def revoke_invite(session: AsyncSession, member: Member, *, invite_id: UUI
     if invite.status is InviteStatus.USED:
         raise ConflictError("invite_used", f"Invite {invite_id} has been used.")
     if invite.status is InviteStatus.OPEN:
-        invite.status = InviteStatus.REVOKED
-        await append_audit_entry(
-            session, describe_invite(invite), actor_id=member.user_id, action=AuditAction.WITHDRAWN
-        )
+        await mark_revoked(session, invite, actor_id=member.user_id)
+
+
+async def revoke_open_invites(session: AsyncSession, *, family_id: UUID, actor_id: UUID | None) -> None:
+    """`session` must hold the family's lock."""
+    for invite in await session.scalars(select(Invite).where(Invite.family_id == family_id, build_open_condition())):
+        await mark_revoked(session, invite, actor_id=actor_id)
+
+
+async def mark_revoked(session: AsyncSession, invite: Invite, *, actor_id: UUID | None) -> None:
+    invite.status = InviteStatus.REVOKED
+    await append_audit_entry(session, describe_invite(invite), actor_id=actor_id, action=AuditAction.WITHDRAWN)
