@@ -1,5 +1,6 @@
 """Stores uploaded files."""
 
+import asyncio
 import os
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -30,6 +31,7 @@ from porchlight.models.files import File, MimeType
 from porchlight.permissions import Member
 from porchlight.schemas.files import FileRead
 from porchlight.services.file_attachments import UNATTACHED_FILE_LIFETIME
+from porchlight.services.heic import erase_heic_metadata
 from porchlight.services.images import PILLOW_FORMATS, sanitize_image
 from porchlight.services.members import IS_ACTIVE
 from porchlight.services.records import CreateResult
@@ -80,6 +82,8 @@ async def store_content(storage: FileStorage, member: Member, *, file_id: UUID, 
                 content, file.width, file.height = image.content, image.width, image.height
                 file.thumbnail_key = f"{file.storage_key}.thumbnail"
                 await storage.save(file.thumbnail_key, image.thumbnail)
+            elif file.mime_type is MimeType.HEIC:
+                await asyncio.to_thread(erase_heic_metadata, content)
             await storage.save(file.storage_key, content)
         except OSError:
             await delete_content(storage, file)

@@ -33,6 +33,11 @@ def encode_located_jpeg():
     return encode_image(exif=build_exif(), comment=ADDRESS, xmp=ADDRESS.encode()) + ADDRESS.encode()
 
 
+def encode_located_heic():
+    """AVIF, which Pillow can write, has the container of HEIC under another brand."""
+    return encode_image("AVIF", exif=build_exif(), xmp=f"<x>{ADDRESS}</x>".encode()).replace(b"ftypavif", b"ftypheic")
+
+
 def encode_jpeg_with_declared_size(width, height, *, progressive=False):
     content = encode_image(progressive=progressive)
     size_offset = content.index(b"\xff\xc2" if progressive else b"\xff\xc0") + 5
@@ -61,6 +66,16 @@ async def test_download_holds_no_location(owner_client, encode, size):
 
     assert ADDRESS.encode() not in content
     assert len(Image.open(BytesIO(content)).getexif()) == 0
+
+
+async def test_heic_keeps_its_pixels_and_loses_its_location(owner_client):
+    content = encode_located_heic()
+    pixel_data = encode_image("AVIF").partition(b"mdat")[2]
+
+    stored_content = (await owner_client.get(await upload_file(owner_client, content))).content
+
+    assert (content.count(ADDRESS.encode()), stored_content.count(ADDRESS.encode())) == (2, 0)
+    assert pixel_data in stored_content
 
 
 async def test_thumbnail_is_a_small_jpeg(owner_client):
@@ -102,7 +117,7 @@ async def test_truncated_image_is_unsupported(owner_client, image_format, length
     assert get_error(await post_file(owner_client, content)) == (415, "unsupported_file_type")
 
 
-@pytest.mark.parametrize("encode", [encode_located_jpeg, encode_located_png])
+@pytest.mark.parametrize("encode", [encode_located_jpeg, encode_located_png, encode_located_heic])
 async def test_corrupted_image_never_causes_a_server_error(owner_client, encode):
     generator = random.Random(1)
     status_codes = set()
