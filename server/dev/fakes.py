@@ -8,7 +8,9 @@ from uuid import UUID
 import structlog
 
 from porchlight.gateways.mailer import Mail
+from porchlight.gateways.push import PushGateway
 from porchlight.gateways.receipts import InvalidReceiptError, PurchaseStatus, StorePlatform, VerifiedReceipt
+from porchlight.schemas.notifications import NotificationTarget
 
 FAKE_PRICE = Decimal("9.99")
 FAKE_PURCHASE_TIME = datetime(2026, 1, 1, tzinfo=UTC)
@@ -39,14 +41,21 @@ class PushSend:
 
 @dataclass
 class FakePushGateway:
+    """Records each call. With a `delegate`, it also passes each send on."""
+
+    delegate: PushGateway | None = None
     registered_tokens: list[str] = field(default_factory=list)
     sends: list[PushSend] = field(default_factory=list)
 
     async def register(self, token: str) -> None:
         self.registered_tokens.append(token)
 
-    async def send(self, user_id: UUID, title: str, body: str) -> None:
+    async def send(
+        self, user_id: UUID, title: str, body: str, *, target: NotificationTarget, created_at: datetime
+    ) -> None:
         self.sends.append(PushSend(user_id, title, body))
+        if self.delegate is not None:
+            await self.delegate.send(user_id, title, body, target=target, created_at=created_at)
 
 
 class FakeReceiptVerifier:

@@ -14,12 +14,13 @@ from porchlight.application import create_app
 from porchlight.database import Database
 from porchlight.gateways import Gateways
 from porchlight.gateways.file_storage import DiskFileStorage
+from porchlight.gateways.push import InAppPushGateway
 from porchlight.jobs.runner import JobContext
 
 settings = DevSettings()
 database = Database(settings.database_url)
 mailer = FakeMailer()
-push = FakePushGateway()
+push = FakePushGateway(delegate=InAppPushGateway(database))
 gateways = Gateways(
     mailer=mailer,
     push=push,

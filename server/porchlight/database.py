@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
+from functools import partial
 
 import structlog
 from pydantic_core import to_json
@@ -17,6 +18,7 @@ AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
 
 # For queries that both reads and writes run.
 Executor = AsyncConnection | AsyncSession
+CommitListener = Callable[[AsyncSession], Awaitable[None]]
 
 logger = structlog.get_logger()
 
@@ -50,10 +52,20 @@ class Database:
         handle_outages(self._read_engine)
         handle_outages(self._write_engine)
         self._create_session = async_sessionmaker(self._write_engine, expire_on_commit=False)
+        self._autocommit_write_engine = self._write_engine.execution_options(isolation_level="AUTOCOMMIT")
+        self._commit_listeners: list[CommitListener] = []
+
+    def add_commit_listener(self, listener: CommitListener) -> None:
+        """Call `listener` with each session of `begin` after its commit. A failure is logged."""
+        self._commit_listeners.append(listener)
 
     def connect(self) -> AsyncConnection:
         """Return an autocommit connection, for use with `async with`."""
         return self._read_engine.connect()
+
+    def connect_for_write(self) -> AsyncConnection:
+        """Return an autocommit connection of the write pool, for a write that is a single statement."""
+        return self._autocommit_write_engine.connect()
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:
@@ -61,7 +73,8 @@ class Database:
         async with self._create_session() as session:
             yield session
             await session.commit()
-        for callback in session.info.get(AFTER_COMMIT_CALLBACKS, []):
+        listener_calls = [partial(listener, session) for listener in self._commit_listeners]
+        for callback in [*session.info.get(AFTER_COMMIT_CALLBACKS, []), *listener_calls]:
             try:
                 await callback()
             except Exception:

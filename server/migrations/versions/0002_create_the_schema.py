@@ -71,6 +71,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_families")),
     )
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shows_previews", sa.Boolean(), nullable=False),
+        sa.Column("sends_email", sa.Boolean(), nullable=False),
+        sa.Column("muted_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("has_quiet_hours", sa.Boolean(), nullable=False),
+        sa.Column("quiet_start", sa.Time(), nullable=False),
+        sa.Column("quiet_end", sa.Time(), nullable=False),
+        sa.Column("last_emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
@@ -369,6 +384,21 @@ def upgrade() -> None:
         "uq_purchases_paid_family", "purchases", ["family_id"], unique=True, postgresql_where=sa.text("status = 'paid'")
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("family", "pair", name="threadkind", native_enum=False, length=32), nullable=False),
+        sa.Column("pair_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "cardinality(pair_user_ids) = CASE kind WHEN 'pair' THEN 2 ELSE 0 END", name=op.f("ck_threads_pair_size")
+        ),
+        sa.ForeignKeyConstraint(["family_id"], ["families.id"], name=op.f("fk_threads_family_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("family_id", "pair_user_ids", name=op.f("uq_threads_family_id_pair_user_ids")),
+    )
+    op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
@@ -466,6 +496,113 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("membership_id", "key", name=op.f("pk_idempotency_keys")),
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("attachment_url", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_times", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.ForeignKeyConstraint(["family_id"], ["families.id"], name=op.f("fk_messages_family_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("thread_id", "sent_at", name=op.f("uq_messages_thread_id_sent_at")),
+    )
+    op.create_index(op.f("ix_messages_family_id"), "messages", ["family_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "messages",
+                "requests",
+                "calendar",
+                "timeline",
+                "expenses",
+                "health",
+                "deletions",
+                "members",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "area",
+            sa.Enum(
+                "calendar",
+                "children",
+                "timeline",
+                "messages",
+                "contacts",
+                "documents",
+                "wishlist",
+                "expenses",
+                name="area",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("record_type", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "created",
+                "updated",
+                "deleted",
+                "restored",
+                "approved",
+                "declined",
+                "withdrawn",
+                "joined",
+                "left",
+                "removed",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unseen_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_email", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_notifications_family_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_notifications_membership_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("membership_id", "record_id", name=op.f("uq_notifications_membership_id_record_id")),
+    )
+    op.create_index(op.f("ix_notifications_family_id"), "notifications", ["family_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_membership_id_created_at_id"),
+        "notifications",
+        ["membership_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_unseen_since"),
+        "notifications",
+        ["unseen_since"],
+        unique=False,
+        postgresql_where=sa.text("needs_email"),
+    )
+    op.create_table(
         "occurrence_exceptions",
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("week_index", sa.Integer(), nullable=False),
@@ -484,6 +621,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "week_index", name=op.f("pk_occurrence_exceptions")),
     )
     op.create_index(op.f("ix_occurrence_exceptions_family_id"), "occurrence_exceptions", ["family_id"], unique=False)
+    op.create_table(
+        "read_positions",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_through", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_read_positions_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_positions_user_id")),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_read_positions")),
+    )
     op.create_table(
         "timeline_entries",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -7,15 +7,15 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.models.audit import AuditAction, AuditEntry
 from porchlight.models.record import Record
 from porchlight.permissions import Area, Audience
-from porchlight.schemas.base import Schema
-
-CHANGE_CHANNEL = "family_changes"
+from porchlight.schemas.notifications import NotificationSubject
+from porchlight.services.notification_delivery import notify_members, shorten_label
+from porchlight.services.notification_rules import classify_change
+from porchlight.services.realtime_notices import ChangeNotice, publish_notice
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -28,16 +28,6 @@ class AuditSubject:
     label: str | None
     area: Area | None
     audience: Audience = Audience.MEMBERS
-
-
-class ChangeNotice(Schema):
-    """The payload on CHANGE_CHANNEL. It holds identifiers and no family content."""
-
-    family_id: UUID
-    record_type: str
-    record_id: UUID
-    area: Area | None
-    audience: Audience
 
 
 def describe_record(record: Record) -> AuditSubject:
@@ -68,7 +58,7 @@ async def append_audit_entry(
     changes: dict[str, Any] | None = None,
     edited_at: datetime | None = None,
 ) -> None:
-    """Store the change and announce it. PostgreSQL delivers the NOTIFY only if `session` commits."""
+    """Store the change, announce it and notify members. None of it has an effect unless `session` commits."""
     session.add(
         AuditEntry(
             family_id=subject.family_id,
@@ -83,6 +73,22 @@ async def append_audit_entry(
             edited_at=edited_at,
         )
     )
-    await session.execute(
-        select(func.pg_notify(CHANGE_CHANNEL, ChangeNotice.model_validate(subject).model_dump_json()))
-    )
+    await announce_change(session, subject)
+    if kind := classify_change(subject.record_type, action, changes or {}):
+        notification = NotificationSubject(
+            kind=kind,
+            area=subject.area,
+            record_type=subject.record_type,
+            record_id=subject.record_id,
+            action=action,
+            actor_id=actor_id,
+            label=subject.label and shorten_label(subject.label),
+        )
+        await notify_members(session, notification, family_id=subject.family_id, audience=subject.audience)
+
+
+async def announce_change(session: AsyncSession, subject: AuditSubject) -> None:
+    """Make the apps of those who may see `subject` refetch its area, once `session` commits."""
+    # A guardian's own levels are outside their history, but their app must apply them at once.
+    audience = Audience.MEMBERS if subject.record_type == "membership" else subject.audience
+    await publish_notice(session, ChangeNotice(family_id=subject.family_id, area=subject.area, audience=audience))

@@ -1,0 +1,49 @@
+from fastapi import APIRouter
+
+from porchlight.routes.access import CurrentCaller, CurrentMember
+from porchlight.routes.dependencies import AppGateways, PageParameters, ReadConnection, WriteSession
+from porchlight.schemas.base import Page
+from porchlight.schemas.notifications import (
+    NotificationPreferences,
+    NotificationRead,
+    NotificationsSeen,
+    PushTokenCreate,
+    UnseenSummary,
+)
+from porchlight.services import notification_delivery, notification_preferences, notifications
+
+router = APIRouter(tags=["notifications"])
+
+
+@router.get("/notifications")
+async def list_notifications(
+    member: CurrentMember, page: PageParameters, connection: ReadConnection
+) -> Page[NotificationRead]:
+    return await notifications.list_notifications(connection, member, page=page)
+
+
+@router.get("/notifications/unseen")
+async def summarize_unseen_notifications(member: CurrentMember, connection: ReadConnection) -> UnseenSummary:
+    return await notifications.summarize_unseen(connection, member)
+
+
+@router.post("/notifications/mark-seen", status_code=204)
+async def mark_notifications_seen(body: NotificationsSeen, member: CurrentMember, session: WriteSession) -> None:
+    await notification_delivery.mark_seen(session, member, through=body.through)
+
+
+@router.get("/me/notification-preferences")
+async def get_notification_preferences(caller: CurrentCaller, connection: ReadConnection) -> NotificationPreferences:
+    return await notification_preferences.get_preferences(connection, user_id=caller.user_id)
+
+
+@router.put("/me/notification-preferences")
+async def replace_notification_preferences(
+    body: NotificationPreferences, caller: CurrentCaller, session: WriteSession
+) -> NotificationPreferences:
+    return await notification_preferences.replace_preferences(session, user_id=caller.user_id, preferences=body)
+
+
+@router.post("/me/push-tokens", status_code=204)
+async def register_push_token(body: PushTokenCreate, _caller: CurrentCaller, gateways: AppGateways) -> None:
+    await gateways.push.register(body.token)
