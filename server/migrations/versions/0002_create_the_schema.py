@@ -252,6 +252,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "expense_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("next_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_expense_series_family_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expense_series")),
+    )
+    op.create_index(op.f("ix_expense_series_family_id"), "expense_series", ["family_id"], unique=False)
+    op.create_index(op.f("ix_expense_series_next_date"), "expense_series", ["next_date"], unique=False)
+    op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
@@ -384,6 +397,26 @@ def upgrade() -> None:
         "uq_purchases_paid_family", "purchases", ["family_id"], unique=True, postgresql_where=sa.text("status = 'paid'")
     )
     op.create_table(
+        "settlements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("expense_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("balances", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("undone_by", sa.Uuid(), nullable=True),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_settlements_created_by")),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_settlements_family_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["undone_by"], ["users.id"], name=op.f("fk_settlements_undone_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_settlements")),
+    )
+    op.create_index(
+        op.f("ix_settlements_family_id_created_at_id"), "settlements", ["family_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
@@ -440,6 +473,72 @@ def upgrade() -> None:
     op.create_index(op.f("ix_documents_child_id"), "documents", ["child_id"], unique=False)
     op.create_index(
         op.f("ix_documents_family_id_created_at_id"), "documents", ["family_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "expenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "school",
+                "clothing",
+                "health",
+                "activities",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("child_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("receipt_url", sa.Text(), nullable=True),
+        sa.Column("payer_id", sa.Uuid(), nullable=False),
+        sa.Column("payer_share_pct", sa.Integer(), nullable=False),
+        sa.Column("paid_by_guardian", sa.Boolean(), nullable=False),
+        sa.Column("counterparty_id", sa.Uuid(), nullable=True),
+        sa.Column("owed_amount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("settlement_id", sa.Uuid(), nullable=True),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("month_index", sa.Integer(), nullable=True),
+        sa.Column("question", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("amount > 0 AND owed_amount BETWEEN 0 AND amount", name=op.f("ck_expenses_amount_range")),
+        sa.CheckConstraint("counterparty_id <> payer_id", name=op.f("ck_expenses_distinct_parties")),
+        sa.ForeignKeyConstraint(["counterparty_id"], ["users.id"], name=op.f("fk_expenses_counterparty_id")),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_expenses_created_by")),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_expenses_deleted_by")),
+        sa.ForeignKeyConstraint(["family_id"], ["families.id"], name=op.f("fk_expenses_family_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_expenses_payer_id")),
+        sa.ForeignKeyConstraint(["series_id"], ["expense_series.id"], name=op.f("fk_expenses_series_id")),
+        sa.ForeignKeyConstraint(["settlement_id"], ["settlements.id"], name=op.f("fk_expenses_settlement_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
+        sa.UniqueConstraint("series_id", "month_index", name=op.f("uq_expenses_series_id_month_index")),
+    )
+    op.create_index(
+        op.f("ix_expenses_family_id_date_created_at_id"),
+        "expenses",
+        ["family_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_expenses_settlement_id"), "expenses", ["settlement_id"], unique=False)
+    op.create_index(
+        "ix_expenses_unsettled",
+        "expenses",
+        ["family_id", "date", "created_at", "id"],
+        unique=False,
+        postgresql_include=["currency", "payer_id", "counterparty_id", "owed_amount"],
+        postgresql_where=sa.text("deleted_at IS NULL AND settlement_id IS NULL"),
     )
     op.create_table(
         "file_attachments",
@@ -675,6 +774,47 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_timeline_entries_family_id_created_at_id"),
         "timeline_entries",
+        ["family_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "wishlist_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("est_price", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column(
+            "status", sa.Enum("wanted", "bought", name="wishliststatus", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("bought_by", sa.Uuid(), nullable=True),
+        sa.Column("bought_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expense_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["bought_by"], ["users.id"], name=op.f("fk_wishlist_items_bought_by")),
+        sa.ForeignKeyConstraint(
+            ["child_id"], ["children.id"], name=op.f("fk_wishlist_items_child_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_wishlist_items_created_by")),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_wishlist_items_deleted_by")),
+        sa.ForeignKeyConstraint(
+            ["expense_id"], ["expenses.id"], name=op.f("fk_wishlist_items_expense_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_wishlist_items_family_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wishlist_items")),
+    )
+    op.create_index(op.f("ix_wishlist_items_child_id"), "wishlist_items", ["child_id"], unique=False)
+    op.create_index(op.f("ix_wishlist_items_expense_id"), "wishlist_items", ["expense_id"], unique=False)
+    op.create_index(
+        op.f("ix_wishlist_items_family_id_created_at_id"),
+        "wishlist_items",
         ["family_id", "created_at", "id"],
         unique=False,
     )

@@ -1,8 +1,9 @@
 from datetime import date
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ColumnElement, Index, exists
+from sqlalchemy.orm import InstrumentedAttribute, Mapped
 
 from porchlight.models.files import IMAGE_MIME_TYPES, FileField
 from porchlight.models.record import Record
@@ -38,3 +39,8 @@ class Child(Record):
 
     def is_editable_by(self, member: Member) -> bool:
         return member.is_parent
+
+
+def build_visible_child_condition(child_id: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    """Return the condition that the child in the enclosing query's column `child_id` is not deleted."""
+    return exists().where(Child.id == child_id, Child.deleted_at.is_(None)).correlate(child_id.class_)

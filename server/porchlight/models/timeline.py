@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, and_, exists
+from sqlalchemy import ColumnElement, ForeignKey, Index, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
-from porchlight.models.children import Child
+from porchlight.models.children import build_visible_child_condition
 from porchlight.models.files import IMAGE_MIME_TYPES, FileField
 from porchlight.models.record import Record
 from porchlight.permissions import Area, Member
@@ -40,8 +40,7 @@ class TimelineEntry(Record):
 
     @classmethod
     def build_read_condition(cls, member: Member) -> ColumnElement[bool]:
-        has_visible_child = exists().where(Child.id == cls.child_id, Child.deleted_at.is_(None)).correlate(cls)
-        return and_(super().build_read_condition(member), has_visible_child)
+        return and_(super().build_read_condition(member), build_visible_child_condition(cls.child_id))
 
     def get_label(self) -> str:
         return self.body if len(self.body) <= MAX_LABEL_LENGTH else f"{self.body[:MAX_LABEL_LENGTH].rstrip()}…"

@@ -11,6 +11,7 @@ from porchlight.models.audit import AuditAction
 from porchlight.models.family import Membership, MembershipStatus
 from porchlight.permissions import Member, Role
 from porchlight.services.audit import append_audit_entry
+from porchlight.services.expenses.series import stop_family_series
 from porchlight.services.family_deletion import delete_family
 from porchlight.services.members import lock_family
 from porchlight.services.memberships import describe_membership, get_active_member, has_other_members
@@ -35,5 +36,7 @@ async def end_membership(session: AsyncSession, member: Member, *, actor_id: UUI
         .where(Membership.id == member.membership_id)
         .values(status=MembershipStatus.REMOVED, left_at=get_current_time())
     )
+    if member.is_parent:
+        await stop_family_series(session, family_id=member.family_id)
     action = AuditAction.LEFT if actor_id == member.user_id else AuditAction.REMOVED
     await append_audit_entry(session, describe_membership(member), actor_id=actor_id, action=action)

@@ -12,6 +12,7 @@ from porchlight.models.family import Family
 from porchlight.models.invites import Invite, InviteStatus
 from porchlight.schemas.family import FamilyRead
 from porchlight.services.audit import append_audit_entry, compute_changes
+from porchlight.services.expenses.parties import assign_first_counterparty
 from porchlight.services.family import get_family
 from porchlight.services.invites import build_open_condition
 from porchlight.services.memberships import add_member, describe_membership, require_role_below_limit
@@ -26,6 +27,8 @@ async def join_family(session: AsyncSession, database: Database, *, user_id: UUI
         invite = await lock_open_invite(session, code=code)
     await require_role_below_limit(session, family_id=invite.family_id, role=invite.role)
     member = await add_member(session, family_id=invite.family_id, user_id=user_id, role=invite.role)
+    if member.is_parent:
+        await assign_first_counterparty(session, family_id=member.family_id, coparent_id=user_id)
     invite.status = InviteStatus.USED
     invite.used_by = user_id
     await append_audit_entry(

@@ -1,0 +1,65 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query, Response
+
+from porchlight.models.wishlist import WishlistStatus
+from porchlight.permissions import Area, Level, Member
+from porchlight.routes.access import MemberAccess
+from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
+from porchlight.routes.responses import send_create_result
+from porchlight.schemas.base import Page
+from porchlight.schemas.wishlist import WishlistItemCreate, WishlistItemPatch, WishlistItemRead, WishlistPurchase
+from porchlight.services import wishlist
+
+router = APIRouter(prefix="/wishlist-items", tags=["wishlist"])
+
+Viewer = Annotated[Member, Depends(MemberAccess(Area.WISHLIST))]
+Editor = Annotated[Member, Depends(MemberAccess(Area.WISHLIST, Level.EDIT))]
+
+
+@router.get("")
+async def list_wishlist_items(
+    member: Viewer,
+    page: PageParameters,
+    connection: ReadConnection,
+    child_id: Annotated[UUID | None, Query(alias="childId")] = None,
+    status: WishlistStatus | None = None,
+) -> Page[WishlistItemRead]:
+    return await wishlist.list_items(connection, member, page=page, child_id=child_id, status=status)
+
+
+@router.post("", status_code=201)
+async def create_wishlist_item(
+    body: WishlistItemCreate, member: Editor, session: WriteSession, response: Response
+) -> WishlistItemRead:
+    return send_create_result(response, await wishlist.create_item(session, member, body=body))
+
+
+@router.get("/{item_id}")
+async def get_wishlist_item(item_id: UUID, member: Viewer, connection: ReadConnection) -> WishlistItemRead:
+    return await wishlist.get_item(connection, member, item_id=item_id)
+
+
+@router.patch("/{item_id}")
+async def update_wishlist_item(
+    item_id: UUID, body: WishlistItemPatch, member: Editor, session: WriteSession
+) -> WishlistItemRead:
+    return await wishlist.update_item(session, member, item_id=item_id, body=body)
+
+
+@router.delete("/{item_id}", status_code=204)
+async def delete_wishlist_item(item_id: UUID, member: Editor, session: WriteSession) -> None:
+    await wishlist.delete_item(session, member, item_id=item_id)
+
+
+@router.post("/{item_id}/mark-bought")
+async def mark_wishlist_item_bought(
+    item_id: UUID, member: Editor, session: WriteSession, body: WishlistPurchase | None = None
+) -> WishlistItemRead:
+    return await wishlist.mark_bought(session, member, item_id=item_id, expense_id=body.expense_id if body else None)
+
+
+@router.post("/{item_id}/mark-wanted")
+async def mark_wishlist_item_wanted(item_id: UUID, member: Editor, session: WriteSession) -> WishlistItemRead:
+    return await wishlist.mark_wanted(session, member, item_id=item_id)
