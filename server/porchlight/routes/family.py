@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from porchlight.routes.access import CurrentCaller, CurrentMember, CurrentOwner
-from porchlight.routes.dependencies import AppDatabase, ReadConnection, WriteSession
+from porchlight.routes.dependencies import AppDatabase, AppGateways, ReadConnection, WriteSession
 from porchlight.schemas.family import FamilyCreate, FamilyPatch, FamilyRead
 from porchlight.schemas.invites import JoinRequest
 from porchlight.services import departures, family, family_deletion, joining
@@ -25,8 +25,8 @@ async def update_family(body: FamilyPatch, member: CurrentOwner, session: WriteS
 
 
 @router.delete("", status_code=204)
-async def delete_family(member: CurrentOwner, session: WriteSession) -> None:
-    await family_deletion.delete_family(session, member)
+async def delete_family(member: CurrentOwner, session: WriteSession, gateways: AppGateways) -> None:
+    await family_deletion.delete_family(session, member, gateways=gateways)
 
 
 @router.post("/join")
@@ -37,5 +37,5 @@ async def join_family(
 
 
 @router.post("/leave", status_code=204)
-async def leave_family(member: CurrentMember, session: WriteSession) -> None:
-    await departures.remove_member(session, member, user_id=member.user_id)
+async def leave_family(member: CurrentMember, session: WriteSession, gateways: AppGateways) -> None:
+    await departures.remove_member(session, member, user_id=member.user_id, gateways=gateways)

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError
+from porchlight.gateways import Gateways
 from porchlight.models.audit import AuditAction
 from porchlight.models.family import Membership, MembershipStatus
 from porchlight.permissions import Member, Role
@@ -17,7 +18,7 @@ from porchlight.services.members import lock_family
 from porchlight.services.memberships import describe_membership, get_active_member, has_other_members
 
 
-async def remove_member(session: AsyncSession, actor: Member, *, user_id: UUID) -> None:
+async def remove_member(session: AsyncSession, actor: Member, *, user_id: UUID, gateways: Gateways) -> None:
     """`user_id` is the actor's own id when they leave. An owner who leaves as the only member deletes the family."""
     await lock_family(session, family_id=actor.family_id)
     member = await get_active_member(session, family_id=actor.family_id, user_id=user_id)
@@ -26,7 +27,7 @@ async def remove_member(session: AsyncSession, actor: Member, *, user_id: UUID) 
     elif await has_other_members(session, member):
         raise ConflictError("owner_cannot_leave", "The owner cannot leave while other members are active.")
     else:
-        await delete_family(session, member)
+        await delete_family(session, member, gateways=gateways)
 
 
 async def end_membership(session: AsyncSession, member: Member, *, actor_id: UUID) -> None:

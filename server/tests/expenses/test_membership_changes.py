@@ -1,4 +1,3 @@
-
 import pytest
 
 from tests.support.expenses import build_balance, create_expense, get_balances, settle_up

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.support.files import upload_file
 from tests.support.records import get_error
 
 FAMILY_FIELDS = {
@@ -89,3 +90,13 @@ async def test_only_member_can_delete_the_family_and_create_another(owner_client
     assert (await owner_client.delete("/family")).status_code == 204
 
     assert (await owner_client.post("/family", json=FAMILY_FIELDS)).json()["children"] == []
+
+
+async def test_deleting_the_family_deletes_its_files(settings, owner_client):
+    await upload_file(owner_client)
+    family_directory = settings.media_directory / owner_client.family_id
+    assert family_directory.exists()
+
+    await owner_client.delete("/family")
+
+    assert not family_directory.exists()
