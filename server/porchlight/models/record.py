@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import CreationTime, FamilyId, UserId
 from porchlight.models.files import FileOwner
-from porchlight.permissions import Member
+from porchlight.permissions import Audience, Member
 
 
 class Record(FileOwner):
@@ -15,6 +15,7 @@ class Record(FileOwner):
 
     __abstract__ = True
 
+    audience: ClassVar[Audience] = Audience.MEMBERS
     # Each set of attribute names counts as one field in conflict detection.
     field_groups: ClassVar[tuple[frozenset[str], ...]] = ()
 

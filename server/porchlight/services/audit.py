@@ -37,6 +37,7 @@ def describe_record(record: Record) -> AuditSubject:
         record_id=record.id,
         label=record.get_label(),
         area=record.area,
+        audience=record.audience,
     )
 
 

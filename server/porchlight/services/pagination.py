@@ -7,17 +7,17 @@ from datetime import date, datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
+from pydantic import BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Integer, bindparam, tuple_
 
 from porchlight.database import Executor
 from porchlight.errors import InvalidInputError
-from porchlight.schemas.base import Page, Schema
+from porchlight.schemas.base import Page
 from porchlight.schemas.fields import CalendarDate, Instant, ShortText
 from porchlight.services.records import RowQuery
 
-SchemaT = TypeVar("SchemaT", bound=Schema)
+SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100

@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import Select, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
@@ -14,14 +15,13 @@ from porchlight.errors import ActionForbiddenError, ConflictError, NotFoundError
 from porchlight.models.audit import AuditAction
 from porchlight.models.record import Record
 from porchlight.permissions import Member
-from porchlight.schemas.base import Schema
 from porchlight.services.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.child_references import require_added_children
 from porchlight.services.conflicts import expand_field_groups, reject_stale_write
 from porchlight.services.file_attachments import attach_files
 
 RecordT = TypeVar("RecordT", bound=Record)
-SchemaT = TypeVar("SchemaT", bound=Schema)
+SchemaT = TypeVar("SchemaT", bound=BaseModel)
 ValueT = TypeVar("ValueT")
 
 RowQuery = Select[*tuple[Any, ...]]
