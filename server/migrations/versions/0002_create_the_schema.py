@@ -364,6 +364,78 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
+        "packing_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("is_regular", sa.Boolean(), nullable=False),
+        sa.Column("packed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_packing_items_created_by")),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_packing_items_deleted_by")),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_packing_items_family_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_packing_items")),
+    )
+    op.create_index(
+        op.f("ix_packing_items_family_id_created_at_id"),
+        "packing_items",
+        ["family_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "parent_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("holiday", "pattern", "swap", name="requestkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("requester_home", sa.Enum("A", "B", name="home", native_enum=False, length=32), nullable=False),
+        sa.Column("child_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "declined", "withdrawn", name="requeststatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("responder_id", sa.Uuid(), nullable=True),
+        sa.Column("response_note", sa.Text(), nullable=True),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("destination", sa.Text(), nullable=True),
+        sa.Column("home_sequence", sa.Text(), nullable=True),
+        sa.Column("handover_time", sa.Text(), nullable=True),
+        sa.Column("nights", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("previous_nights", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("handover_overrides", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_parent_requests_created_by")),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_parent_requests_deleted_by")),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_parent_requests_family_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["responder_id"], ["users.id"], name=op.f("fk_parent_requests_responder_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parent_requests")),
+    )
+    op.create_index(
+        op.f("ix_parent_requests_family_id_status_end_date"),
+        "parent_requests",
+        ["family_id", "status", "end_date"],
+        unique=False,
+    )
+    op.create_table(
         "purchases",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
