@@ -16,6 +16,7 @@ from porchlight.services.expenses.series import stop_family_series
 from porchlight.services.family_deletion import delete_family
 from porchlight.services.members import lock_family
 from porchlight.services.memberships import describe_membership, get_active_member, has_other_members
+from porchlight.services.request_transitions import withdraw_pending_requests
 
 
 async def remove_member(session: AsyncSession, actor: Member, *, user_id: UUID, gateways: Gateways) -> None:
@@ -39,5 +40,6 @@ async def end_membership(session: AsyncSession, member: Member, *, actor_id: UUI
     )
     if member.is_parent:
         await stop_family_series(session, family_id=member.family_id)
+        await withdraw_pending_requests(session, member, actor_id=actor_id)
     action = AuditAction.LEFT if actor_id == member.user_id else AuditAction.REMOVED
     await append_audit_entry(session, describe_membership(member), actor_id=actor_id, action=action)

@@ -64,12 +64,10 @@ async def change_status(
     await close_request(session, request, status=status, actor_id=member.user_id, note=note)
 
 
-async def withdraw_pending_requests(
-    session: AsyncSession, *, family_id: UUID, requester_id: UUID, actor_id: UUID | None
-) -> None:
+async def withdraw_pending_requests(session: AsyncSession, requester: Member, *, actor_id: UUID) -> None:
     query = select(ParentRequest).where(
-        ParentRequest.family_id == family_id,
-        ParentRequest.created_by == requester_id,
+        ParentRequest.family_id == requester.family_id,
+        ParentRequest.created_by == requester.user_id,
         ParentRequest.status == RequestStatus.PENDING,
     )
     for request in (await session.scalars(query.with_for_update(key_share=True))).all():
@@ -105,12 +103,7 @@ async def list_replaced_nights(session: AsyncSession, swap: ParentRequest) -> li
 
 
 async def close_request(
-    session: AsyncSession,
-    request: ParentRequest,
-    *,
-    status: RequestStatus,
-    actor_id: UUID | None,
-    note: str | None = None,
+    session: AsyncSession, request: ParentRequest, *, status: RequestStatus, actor_id: UUID, note: str | None = None
 ) -> None:
     request.status = status
     request.responded_at = request.updated_at = get_current_time()
