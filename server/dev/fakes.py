@@ -9,7 +9,13 @@ import structlog
 
 from porchlight.gateways.mailer import Mail
 from porchlight.gateways.push import PushGateway
-from porchlight.gateways.receipts import InvalidReceiptError, PurchaseStatus, StorePlatform, VerifiedReceipt
+from porchlight.gateways.receipts import (
+    InvalidReceiptError,
+    PurchaseStatus,
+    RefundEvent,
+    StorePlatform,
+    VerifiedReceipt,
+)
 from porchlight.schemas.notifications import NotificationTarget
 
 FAKE_PRICE = Decimal("9.99")
@@ -72,3 +78,9 @@ class FakeReceiptVerifier:
                     currency="GBP",
                 )
         raise InvalidReceiptError("receipt must have the form fake:<paid|pending|failed>:<id>.")
+
+    def verify_app_store_notification(self, signed_payload: str) -> RefundEvent | None:
+        raise InvalidReceiptError("The fake store sends no notifications.")
+
+    async def list_google_play_refunds(self) -> list[RefundEvent]:
+        return []

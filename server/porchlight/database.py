@@ -24,16 +24,20 @@ logger = structlog.get_logger()
 
 
 def build_asyncpg_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
+    url = make_url(database_url)
+    # SQLAlchemy passes the query as keyword arguments, and asyncpg's name for libpq's `sslmode` is `ssl`.
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
 
 
 class Database:
     """Reads and writes use separate pools, so transactions that wait for row locks never delay a read."""
 
     def __init__(self, database_url: str) -> None:
-        self.url = build_asyncpg_url(database_url)
+        self.url = make_url(database_url)
+        engine_url = build_asyncpg_url(database_url)
         self._read_engine = create_async_engine(
-            self.url,
+            engine_url,
             pool_size=POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,
@@ -42,7 +46,7 @@ class Database:
             pool_reset_on_return=None,
         )
         self._write_engine = create_async_engine(
-            self.url,
+            engine_url,
             pool_size=POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,

@@ -1,10 +1,17 @@
 from fastapi import APIRouter
 
 from porchlight.routes.access import CurrentOwner
-from porchlight.routes.dependencies import AppGateways, PageParameters, ReadConnection, WriteSession
+from porchlight.routes.dependencies import (
+    AnonymousWriteSession,
+    AppDatabase,
+    AppGateways,
+    PageParameters,
+    ReadConnection,
+    WriteSession,
+)
 from porchlight.schemas.base import Page
-from porchlight.schemas.purchases import PurchaseCreate, PurchaseRead
-from porchlight.services import purchases
+from porchlight.schemas.purchases import AppStoreNotification, PurchaseCreate, PurchaseRead
+from porchlight.services import purchases, refunds
 
 router = APIRouter(prefix="/purchases", tags=["purchases"])
 
@@ -16,6 +23,18 @@ async def list_purchases(member: CurrentOwner, page: PageParameters, connection:
 
 @router.post("", status_code=201)
 async def create_purchase(
-    body: PurchaseCreate, member: CurrentOwner, session: WriteSession, gateways: AppGateways
+    body: PurchaseCreate, member: CurrentOwner, session: WriteSession, database: AppDatabase, gateways: AppGateways
 ) -> PurchaseRead:
-    return await purchases.create_purchase(session, member, verifier=gateways.receipt_verifier, body=body)
+    return await purchases.create_purchase(
+        session, member, database=database, verifier=gateways.receipt_verifier, body=body
+    )
+
+
+@router.post("/app-store-notifications", status_code=204)
+async def receive_app_store_notification(
+    body: AppStoreNotification, session: AnonymousWriteSession, gateways: AppGateways
+) -> None:
+    """App Store Server Notifications V2. Apple's signature authenticates the request."""
+    await refunds.apply_app_store_notification(
+        session, verifier=gateways.receipt_verifier, signed_payload=body.signed_payload
+    )

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from porchlight.clock import get_current_time
+from porchlight.database import Database
 from porchlight.errors import ConflictError
 from porchlight.gateways.receipts import (
     InvalidReceiptError,
@@ -25,6 +26,10 @@ from porchlight.schemas.purchases import PurchaseCreate, PurchaseRead
 from porchlight.services.audit import AuditSubject, append_audit_entry, compute_changes
 from porchlight.services.members import lock_family
 from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.rate_limits import RateLimit, limit_failures
+
+# Each verification of an Android receipt uses the Google Play API quota that all families share.
+VERIFICATION_LIMIT = RateLimit(scope="receipt", max_attempts=30)
 
 PURCHASES_PAGINATOR = Paginator(
     select(Purchase.__table__).where(Purchase.family_id == bindparam("family_id")),
@@ -39,10 +44,11 @@ async def list_purchases(connection: AsyncConnection, member: Member, *, page: P
 
 
 async def create_purchase(
-    session: AsyncSession, member: Member, *, verifier: ReceiptVerifier, body: PurchaseCreate
+    session: AsyncSession, member: Member, *, database: Database, verifier: ReceiptVerifier, body: PurchaseCreate
 ) -> PurchaseRead:
     # Verification comes first, so no lock is held while the store answers.
-    receipt = await verifier.verify(body.platform, body.receipt)
+    async with limit_failures(database, VERIFICATION_LIMIT, subject=str(member.user_id)):
+        receipt = await verifier.verify(body.platform, body.receipt)
     purchase = await record_receipt(session, member, platform=body.platform, receipt=receipt)
     return PurchaseRead.model_validate(purchase)
 

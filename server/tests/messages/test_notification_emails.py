@@ -1,4 +1,3 @@
-
 import pytest
 
 from porchlight.errors import ServiceUnavailableError

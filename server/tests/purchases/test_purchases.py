@@ -37,6 +37,12 @@ async def test_unverified_receipt_is_refused(locked_owner_client):
     assert get_error(await submit_receipt(locked_owner_client, "not a receipt")) == (400, "invalid_receipt")
 
 
+async def test_failed_verifications_are_limited(locked_owner_client):
+    responses = [await submit_receipt(locked_owner_client, "not a receipt") for _ in range(31)]
+
+    assert [response.status_code for response in responses[-2:]] == [400, 429]
+
+
 async def test_simultaneous_purchases_unlock_a_family_once(locked_owner_client):
     receipts = [f"fake:paid:{generate_id()}" for _ in range(4)]
 
