@@ -24,6 +24,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email", name=op.f("pk_email_codes")),
     )
     op.create_table(
+        "public_holiday_cache",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("region_codes", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("local_name", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_public_holiday_cache")),
+    )
+    op.create_index(
+        op.f("ix_public_holiday_cache_country_code_date"),
+        "public_holiday_cache",
+        ["country_code", "date"],
+        unique=False,
+    )
+    op.create_table(
         "store_transactions",
         sa.Column("provider_ref", sa.Text(), nullable=False),
         sa.Column("is_refunded", sa.Boolean(), nullable=False),
@@ -218,9 +235,7 @@ def upgrade() -> None:
         sa.Column(
             "first_date",
             sa.Date(),
-            sa.Computed(
-                "COALESCE(start_date, (start_at AT TIME ZONE 'UTC')::date)",
-            ),
+            sa.Computed("COALESCE(start_date, (start_at AT TIME ZONE 'UTC')::date)", persisted=True),
             nullable=False,
         ),
         sa.Column(
@@ -228,6 +243,7 @@ def upgrade() -> None:
             sa.Date(),
             sa.Computed(
                 "CASE WHEN repeat = 'weekly' THEN COALESCE(repeat_until + 7, '9999-12-31') ELSE COALESCE(end_date, (end_at AT TIME ZONE 'UTC')::date) END",
+                persisted=True,
             ),
             nullable=False,
         ),
@@ -503,6 +519,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
         sa.UniqueConstraint("family_id", "pair_user_ids", name=op.f("uq_threads_family_id_pair_user_ids")),
     )
+    op.create_table(
+        "calendar_feeds",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["families.id"], name=op.f("fk_calendar_feeds_family_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_calendar_feeds_membership_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("membership_id", name=op.f("pk_calendar_feeds")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_calendar_feeds_token_hash")),
+    )
+    op.create_index(op.f("ix_calendar_feeds_family_id"), "calendar_feeds", ["family_id"], unique=False)
     op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),

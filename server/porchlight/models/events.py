@@ -55,11 +55,14 @@ class Event(Record):
 
     # Bounds of all regular occurrences, for range queries. A UTC date is within one day of any local date, and an
     # occurrence of a series lasts at most 7 days.
-    first_date: Mapped[date] = mapped_column(Computed("COALESCE(start_date, (start_at AT TIME ZONE 'UTC')::date)"))
+    first_date: Mapped[date] = mapped_column(
+        Computed("COALESCE(start_date, (start_at AT TIME ZONE 'UTC')::date)", persisted=True)
+    )
     last_date: Mapped[date] = mapped_column(
         Computed(
             "CASE WHEN repeat = 'weekly' THEN COALESCE(repeat_until + 7, '9999-12-31') "
-            "ELSE COALESCE(end_date, (end_at AT TIME ZONE 'UTC')::date) END"
+            "ELSE COALESCE(end_date, (end_at AT TIME ZONE 'UTC')::date) END",
+            persisted=True,
         )
     )
 

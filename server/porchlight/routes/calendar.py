@@ -1,0 +1,21 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from porchlight.routes.calendar_access import CalendarViewer
+from porchlight.routes.dependencies import ReadConnection
+from porchlight.schemas.calendar import CalendarRead
+from porchlight.schemas.fields import CalendarDate
+from porchlight.services import calendar
+
+router = APIRouter(prefix="/calendar", tags=["calendar"])
+
+
+@router.get("")
+async def get_calendar(
+    start_date: Annotated[CalendarDate, Query(alias="startDate")],
+    end_date: Annotated[CalendarDate, Query(alias="endDate")],
+    member: CalendarViewer,
+    connection: ReadConnection,
+) -> CalendarRead:
+    return await calendar.get_calendar(connection, member, start_date=start_date, end_date=end_date)
