@@ -62,6 +62,13 @@ async def test_deleted_child_has_no_nights(owner_client, child):
     assert await get_home_letters(owner_client, child, "2027-03-01", "2027-03-14") == ""
 
 
+async def test_swap_of_the_night_before_the_range_causes_a_handover_on_its_first_date(owner_client, child):
+    await submit_request(owner_client, build_pattern_body(child))
+    await submit_request(owner_client, build_swap_body(child, nights=[{"date": "2027-03-03", "home": "B"}]))
+
+    assert await list_handovers(owner_client, "2027-03-04", "2027-03-04") == [("2027-03-04T17:30:00Z", None, "A")]
+
+
 async def test_approved_swap_stores_the_nights_that_it_replaced(owner_client, coparent_client, child):
     await agree_request(owner_client, coparent_client, build_pattern_body(child))
 
