@@ -18,4 +18,4 @@ EXPOSE 8000
 HEALTHCHECK --start-period=20s CMD ["python", "-c", "import urllib.request; urllib.request.urlopen('http://127.0.0.1:8000/health/ready')"]
 
 # The keep-alive timeout exceeds Caddy's 2 minutes, so the proxy never reuses a connection that the server is closing.
-CMD ["uvicorn", "porchlight.main:app", "--timeout-graceful-shutdown", "25", "--timeout-keep-alive", "130", "--ws-max-size", "1048576", "--no-access-log", "--no-server-header"]
+CMD ["uvicorn", "porchlight.main:app", "--timeout-graceful-shutdown", "25", "--timeout-keep-alive", "130", "--ws-max-size", "262144", "--ws-per-message-deflate", "false", "--no-access-log", "--no-server-header"]
