@@ -1,6 +1,7 @@
 import asyncio
 import json
 import re
+from urllib.parse import urlsplit
 
 import pytest
 from sqlalchemy import make_url
@@ -11,7 +12,7 @@ from tests.support.certificates import AppStoreSigner
 from tests.support.polling import wait_until
 from tests.support.production import run_production_server, run_smtp_server
 from tests.support.purchases import submit_receipt
-from tests.support.records import generate_id, get_error
+from tests.support.records import create_record, generate_id, get_error
 
 FAMILY = {
     "name": "The Harpers",
@@ -99,6 +100,21 @@ async def test_log_entry_has_the_request_id_and_route_template(server, client):
     entry = await wait_until(lambda: server.find_log_entry(response))
 
     assert (entry["method"], entry["route"], entry["status"]) == ("GET", "/children/{child_id}", 401)
+
+
+async def test_log_holds_no_credential_or_family_content(server, client, owner_credentials):
+    await create_record(client, "/children", name="Mia")
+    await client.post("/auth/request-code", json={"email": "busy@example.com"})
+    feed_path = urlsplit((await client.post("/calendar-feed")).json()["url"]).path
+    await client.get(feed_path)
+    response = await client.get(f"{feed_path}/unknown", params={"query": "Mia"})
+    await wait_until(lambda: server.find_log_entry(response))
+
+    log = server.log_path.read_text()
+
+    feed_token = max(feed_path.removesuffix(".ics").split("/"), key=len)
+    private_values = [*owner_credentials, feed_token, "busy@example.com", "Mia", FAMILY["name"]]
+    assert [value for value in private_values if re.search(rf"(?<![\w.]){re.escape(value)}\b", log)] == []
 
 
 async def test_forwarded_address_counts_from_the_trusted_proxy(server, client):
