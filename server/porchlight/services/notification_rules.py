@@ -32,7 +32,6 @@ def classify_change(record_type: str, action: AuditAction, changes: Mapping[str,
             return NotificationKind.CALENDAR
         case "timeline_entry", AuditAction.CREATED:
             return NotificationKind.TIMELINE
-        # So has the settlement that marks expenses as settled.
-        case "expense" | "settlement", _ if "settled" not in changes:
+        case "expense" | "settlement", _:
             return NotificationKind.EXPENSES
     return None

@@ -7,9 +7,11 @@ from porchlight.jobs.runner import run_job
 from porchlight.schemas.notifications import NotificationPreferences
 from porchlight.services.notification_preferences import is_in_quiet_hours
 from tests.support.clock import advance_clock
+from tests.support.expenses import create_expense
 from tests.support.messages import list_pushes, send_message
 from tests.support.notifications import ALWAYS_QUIET, get_summary, list_titles, set_preferences, share_update
-from tests.support.records import generate_id, get_error, list_items, patch_record
+from tests.support.records import create_record, generate_id, get_error, list_items, patch_record
+from tests.support.requests import agree_request, build_holiday_body, submit_request
 
 
 async def test_lock_screen_text_is_neutral_by_default(gateways, owner_client, coparent_client, pair_thread):
@@ -165,3 +167,35 @@ async def test_old_notifications_are_purged(job_context, owner_client, coparent_
         await run_job(purge_notifications.job, job_context)
 
     assert await list_titles(coparent_client) == []
+
+
+async def test_request_notifies_the_other_parent_and_no_guardian(owner_client, coparent_client, guardian_client, child):
+    await submit_request(coparent_client, build_holiday_body(child))
+
+    assert [await list_titles(client) for client in (owner_client, guardian_client)] == [["Sam sent a request"], []]
+
+
+async def test_approval_notifies_once_although_it_creates_an_event(owner_client, coparent_client, child):
+    await agree_request(coparent_client, owner_client, build_holiday_body(child))
+
+    assert await list_titles(coparent_client) == ["Alex approved a request"]
+
+
+async def test_answering_a_request_marks_its_notification_seen(owner_client, coparent_client, child):
+    await agree_request(coparent_client, owner_client, build_holiday_body(child))
+
+    assert (await get_summary(owner_client))["unseenCount"] == 0
+
+
+async def test_expense_notifies_the_other_parent(owner_client, coparent_client):
+    await create_expense(owner_client)
+
+    assert await list_titles(coparent_client) == ["Alex added an expense"]
+
+
+async def test_event_notifies_a_guardian(owner_client, guardian_client):
+    await create_record(
+        owner_client, "/events", title="Swimming", allDay=True, startDate="2027-03-01", endDate="2027-03-01"
+    )
+
+    assert await list_titles(guardian_client) == ["Alex added an event"]
