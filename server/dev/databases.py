@@ -35,7 +35,7 @@ async def recreate_test_database(database_url: str, *, suffix: str) -> str:
     name = f"{url.database}_test_{suffix}"
     async with connect_to_maintenance_database(database_url) as connection:
         quoted_name = connection.dialect.identifier_preparer.quote(name)
-        await connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
+        await connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name}")
     test_database_url = url.set(database=name).render_as_string(hide_password=False)
     await prepare_database(test_database_url)
     return test_database_url

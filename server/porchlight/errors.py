@@ -1,5 +1,6 @@
 """Errors that services raise. `routes.error_handlers` turns them into responses."""
 
+from datetime import datetime
 from typing import Any
 
 
@@ -13,6 +14,7 @@ class ApiError(Exception):
         self.headers: dict[str, str] = {}
         self.fields: dict[str, str] | None = None
         self.current_values: dict[str, Any] | None = None
+        self.updated_at: datetime | None = None
 
 
 class BadRequestError(ApiError):
@@ -60,9 +62,10 @@ class ConflictError(ApiError):
 
 
 class StaleWriteError(ConflictError):
-    def __init__(self, current_values: dict[str, Any]) -> None:
+    def __init__(self, current_values: dict[str, Any], *, updated_at: datetime) -> None:
         super().__init__("stale_write", f"An edit with a later updatedAt changed: {', '.join(current_values)}.")
         self.current_values = current_values
+        self.updated_at = updated_at
 
 
 class FileTooLargeError(ApiError):

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 
 from pydantic import ConfigDict, Field
@@ -14,3 +15,4 @@ class ErrorRead(Schema):
     current_values: dict[str, Any] | None = Field(
         default=None, description="With `stale_write`: the stored value of each conflicting field."
     )
+    updated_at: datetime | None = Field(default=None, description="With `stale_write`: the time of the latest edit.")

@@ -23,13 +23,12 @@ async def reject_stale_write(
     session: AsyncSession, *, record_id: UUID, edited_at: datetime, current_values: Mapping[str, Any]
 ) -> None:
     """Raise StaleWriteError if an edit later than `edited_at` changed an attribute named in `current_values`."""
-    later_fields = set(
-        await session.scalars(
-            select(func.jsonb_object_keys(AuditEntry.changes)).where(
-                AuditEntry.record_id == record_id, AuditEntry.edited_at > edited_at
-            )
-        )
+    query = select(func.jsonb_object_keys(AuditEntry.changes), AuditEntry.edited_at).where(
+        AuditEntry.record_id == record_id, AuditEntry.edited_at > edited_at
     )
+    later_edits = (await session.execute(query)).all()
+    later_fields = {field for field, _ in later_edits}
     conflicts = {to_camel(name): value for name, value in current_values.items() if to_camel(name) in later_fields}
     if conflicts:
-        raise StaleWriteError(to_jsonable_python(conflicts))
+        latest_edit_time = max(edit_time for _, edit_time in later_edits if edit_time)
+        raise StaleWriteError(to_jsonable_python(conflicts), updated_at=latest_edit_time)
