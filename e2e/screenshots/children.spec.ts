@@ -1,0 +1,46 @@
+import { addCoparent, createOwner, createRecord, patchRecord, signInDemoUser } from '../../mobile/test/testApi'
+import { fillField, findText, openTab, pressButton } from '../support/actions'
+import { test } from '../support/fixtures'
+import { captureScreen } from '../support/screenshots'
+
+test('family and child profile', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('alex'))
+  await openTab(page, 'Family')
+  await captureScreen(page, 'family', { isMainScreen: true })
+  await pressButton(page, /^Mia/)
+  await captureScreen(page, 'child-profile', { isMainScreen: true })
+  await pressButton(page, 'Edit profile')
+  await captureScreen(page, 'child-form', { isMainScreen: true })
+  await fillField(page, 'Name', '')
+  await pressButton(page, 'Save')
+  await captureScreen(page, 'child-form-invalid')
+  await pressButton(page, 'Cancel')
+  await captureScreen(page, 'child-form-discard')
+})
+
+test('new family', async ({ openApp }) => {
+  const page = await openApp(await createOwner())
+  await findText(page, 'Welcome, Alex').waitFor()
+  await captureScreen(page, 'today-first-run', { isMainScreen: true })
+  await openTab(page, 'Family')
+  await captureScreen(page, 'family-empty')
+})
+
+test('offline edit that conflicts', async ({ openApp }) => {
+  const owner = await createOwner()
+  const coparent = await addCoparent(owner)
+  const child = await createRecord(owner, '/children', { name: 'Mia' })
+  const page = await openApp(owner)
+  await openTab(page, 'Family')
+  await pressButton(page, /^Mia/)
+  await page.context().setOffline(true)
+  await pressButton(page, 'Edit profile')
+  await fillField(page, 'School', 'Oakfield Primary')
+  await pressButton(page, 'Save')
+  await captureScreen(page, 'child-profile-pending')
+
+  await patchRecord(coparent, `/children/${child.id}`, { school: 'Hillside Juniors' })
+  await page.context().setOffline(false)
+  await pressButton(page, "1 change wasn't sent")
+  await captureScreen(page, 'not-sent', { isMainScreen: true })
+})

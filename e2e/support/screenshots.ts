@@ -1,0 +1,37 @@
+import AxeBuilder from '@axe-core/playwright'
+import { expect, type Page } from '@playwright/test'
+
+const SETTLE_TIME_MS = 400
+const SMALL_VIEWPORT = { width: 320, height: 568 }
+
+// On a phone the system scrolls these views without a keyboard, and the app has no web document to title.
+const INAPPLICABLE_RULES = ['scrollable-region-focusable', 'document-title']
+
+async function saveScreenshot(page: Page, fileName: string) {
+  await page.waitForTimeout(SETTLE_TIME_MS)
+  await page.screenshot({ path: `screenshots/${fileName}.png` })
+}
+
+async function checkAccessibility(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page }).disableRules(INAPPLICABLE_RULES).analyze()
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))
+  expect.soft(seriousViolations, `axe on ${name}`).toEqual([])
+}
+
+/** Saves the screen in both themes, and checks it with axe. A main screen is also saved on a small phone. */
+export async function captureScreen(page: Page, name: string, { isMainScreen = false } = {}) {
+  await page.emulateMedia({ colorScheme: 'dark' })
+  await saveScreenshot(page, `${name}.dark`)
+  await page.emulateMedia({ colorScheme: 'light' })
+  await saveScreenshot(page, `${name}.light`)
+  await checkAccessibility(page, name)
+
+  if (isMainScreen) {
+    const viewport = page.viewportSize()!
+    await page.setViewportSize(SMALL_VIEWPORT)
+    await saveScreenshot(page, `${name}.small`)
+    await page.setViewportSize(viewport)
+  }
+}

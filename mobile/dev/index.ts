@@ -1,0 +1,17 @@
+import Constants from 'expo-constants'
+import { Platform } from 'react-native'
+
+import { registerApp } from '../registerApp'
+import { createBrowserServices } from './browserServices'
+import { createDeviceServices } from '@/services/createDeviceServices'
+import type { Services } from '@/services/types'
+
+const API_PORT = 8000
+
+function createPhoneServices(): Services {
+  // The API runs on the computer that serves the bundle.
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`)
+  return createDeviceServices(`http://${hostname}:${API_PORT}`)
+}
+
+registerApp(Platform.OS === 'web' ? createBrowserServices(API_PORT) : createPhoneServices())

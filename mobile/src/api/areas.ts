@@ -1,0 +1,3 @@
+import type { PermissionsRead } from './schema'
+
+export type Area = keyof PermissionsRead

@@ -1,0 +1,99 @@
+import { createContext, useMemo, useRef, useState, type PropsWithChildren } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+
+import { Button } from './Button'
+import type { IconName } from './Icon'
+import { Sheet } from './Sheet'
+import { Text } from './Text'
+import { useRequiredContext } from '@/hooks/useRequiredContext'
+
+interface DialogText {
+  title: string
+  message?: string
+  cancelLabel?: string
+}
+
+interface DialogOption<Value> {
+  value: Value
+  label: string
+  icon?: IconName
+  isDestructive?: boolean
+}
+
+interface Dialogs {
+  /** Resolves to the chosen value, or undefined if cancelled, once the dialog has left the screen. */
+  chooseOption<Value>(request: DialogText & { options: DialogOption<Value>[] }): Promise<Value | undefined>
+  confirmAction(request: DialogText & { confirmLabel: string; isDestructive?: boolean }): Promise<boolean>
+}
+
+type DialogRequest = DialogText & { options: DialogOption<unknown>[]; resolve(value: unknown): void }
+
+const DialogContext = createContext<Dialogs | null>(null)
+
+export function useDialogs(): Dialogs {
+  return useRequiredContext(DialogContext, 'DialogContext')
+}
+
+/** The navigator gives each screen its own provider, because iOS presents a modal from the screen that holds it. */
+export function DialogProvider({ children }: PropsWithChildren) {
+  const [request, setRequest] = useState<DialogRequest | null>(null)
+
+  const dialogs = useMemo<Dialogs>(() => {
+    const chooseOption: Dialogs['chooseOption'] = (details) =>
+      new Promise((resolve) => {
+        Keyboard.dismiss()
+        setRequest({ ...details, resolve } as DialogRequest)
+      })
+    return {
+      chooseOption,
+      confirmAction: async ({ confirmLabel, isDestructive, ...text }) =>
+        (await chooseOption({ ...text, options: [{ value: true, label: confirmLabel, isDestructive }] })) ?? false,
+    }
+  }, [])
+
+  function finishRequest(value: unknown): void {
+    setRequest(null)
+    request?.resolve(value)
+  }
+
+  return (
+    <DialogContext value={dialogs}>
+      {children}
+      {request && <DialogSheet request={request} onFinish={finishRequest} />}
+    </DialogContext>
+  )
+}
+
+function DialogSheet({ request, onFinish }: { request: DialogRequest; onFinish(value: unknown): void }) {
+  const { t } = useTranslation()
+  const [isVisible, setIsVisible] = useState(true)
+  const chosenValue = useRef<unknown>(undefined)
+  const defaultVariant = request.options.length === 1 ? 'primary' : 'secondary'
+
+  function close(value?: unknown): void {
+    if (isVisible) chosenValue.current = value
+    setIsVisible(false)
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={request.title}
+      onClose={() => close()}
+      onHidden={() => onFinish(chosenValue.current)}
+    >
+      {request.message ? <Text>{request.message}</Text> : null}
+      {request.options.map(({ value, label, icon, isDestructive }) => (
+        <Button
+          key={label}
+          label={label}
+          icon={icon}
+          variant={isDestructive ? 'danger' : defaultVariant}
+          onPress={() => close(value)}
+        />
+      ))}
+      <Button label={request.cancelLabel ?? t('common.cancel')} variant="plain" isCompact onPress={() => close()} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,58 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+
+import { Icon, type IconName } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+import { getErrorMessage } from '@/api/errors'
+import type { Tone } from '@/constants/colors'
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
+import { useColors } from '@/hooks/useColors'
+
+interface NoticeProps {
+  message: string
+  tone?: Tone
+  icon?: IconName
+  onPress?(): void
+}
+
+export function Notice({ message, tone = 'warning', icon = 'info', onPress }: NoticeProps) {
+  const style = [styles.notice, { backgroundColor: useColors()[`${tone}Tint`] }]
+  const content = (
+    <>
+      <Icon name={icon} size={18} color={tone} />
+      <Text variant="label" color={tone} style={styles.message}>
+        {message}
+      </Text>
+      {onPress && <Icon name="chevron-right" size={18} color={tone} />}
+    </>
+  )
+  if (!onPress) return <View style={style}>{content}</View>
+  return (
+    <Touchable onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  )
+}
+
+/** Shows and announces the calm message for `error`. Without an error it renders nothing. */
+export function ErrorNotice({ error }: { error: unknown }) {
+  const message = error ? getErrorMessage(error) : null
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+  return message ? <Notice message={message} icon="alert-circle" /> : null
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1 },
+})

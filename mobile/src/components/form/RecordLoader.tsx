@@ -1,0 +1,29 @@
+import { useState, type ReactNode } from 'react'
+
+import { QueryContent } from '../QueryContent'
+import { Screen } from '../Screen'
+import { ScreenHeader } from '../ScreenHeader'
+import { ScreenScrollView } from '../ScreenScrollView'
+import type { Loadable } from '@/sync/useOverlaidList'
+
+interface RecordLoaderProps<Item> {
+  query: Loadable<Item | null>
+  children(record: Item): ReactNode
+}
+
+/**
+ * Gives an edit form the first version of its record that loads, and keeps it. A save is compared with that
+ * version, so it never reverts a field that someone else changed while the form was open.
+ */
+export function RecordLoader<Item>({ query, children }: RecordLoaderProps<Item>) {
+  const [record, setRecord] = useState(query.data)
+  if (!record && query.data) setRecord(query.data)
+  if (record) return children(record)
+  return (
+    <Screen header={<ScreenHeader />}>
+      <ScreenScrollView>
+        <QueryContent query={query}>{() => null}</QueryContent>
+      </ScreenScrollView>
+    </Screen>
+  )
+}

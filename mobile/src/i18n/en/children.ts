@@ -1,0 +1,27 @@
+export const children = {
+  add: 'Add a child',
+  addFirst: 'Add your first child',
+  editTitle: 'Edit profile',
+  emptyTitle: 'No children yet',
+  emptyMessage: 'Keep their school, sizes and allergies where both homes can find them.',
+  nameRequired: "Please add your child's name.",
+  livesInBoth: 'Lives in both homes',
+  livesAt: 'Lives at {{home}}',
+  ageInYears_one: '1 year old',
+  ageInYears_other: '{{count}} years old',
+  ageInMonths_zero: 'Newborn',
+  ageInMonths_one: '1 month old',
+  ageInMonths_other: '{{count}} months old',
+  placeholders: {
+    allergies: 'What to avoid, and what to do',
+    medication: 'What, how much and when',
+    clothingSizes: 'Clothes and shoes',
+    notes: 'Routines, favourites, anything that helps',
+  },
+  emergency: 'In an emergency',
+  addDetails: 'Add school, sizes and allergies',
+  profileOf: "{{name}}'s profile",
+  deleteChild: 'Delete profile',
+  deleteMessage:
+    "{{name}}'s profile, timeline and wishlist will be hidden for everyone. Shared expenses and the balance stay as they are. You can restore everything for 30 days.",
+} as const

@@ -1,0 +1,37 @@
+/** Keyed by the API's error codes, and by those that the app raises itself. */
+export const errors = {
+  unexpected: 'Something went wrong on our side. Please try again.',
+  network_error: "We can't reach Porchlight just now. Check your connection and try again.",
+  storage_failed: "Your phone couldn't store this. Free up some space and try again.",
+  database_unavailable: 'Porchlight is busy just now. Please try again in a moment.',
+  rate_limited: "That's a few tries in a row. Please try again a little later.",
+  unauthenticated: 'Please sign in again.',
+  invalid_input: "Something here can't be saved as it is. Please check the details.",
+  not_found: 'This has been deleted or is no longer shared with you.',
+  area_access_denied: 'This area is no longer shared with you.',
+  action_forbidden: "Your access doesn't include this change.",
+  membership_required: "You're no longer a member of this family.",
+  stale_write: 'This was changed on another phone after your edit.',
+
+  invalid_credentials: "That doesn't match. Please check it and try again.",
+  mail_unavailable: "We couldn't send the email just now. Please try again in a moment.",
+
+  invalid_invite: "That code isn't working. Check it, or ask for a new one.",
+  membership_exists: 'You already belong to a family.',
+  family_locked: 'Unlock your family to send invites.',
+  coparent_exists: 'This family already has a co-parent or an open co-parent invite.',
+  guardian_limit_reached: 'This family already has 4 trusted guardians.',
+  owner_cannot_leave: "The family's owner can't leave while there are other members.",
+
+  already_unlocked: 'Your family is already unlocked.',
+  receipt_in_use: 'This purchase already unlocks another family.',
+  invalid_receipt: "The store couldn't confirm this purchase.",
+
+  status_changed: 'This request has already been answered or withdrawn.',
+
+  file_too_large: 'This file is larger than 20 MB. Please choose a smaller one.',
+  unsupported_file_type: 'Please choose a PDF, JPG, PNG or HEIC file.',
+
+  expense_settled: 'This expense is settled. Undo the settlement to change it.',
+  settlement_changed: 'The expenses have changed since you confirmed. Please check the new amount.',
+} as const

@@ -1,0 +1,9 @@
+import { listPermittedScreens } from './familyScreens'
+import { MainTabs } from './MainTabs'
+import { StackNavigator } from './StackNavigator'
+import { usePermissions } from '@/hooks/usePermissions'
+
+export function FamilyNavigator() {
+  const screens = listPermittedScreens(usePermissions())
+  return <StackNavigator screens={[{ name: 'Tabs', component: MainTabs }, ...screens]} />
+}

@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '@/navigation/screenDefinition'
+
+export type AccountRoutes = {
+  Account: undefined
+}
+
+export const accountScreens: ScreenDefinition[] = []

@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '@/navigation/screenDefinition'
+
+export type AuthRoutes = {
+  SignIn: undefined
+}
+
+export const authScreens: ScreenDefinition[] = []

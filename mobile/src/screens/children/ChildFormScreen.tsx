@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next'
+
+import { childFormSchema, getChildFormDefaults } from './childForm'
+import { useChildren, useChildWriter } from '@/api/children'
+import type { ChildRead } from '@/api/schema'
+import { ChoiceField } from '@/components/form/ChoiceField'
+import { DateField } from '@/components/form/DateField'
+import { FormScreen } from '@/components/form/FormScreen'
+import { RecordLoader } from '@/components/form/RecordLoader'
+import { TextField } from '@/components/form/TextField'
+import { useZodForm } from '@/components/form/useZodForm'
+import { useHomes } from '@/hooks/useHomes'
+import type { ScreenProps } from '@/navigation/routes'
+import { selectRecord } from '@/sync/useOverlaidList'
+import { getToday } from '@/utils/dates'
+
+export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
+  const query = selectRecord(useChildren(), route.params?.childId)
+  if (!route.params) return <ChildForm />
+  return <RecordLoader query={query}>{(child) => <ChildForm child={child} />}</RecordLoader>
+}
+
+function ChildForm({ child }: { child?: ChildRead }) {
+  const { t } = useTranslation()
+  const homes = useHomes()
+  const { createRecord, updateRecord } = useChildWriter()
+  const form = useZodForm(childFormSchema, getChildFormDefaults(child))
+  const { control, setFocus } = form
+
+  return (
+    <FormScreen
+      title={child ? t('children.editTitle') : t('children.add')}
+      form={form}
+      onSubmit={(values) => (child ? updateRecord(child, values) : createRecord(values))}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!child}
+        returnKeyType="done"
+      />
+      <DateField
+        control={control}
+        name="birthDate"
+        label={t('fields.birthDate')}
+        dateStyle="full"
+        maximumDate={getToday()}
+        isOptional
+      />
+      <ChoiceField
+        control={control}
+        name="primaryHome"
+        label={t('fields.primaryHome')}
+        options={[
+          { value: 'both', label: t('fieldValues.both') },
+          { value: 'A', label: homes.A.label },
+          { value: 'B', label: homes.B.label },
+        ]}
+      />
+      <TextField
+        control={control}
+        name="allergies"
+        label={t('fields.allergies')}
+        placeholder={t('children.placeholders.allergies')}
+        onNext={() => setFocus('medication')}
+      />
+      <TextField
+        control={control}
+        name="medication"
+        label={t('fields.medication')}
+        placeholder={t('children.placeholders.medication')}
+        onNext={() => setFocus('school')}
+      />
+      <TextField
+        control={control}
+        name="school"
+        label={t('fields.school')}
+        autoCapitalize="words"
+        onNext={() => setFocus('clothingSizes')}
+      />
+      <TextField
+        control={control}
+        name="clothingSizes"
+        label={t('fields.clothingSizes')}
+        placeholder={t('children.placeholders.clothingSizes')}
+        onNext={() => setFocus('notes')}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('fields.notes')}
+        placeholder={t('children.placeholders.notes')}
+        multiline
+      />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '@/navigation/screenDefinition'
+
+export type FamilySettingsRoutes = {
+  FamilySettings: undefined
+}
+
+export const familySettingsScreens: ScreenDefinition[] = []

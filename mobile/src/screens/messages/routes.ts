@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '@/navigation/screenDefinition'
+
+export type MessageRoutes = {
+  Chat: { threadId: string }
+}
+
+export const messageScreens: ScreenDefinition[] = []

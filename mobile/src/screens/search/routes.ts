@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '@/navigation/screenDefinition'
+
+export type SearchRoutes = {
+  Search: undefined
+}
+
+export const searchScreens: ScreenDefinition[] = []

@@ -1,0 +1,70 @@
+import { AppState } from 'react-native'
+
+import type { Account } from './account'
+import { getQueueKeyPrefix } from './localData'
+import { ScopeRefresher } from './ScopeRefresher'
+import { sendJsonWrite } from './sendJsonWrite'
+import type { QueuedWrite, WriteChannel } from './types'
+import { WriteQueue } from './WriteQueue'
+import { WriteSender } from './WriteSender'
+import { subscribeToReconnect } from '@/stores/connectivity'
+
+/** Everything that belongs to one membership. It is discarded when the membership ends. */
+export interface Membership {
+  membershipId: string
+  account: Account
+  queue: WriteQueue
+  refresher: ScopeRefresher
+}
+
+interface ChannelHandler {
+  sendWrite(membership: Membership, write: QueuedWrite): Promise<unknown>
+  /** Brings the cache up to date with the outcome of `write` and removes it from the queue if acknowledged. */
+  settleWrite(membership: Membership, write: QueuedWrite): Promise<void>
+}
+
+const recordHandler: ChannelHandler = {
+  sendWrite: sendJsonWrite,
+  settleWrite: ({ refresher }, write) => refresher.refreshScope(write.scope),
+}
+
+const CHANNEL_HANDLERS: Record<WriteChannel, ChannelHandler> = {
+  record: recordHandler,
+  upload: recordHandler,
+  message: recordHandler,
+}
+
+export function createMembership(account: Account, membershipId: string): Membership {
+  const queue = new WriteQueue({
+    storage: account.services.keyValueStorage,
+    keyPrefix: getQueueKeyPrefix(account.userId, membershipId),
+    userId: account.userId,
+  })
+  return { membershipId, account, queue, refresher: new ScopeRefresher(account, queue) }
+}
+
+/** Starts sending and refreshing. The queue must be loaded. Returns the function that stops both. */
+export function startMembership(membership: Membership): () => void {
+  const { account, queue, refresher } = membership
+  const sender = new WriteSender({
+    queue,
+    connectivity: account.connectivity,
+    sendWrite: (write) => CHANNEL_HANDLERS[write.channel].sendWrite(membership, write),
+    onSettled: (write) => void CHANNEL_HANDLERS[write.channel].settleWrite(membership, write),
+  })
+  const stopSender = sender.start()
+
+  const refreshAll = () => void refresher.refreshAll()
+  const unsubscribeFromReconnect = subscribeToReconnect(account.connectivity, refreshAll)
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') refreshAll()
+    else void account.cache.save()
+  })
+  refreshAll()
+
+  return () => {
+    stopSender()
+    unsubscribeFromReconnect()
+    appStateSubscription.remove()
+  }
+}

@@ -1,0 +1,12 @@
+import type { QueryClient } from '@tanstack/react-query'
+
+import { childrenQuery } from '@/api/children'
+import type { Scope } from '@/api/queries'
+import type { FamilyRead } from '@/api/schema'
+
+type FetchOfflineQueries = (queryClient: QueryClient, family: FamilyRead) => Promise<unknown>
+
+/** The queries that are kept current even while no screen shows them, so that every module opens offline. */
+export const offlineQueriesByScope: Partial<Record<Scope, FetchOfflineQueries>> = {
+  children: (queryClient) => queryClient.fetchQuery(childrenQuery),
+}

@@ -1,0 +1,54 @@
+import type { QueuedWrite, Synced } from './types'
+
+export interface OverlayRules<Item> {
+  /** Returns the record that a queued `create` will produce. */
+  buildRecord(write: QueuedWrite): Item
+  /** Applies an action other than `create` and `delete`. By default the body's fields replace the record's. */
+  applyAction?(record: Item, write: QueuedWrite): Item
+}
+
+/** A `buildRecord` for types whose create body holds every field that the server does not assign. */
+export function buildQueuedRecord<Item>(write: QueuedWrite): Item {
+  return { ...write.body, createdBy: write.userId, createdAt: write.queuedAt, updatedAt: write.queuedAt } as Item
+}
+
+/** Whether `write` failed because someone else's change came first. The stored version then stays on screen. */
+export function hasConflict(write: QueuedWrite): boolean {
+  return write.failure?.code === 'stale_write' || write.failure?.code === 'status_changed'
+}
+
+/**
+ * Returns `records` as they will be after `writes`, with new records last. Applying a write that `records`
+ * already reflects changes nothing. A record without writes keeps its identity, so its row does not render again.
+ */
+export function applyWrites<Item extends { id: string }>(
+  records: Item[],
+  writes: QueuedWrite[],
+  rules: OverlayRules<Item>
+): Synced<Item>[] {
+  if (writes.length === 0) return records
+  const recordsById = new Map<string, Synced<Item>>(records.map((record) => [record.id, record]))
+  for (const write of writes) {
+    const record = applyWrite(recordsById.get(write.recordId), write, rules)
+    if (record) recordsById.set(write.recordId, record)
+    else recordsById.delete(write.recordId)
+  }
+  return [...recordsById.values()]
+}
+
+function applyWrite<Item>(
+  record: Synced<Item> | undefined,
+  write: QueuedWrite,
+  rules: OverlayRules<Item>
+): Synced<Item> | undefined {
+  const markRecord = (item: Item): Synced<Item> => {
+    if (write.status === 'acknowledged') return item as Synced<Item>
+    return { ...item, syncStatus: record?.syncStatus === 'failed' ? 'failed' : write.status }
+  }
+
+  if (write.action === 'create') return markRecord(record ?? rules.buildRecord(write))
+  if (!record) return undefined
+  if (write.action === 'delete') return write.status === 'failed' ? markRecord(record) : undefined
+  if (hasConflict(write)) return markRecord(record)
+  return markRecord(rules.applyAction ? rules.applyAction(record, write) : { ...record, ...write.body })
+}
