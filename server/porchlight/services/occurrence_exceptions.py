@@ -129,7 +129,7 @@ def reject_stale_overrides(exception: OccurrenceException, *, names: set[str], e
         if name in names and datetime.fromisoformat(edit_time) > edited_at
     }
     if conflicts:
-        raise StaleWriteError(conflicts)
+        raise StaleWriteError(conflicts, updated_at=max(map(datetime.fromisoformat, exception.edit_times.values())))
 
 
 async def save_exception(
