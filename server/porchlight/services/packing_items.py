@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from porchlight.clock import get_current_date, get_current_time
 from porchlight.database import Executor
+from porchlight.errors import StaleWriteError
 from porchlight.models.packing_items import PackingItem
 from porchlight.permissions import Member
 from porchlight.schemas.base import Page
@@ -80,7 +81,14 @@ async def update_item(
     elif not is_packed and values.get("is_regular") is False:
         # A `packed_at` of an earlier handover would remove the item from the list.
         values["packed_at"] = None
-    await records.update_record(session, member, item, values=values, edited_at=body.updated_at)
+    try:
+        await records.update_record(session, member, item, values=values, edited_at=body.updated_at)
+    except StaleWriteError as error:
+        # Clients know the column `packed_at` as the field `isPacked`.
+        if error.current_values is not None and "packedAt" in error.current_values:
+            del error.current_values["packedAt"]
+            error.current_values["isPacked"] = was_packed
+        raise
     await session.flush()
     return await read_item(await session.connection(), member, item_id=item_id, period=period)
 

@@ -94,6 +94,14 @@ async def test_packing_an_item_twice_is_no_conflict(owner_client, coparent_clien
     assert response.status_code == 200
 
 
+async def test_stale_write_reports_the_current_packed_flag(owner_client, coparent_client):
+    item = await create_packed_item(owner_client)
+
+    response = await patch_item(coparent_client, item, isPacked=False, updatedAt=format_instant(minutes=-5))
+
+    assert (response.status_code, response.json()["currentValues"]) == (409, {"isPacked": True})
+
+
 async def test_guardian_with_edit_level_packs_another_authors_item(users, owner_client):
     item = await create_record(owner_client, "/packing-items", name="Rabbit")
 

@@ -7,8 +7,9 @@ from zoneinfo import ZoneInfo
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from tests.support.calendar import get_calendar
 from tests.support.records import create_record
-from tests.support.requests import change_status, get_calendar, submit_request
+from tests.support.requests import change_status, submit_request
 
 # The range holds 29 February and the spring daylight saving change of each zone in TIME_ZONES.
 DATES = [date(2028, 2, 20) + timedelta(days=offset) for offset in range(45)]

@@ -1,12 +1,12 @@
 import pytest
 
+from tests.support.calendar import get_calendar
 from tests.support.records import generate_id, get_error, list_items
 from tests.support.requests import (
     TWO_TWO_THREE,
     agree_request,
     build_pattern_body,
     build_swap_body,
-    get_calendar,
     get_home_letters,
     submit_request,
 )

@@ -1,5 +1,6 @@
 """Creates holiday and schedule requests through the API."""
 
+from tests.support.calendar import get_calendar
 from tests.support.records import create_record
 
 WEEK_ON_WEEK_OFF = "AAAAAAABBBBBBB"
@@ -42,12 +43,6 @@ async def change_status(client, request, action, **body):
 
 async def agree_request(requester_client, responder_client, body):
     response = await change_status(responder_client, await submit_request(requester_client, body), "approve")
-    assert response.status_code == 200, response.text
-    return response.json()
-
-
-async def get_calendar(client, start_date, end_date):
-    response = await client.get("/calendar", params={"startDate": start_date, "endDate": end_date})
     assert response.status_code == 200, response.text
     return response.json()
 
