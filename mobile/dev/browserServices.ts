@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { BrowserDatePicker } from './BrowserDatePicker'
 import type { NetworkMonitor, Services } from '@/services/types'
+import { createFakeStore, type FakeOutcome } from '@test/fakeStore'
 
 const browserNetwork: NetworkMonitor = {
   subscribe(listener) {
@@ -22,6 +23,7 @@ export function createBrowserServices(apiPort: number): Services {
     cacheStorage: AsyncStorage,
     keyValueStorage: AsyncStorage,
     network: browserNetwork,
+    billing: createFakeStore((new URLSearchParams(location.search).get('store') ?? 'paid') as FakeOutcome),
     DatePicker: BrowserDatePicker,
   }
 }

@@ -5,13 +5,14 @@ import { registerApp } from '../registerApp'
 import { createBrowserServices } from './browserServices'
 import { createDeviceServices } from '@/services/createDeviceServices'
 import type { Services } from '@/services/types'
+import { createFakeStore } from '@test/fakeStore'
 
 const API_PORT = 8000
 
 function createPhoneServices(): Services {
   // The API runs on the computer that serves the bundle.
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`)
-  return createDeviceServices(`http://${hostname}:${API_PORT}`)
+  return { ...createDeviceServices(`http://${hostname}:${API_PORT}`), billing: createFakeStore() }
 }
 
 registerApp(Platform.OS === 'web' ? createBrowserServices(API_PORT) : createPhoneServices())

@@ -1,6 +1,7 @@
 import { parse } from 'date-fns'
 import { TextInput } from 'react-native'
 
+import { createFakeStore } from './fakeStore'
 import type { DatePickerProps, KeyValueStorage, NetworkMonitor } from '@/services/types'
 
 export function createMemoryStorage() {
@@ -49,6 +50,7 @@ export function createFakeServices() {
     cacheStorage: createMemoryStorage(),
     keyValueStorage: createMemoryStorage(),
     network: createFakeNetwork(),
+    billing: createFakeStore(),
     DatePicker: FakeDatePicker,
   }
 }

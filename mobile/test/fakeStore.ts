@@ -43,7 +43,8 @@ export function createFakeStore(initialOutcome: FakeOutcome = 'paid') {
       return [...transactions.values()]
     },
     listUnfinishedTransactions: async () => [...transactions.values()].filter(({ isFinished }) => !isFinished),
-    finishTransaction: async (transaction) => void transactions.set(transaction.id, { ...transaction, isFinished: true }),
+    finishTransaction: async (transaction) =>
+      void transactions.set(transaction.id, { ...transaction, isFinished: true }),
     subscribe(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)

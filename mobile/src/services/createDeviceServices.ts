@@ -4,6 +4,7 @@ import { cacheStorage } from './cacheStorage'
 import { DatePicker } from './DatePicker'
 import { network } from './network'
 import { secureStorage } from './secureStorage'
+import { storeBilling } from './storeBilling'
 import type { Services } from './types'
 
 export function createDeviceServices(apiBaseUrl: string): Services {
@@ -13,6 +14,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     cacheStorage,
     keyValueStorage: AsyncStorage,
     network,
+    billing: storeBilling,
     DatePicker,
   }
 }

@@ -26,6 +26,26 @@ export interface DatePickerProps {
   onCancel(): void
 }
 
+export interface StoreTransaction {
+  /** The `providerRef` of the purchase that the server records for it. */
+  id: string
+  platform: 'ios' | 'android'
+  receipt: string
+}
+
+/** The store's billing for the Family Setup Unlock. A call rejects if the store fails. */
+export interface StoreBilling {
+  getPrice(): Promise<string>
+  /** `pending` is a purchase that has no receipt yet. `subscribe` reports its completion. */
+  buy(): Promise<StoreTransaction | 'pending' | 'cancelled'>
+  /** Can ask the user to authenticate, so call it only on a tap. */
+  restore(): Promise<StoreTransaction[]>
+  listUnfinishedTransactions(): Promise<StoreTransaction[]>
+  finishTransaction(transaction: StoreTransaction): Promise<void>
+  /** Calls `listener` when a transaction changes outside `buy`. Returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void
+}
+
 /** Everything that touches the device. An entry point passes the implementations to `<App>`. */
 export interface Services {
   apiBaseUrl: string
@@ -36,5 +56,6 @@ export interface Services {
   /** Holds the write queue, drafts and preferences. Keys with account data start with `getAccountKeyPrefix`. */
   keyValueStorage: KeyValueStorage
   network: NetworkMonitor
+  billing: StoreBilling
   DatePicker: ComponentType<DatePickerProps>
 }

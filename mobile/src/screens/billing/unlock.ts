@@ -7,13 +7,7 @@ import type { Account } from '@/sync/account'
 
 /** `unconfirmed`: the store has a transaction on which the server has given no verdict yet. */
 export type UnlockOutcome =
-  | 'paid'
-  | 'pending'
-  | 'failed'
-  | 'cancelled'
-  | 'unconfirmed'
-  | 'nothingToRestore'
-  | 'storeUnavailable'
+  'paid' | 'pending' | 'failed' | 'cancelled' | 'unconfirmed' | 'nothingToRestore' | 'storeUnavailable'
 
 export async function buyUnlock(account: Account): Promise<UnlockOutcome> {
   // Nobody is charged while the server is unreachable, or after another phone has paid.
