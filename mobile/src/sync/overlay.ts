@@ -1,4 +1,4 @@
-import type { QueuedWrite, Synced } from './types'
+import type { QueuedWrite, Synced, SyncStatus } from './types'
 
 export interface OverlayRules<Item> {
   /** Returns the record that a queued `create` will produce. */
@@ -36,15 +36,22 @@ export function applyWrites<Item extends { id: string }>(
   return [...recordsById.values()]
 }
 
+/** A failed write stays visible on its record even if later writes are pending. */
+export function markSyncStatus<Item>(
+  item: Item,
+  previousStatus: SyncStatus | undefined,
+  write: QueuedWrite
+): Synced<Item> {
+  if (write.status === 'acknowledged') return item as Synced<Item>
+  return { ...item, syncStatus: previousStatus === 'failed' ? 'failed' : write.status }
+}
+
 function applyWrite<Item>(
   record: Synced<Item> | undefined,
   write: QueuedWrite,
   rules: OverlayRules<Item>
 ): Synced<Item> | undefined {
-  const markRecord = (item: Item): Synced<Item> => {
-    if (write.status === 'acknowledged') return item as Synced<Item>
-    return { ...item, syncStatus: record?.syncStatus === 'failed' ? 'failed' : write.status }
-  }
+  const markRecord = (item: Item) => markSyncStatus(item, record?.syncStatus, write)
 
   if (write.action === 'create') return markRecord(record ?? rules.buildRecord(write))
   if (!record) return undefined

@@ -26,7 +26,7 @@ export interface RecordWriter<Values> {
   deleteRecord(record: StoredRecord<Values>): Promise<void>
 }
 
-function pickChangedValues(record: object, values: object): Record<string, unknown> {
+export function pickChangedValues(record: object, values: object): Record<string, unknown> {
   const previousValues = record as Record<string, unknown>
   return Object.fromEntries(
     Object.entries(values).filter(
