@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { BrowserDatePicker } from './BrowserDatePicker'
+import { browserFileServices } from './browserFileServices'
 import type { NetworkMonitor, Services } from '@/services/types'
 import { createFakeStore, type FakeOutcome } from '@test/fakeStore'
 
@@ -25,5 +26,6 @@ export function createBrowserServices(apiPort: number): Services {
     network: browserNetwork,
     billing: createFakeStore((new URLSearchParams(location.search).get('store') ?? 'paid') as FakeOutcome),
     DatePicker: BrowserDatePicker,
+    ...browserFileServices,
   }
 }

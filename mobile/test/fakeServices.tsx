@@ -1,6 +1,7 @@
 import { parse } from 'date-fns'
 import { TextInput } from 'react-native'
 
+import { createFakeFileServices } from './fakeFileServices'
 import { createFakeStore } from './fakeStore'
 import type { DatePickerProps, KeyValueStorage, NetworkMonitor } from '@/services/types'
 
@@ -52,6 +53,7 @@ export function createFakeServices() {
     network: createFakeNetwork(),
     billing: createFakeStore(),
     DatePicker: FakeDatePicker,
+    ...createFakeFileServices(),
   }
 }
 

@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+import { addressBook } from './addressBook'
 import { cacheStorage } from './cacheStorage'
 import { DatePicker } from './DatePicker'
+import { filePicker } from './filePicker'
+import { fileStore } from './fileStore'
 import { network } from './network'
+import { PdfViewer } from './PdfViewer'
 import { secureStorage } from './secureStorage'
+import { sharing } from './sharing'
 import { storeBilling } from './storeBilling'
 import type { Services } from './types'
 
@@ -16,5 +21,10 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     network,
     billing: storeBilling,
     DatePicker,
+    fileStore,
+    filePicker,
+    sharing,
+    addressBook,
+    PdfViewer,
   }
 }

@@ -46,6 +46,68 @@ export interface StoreBilling {
   subscribe(listener: () => void): () => void
 }
 
+export interface StoredFile {
+  path: string
+  sizeBytes: number
+  modifiedAt: number
+}
+
+/** Private files at relative paths. Paths with account data start with `getAccountKeyPrefix`. Writes overwrite. */
+export interface FileStore {
+  /** A URI that images, viewers and `Sharing` can open. Undefined if there is no file at `path`. */
+  findUri(path: string): Promise<string | undefined>
+  /** Moves a file that `FilePicker` returned to `path`. Returns its size in bytes. */
+  importFile(uri: string, path: string): Promise<number>
+  /** Stores the whole response or nothing. Returns its size in bytes. */
+  downloadFile(url: string, path: string, headers: Record<string, string>): Promise<number>
+  writeText(path: string, text: string): Promise<void>
+  copyFile(sourcePath: string, destinationPath: string): Promise<void>
+  /** Succeeds also if there is no file at `path`. */
+  deleteFile(path: string): Promise<void>
+  /** Includes subdirectories. `prefix` ends with a slash. */
+  listFiles(prefix: string): Promise<StoredFile[]>
+  /** The value with which FormData sends the file. */
+  createFormPart(path: string): Promise<Blob>
+}
+
+export interface PickedDocument {
+  uri: string
+  name: string
+  sizeBytes: number
+  /** The file's first bytes. */
+  signature: Uint8Array
+}
+
+/** A cancelled picker returns nothing. Without the device permission, a function throws PermissionDeniedError. */
+export interface FilePicker {
+  pickPhotos(source: 'camera' | 'library', maxCount: number): Promise<string[]>
+  pickDocument(): Promise<PickedDocument | undefined>
+  /** Returns the URI of an upright copy of at most 2048 px without metadata, which replaces the picked file. */
+  compressImage(uri: string, mimeType: 'image/jpeg' | 'image/png'): Promise<string>
+}
+
+export interface Sharing {
+  /** `uri` comes from `FileStore`. The recipient sees the file name in it. */
+  shareFile(uri: string, mimeType: string): Promise<void>
+  shareText(text: string): Promise<void>
+}
+
+export interface AddressBookEntry {
+  name: string
+  phones: { label?: string; number: string }[]
+  email: string
+}
+
+export interface AddressBook {
+  /** Opens the system's picker, so the app reads no other entry. Throws PermissionDeniedError. */
+  pickEntry(): Promise<AddressBookEntry | undefined>
+}
+
+export interface PdfViewerProps {
+  uri: string
+  title: string
+}
+
 /** Everything that touches the device. An entry point passes the implementations to `<App>`. */
 export interface Services {
   apiBaseUrl: string
@@ -58,4 +120,10 @@ export interface Services {
   network: NetworkMonitor
   billing: StoreBilling
   DatePicker: ComponentType<DatePickerProps>
+  fileStore: FileStore
+  filePicker: FilePicker
+  sharing: Sharing
+  addressBook: AddressBook
+  /** Fills its parent. */
+  PdfViewer: ComponentType<PdfViewerProps>
 }

@@ -21,10 +21,14 @@ export function getCacheKey(userId: string): string {
   return `queries-${userId}`
 }
 
+/** File paths have the same prefixes as keys, and are deleted by the same rule. */
 async function deleteAccountKeys(services: Services, userId: string, matches: (key: string) => boolean): Promise<void> {
   const allKeys = await services.keyValueStorage.getAllKeys()
   const keys = allKeys.filter((key) => key.startsWith(getAccountKeyPrefix(userId)) && matches(key))
   if (keys.length > 0) await services.keyValueStorage.multiRemove(keys)
+  for (const { path } of await services.fileStore.listFiles(getAccountKeyPrefix(userId))) {
+    if (matches(path)) await services.fileStore.deleteFile(path)
+  }
 }
 
 export async function deleteAccountData(

@@ -2,9 +2,11 @@ import { AppState } from 'react-native'
 
 import type { Account } from './account'
 import { getQueueKeyPrefix } from './localData'
+import { LocalFiles } from './LocalFiles'
 import { ScopeRefresher } from './ScopeRefresher'
 import { sendJsonWrite } from './sendJsonWrite'
 import type { QueuedWrite, WriteChannel } from './types'
+import { sendUpload, settleUpload } from './uploads'
 import { WriteQueue } from './WriteQueue'
 import { WriteSender } from './WriteSender'
 import { subscribeToReconnect } from '@/stores/connectivity'
@@ -15,6 +17,7 @@ export interface Membership {
   account: Account
   queue: WriteQueue
   refresher: ScopeRefresher
+  files: LocalFiles
 }
 
 interface ChannelHandler {
@@ -30,7 +33,7 @@ const recordHandler: ChannelHandler = {
 
 const CHANNEL_HANDLERS: Record<WriteChannel, ChannelHandler> = {
   record: recordHandler,
-  upload: recordHandler,
+  upload: { sendWrite: sendUpload, settleWrite: settleUpload },
   message: recordHandler,
 }
 
@@ -40,7 +43,13 @@ export function createMembership(account: Account, membershipId: string): Member
     keyPrefix: getQueueKeyPrefix(account.userId, membershipId),
     userId: account.userId,
   })
-  return { membershipId, account, queue, refresher: new ScopeRefresher(account, queue) }
+  return {
+    membershipId,
+    account,
+    queue,
+    refresher: new ScopeRefresher(account, queue),
+    files: new LocalFiles(account, membershipId, queue),
+  }
 }
 
 /** Starts sending and refreshing. The queue must be loaded. Returns the function that stops both. */
@@ -53,6 +62,7 @@ export function startMembership(membership: Membership): () => void {
     onSettled: (write) => void CHANNEL_HANDLERS[write.channel].settleWrite(membership, write),
   })
   const stopSender = sender.start()
+  const stopFiles = membership.files.start()
 
   const refreshAll = () => void refresher.refreshAll()
   const unsubscribeFromReconnect = subscribeToReconnect(account.connectivity, refreshAll)
@@ -64,6 +74,7 @@ export function startMembership(membership: Membership): () => void {
 
   return () => {
     stopSender()
+    stopFiles()
     unsubscribeFromReconnect()
     appStateSubscription.remove()
   }

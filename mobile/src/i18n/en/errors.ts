@@ -30,6 +30,9 @@ export const errors = {
   status_changed: 'This request has already been answered or withdrawn.',
 
   file_too_large: 'This file is larger than 20 MB. Please choose a smaller one.',
+  file_missing: 'This file is no longer on your phone. Please discard it and add it again.',
+  download_failed: "We couldn't download this. Check your connection and try again.",
+  storage_unavailable: "Porchlight can't store files just now. Please try again later.",
   unsupported_file_type: 'Please choose a PDF, JPG, PNG or HEIC file.',
 
   expense_settled: 'This expense is settled. Undo the settlement to change it.',

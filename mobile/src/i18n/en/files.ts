@@ -1,1 +1,42 @@
-export const files = {} as const
+export const files = {
+  photo: 'Photo',
+  addPhoto: 'Add a photo',
+  addFile: 'Add a PDF or photo',
+  removePhoto: 'Remove photo {{position}}',
+  photoPosition_one: 'Photo',
+  photoPosition_other: 'Photo {{position}} of {{count}}',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  sources: { document: 'Choose a file', camera: 'Take a photo', library: 'Choose from your photos' },
+  share: 'Share',
+  retry: 'Retry',
+  retryUpload: 'Retry upload',
+  uploading: 'Uploading',
+  percentage: '{{percentage}}%',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  openPdf: 'Open PDF',
+  opensInPdfApp: "This opens in your phone's PDF app.",
+  noPdfApp: 'No app on this phone opens PDFs. Install one, or share the document to another app.',
+  pickFailedTitle: "That couldn't be added",
+  pickFailedMessage: "Your phone couldn't open it. Please try again, or choose another.",
+  openSettings: 'Open Settings',
+  denied: {
+    camera: {
+      title: 'The camera is switched off for Porchlight',
+      message: 'Allow the camera in Settings to take photos here. You can also choose a photo you already have.',
+      alternative: 'Carry on without it',
+    },
+    photos: {
+      title: 'Photos are switched off for Porchlight',
+      message:
+        'Allow photos in Settings to add them here. Only the ones you choose are shared, without their location.',
+      alternative: 'Carry on without them',
+    },
+    contacts: {
+      title: 'Contacts are switched off for Porchlight',
+      message: 'Allow contacts in Settings to copy details from your address book. Only the one you choose is read.',
+      alternative: 'Type the details instead',
+    },
+  },
+} as const

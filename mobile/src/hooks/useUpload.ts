@@ -1,0 +1,13 @@
+import { useStore } from 'zustand'
+
+import { useMembership } from '@/sync/contexts'
+import type { QueuedWrite } from '@/sync/types'
+import { getFileId } from '@/utils/files'
+
+/** The pending or failed upload of `fileUrl`, if there is one. */
+export function useUpload(fileUrl: string): QueuedWrite | undefined {
+  const fileId = getFileId(fileUrl)
+  return useStore(useMembership().queue.store, ({ writes }) =>
+    writes.find((write) => write.recordId === fileId && write.status !== 'acknowledged')
+  )
+}
