@@ -83,15 +83,15 @@ async def authenticate(websocket: WebSocket, context: SocketContext) -> SocketCl
         detail = f"The first frame must have type 'auth' and arrive within {AUTHENTICATION_TIMEOUT_SECONDS} seconds."
         raise UnauthenticatedError(detail) from error
     auth_session_id = decode_auth_session_id(context.settings, frame.token)
-    member = await resolve_member(context.database, auth_session_id=auth_session_id)
+    member = await resolve_member(context.database, auth_session_id=auth_session_id, membership_id=frame.membership_id)
     return SocketClient(websocket, auth_session_id=auth_session_id, member=member)
 
 
-async def resolve_member(database: Database, *, auth_session_id: UUID) -> Member:
+async def resolve_member(database: Database, *, auth_session_id: UUID, membership_id: UUID | None) -> Member:
     async with database.connect() as connection:
         caller = await resolve_caller(connection, auth_session_id=auth_session_id)
-    if caller.member is None:
-        raise MembershipRequiredError("The caller has no active membership.")
+    if caller.member is None or membership_id not in (None, caller.member.membership_id):
+        raise MembershipRequiredError("The caller has no active membership, or not the one of this socket.")
     return caller.member
 
 
@@ -134,9 +134,7 @@ async def handle_frame(frame: ClientFrame, client: SocketClient, context: Socket
         client.send(PongFrame())
         return
     database = context.database
-    member = await resolve_member(database, auth_session_id=client.auth_session_id)
-    if member.membership_id != client.membership_id:
-        raise MembershipRequiredError("The socket's membership has ended.")
+    member = await resolve_member(database, auth_session_id=client.auth_session_id, membership_id=client.membership_id)
     member.require_access(Area.MESSAGES)
 
     if isinstance(frame, JoinFrame):

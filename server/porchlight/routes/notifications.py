@@ -10,7 +10,7 @@ from porchlight.schemas.notifications import (
     PushTokenCreate,
     UnseenSummary,
 )
-from porchlight.services import notification_delivery, notification_preferences, notifications
+from porchlight.services import notification_preferences, notifications
 
 router = APIRouter(tags=["notifications"])
 
@@ -29,7 +29,7 @@ async def summarize_unseen_notifications(member: CurrentMember, connection: Read
 
 @router.post("/notifications/mark-seen", status_code=204)
 async def mark_notifications_seen(body: NotificationsSeen, member: CurrentMember, session: WriteSession) -> None:
-    await notification_delivery.mark_seen(session, member, through=body.through)
+    await notifications.mark_notifications_seen(session, member, body=body)
 
 
 @router.get("/me/notification-preferences")

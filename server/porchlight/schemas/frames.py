@@ -15,6 +15,8 @@ from porchlight.schemas.notifications import Alert
 class AuthFrame(Schema):
     type: Literal["auth"]
     token: str
+    # The counterpart of the X-Membership-Id header.
+    membership_id: UUID | None = None
 
 
 class JoinFrame(Schema):

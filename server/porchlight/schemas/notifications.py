@@ -71,7 +71,8 @@ class UnseenSummary(Schema):
 
 
 class NotificationsSeen(Schema):
-    through: Annotated[Instant, Field(description="The `createdAt` of the latest notification that was shown.")]
+    through: Instant | None = Field(default=None, description="The latest `createdAt` shown. By default, now.")
+    record_id: UUID | None = Field(default=None, description="Limits the request to this record's notification.")
 
 
 class PushTokenCreate(Schema):

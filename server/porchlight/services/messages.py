@@ -22,7 +22,7 @@ from porchlight.services.message_access import (
     find_readable_message,
     require_readable_thread,
 )
-from porchlight.services.notification_delivery import mark_record_seen
+from porchlight.services.notification_delivery import mark_seen
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.realtime_notices import ReadNotice, publish_notice
 
@@ -81,6 +81,6 @@ async def mark_read(session: AsyncSession, member: Member, *, message_id: UUID, 
     position.read_through = message.sent_at
     session.add(position)
 
-    await mark_record_seen(session, member, record_id=message.thread_id, through=message.sent_at)
+    await mark_seen(session, member, record_id=message.thread_id, through=message.sent_at)
     notice = ReadNotice(family_id=member.family_id, message_id=message_id, user_id=member.user_id, read_at=now)
     await publish_notice(session, notice)

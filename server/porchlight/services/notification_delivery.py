@@ -128,24 +128,21 @@ async def notify_members(
     connection = await session.connection()
     if actor is not None:
         # Whoever acts on a record has seen it.
-        await mark_record_seen(connection, actor.member, record_id=subject.record_id, through=now)
+        await mark_seen(connection, actor.member, record_id=subject.record_id, through=now)
     if recipients:
         await connection.execute(UPSERT_STATEMENT, build_upsert_parameters(subject, recipients) | {"now": now})
         session.info.setdefault(PENDING_PUSHES, []).append(PendingPush(subject, actor, recipients, now))
 
 
-async def mark_seen(executor: Executor, member: Member, *conditions: ColumnElement[bool], through: datetime) -> None:
-    """A notification that was created or replaced after `through` stays unseen."""
+async def mark_seen(executor: Executor, member: Member, *, record_id: UUID | None, through: datetime) -> None:
+    """Cover one record, or all if `record_id` is None. A notification later than `through` stays unseen."""
+    conditions = [Notification.record_id == record_id] if record_id else []
     await executor.execute(
         update(Notification)
         .where(Notification.membership_id == member.membership_id, Notification.unseen_since.is_not(None))
         .where(Notification.created_at <= through, *conditions)
         .values(unseen_since=None, needs_email=False)
     )
-
-
-async def mark_record_seen(executor: Executor, member: Member, *, record_id: UUID, through: datetime) -> None:
-    await mark_seen(executor, member, Notification.record_id == record_id, through=through)
 
 
 async def send_pending_pushes(push: PushGateway, session: AsyncSession) -> None:

@@ -16,11 +16,13 @@ from porchlight.schemas.base import Page
 from porchlight.schemas.notifications import (
     Alert,
     NotificationRead,
+    NotificationsSeen,
     NotificationSubject,
     NotificationTarget,
     UnseenSummary,
 )
 from porchlight.services.members import IS_ACTIVE
+from porchlight.services.notification_delivery import mark_seen
 from porchlight.services.notification_preferences import get_preferences, is_in_quiet_hours
 from porchlight.services.notification_text import compose_alert_text, compose_text
 from porchlight.services.pagination import PageRequest, Paginator
@@ -100,6 +102,10 @@ async def list_alerts(connection: AsyncConnection, member: Member) -> list[Alert
 def build_alert(row: NotificationRow, *, shows_previews: bool) -> Alert:
     title, body = compose_alert_text(row, actor_name=row.actor_name, shows_previews=shows_previews)
     return Alert(title=title, body=body, target=NotificationTarget.model_validate(row), created_at=row.created_at)
+
+
+async def mark_notifications_seen(session: AsyncSession, member: Member, *, body: NotificationsSeen) -> None:
+    await mark_seen(session, member, record_id=body.record_id, through=body.through or get_current_time())
 
 
 async def delete_expired_notifications(session: AsyncSession) -> None:

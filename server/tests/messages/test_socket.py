@@ -51,6 +51,14 @@ async def test_user_without_a_family_is_refused(open_socket, users):
     assert await opened_socket.wait_for_close_code() == 4403
 
 
+async def test_former_membership_id_is_refused(open_socket, owner_client):
+    opened_socket = await open_socket()
+
+    await opened_socket.send("auth", token=owner_client.token, membershipId=generate_id())
+
+    assert await opened_socket.wait_for_close_code() == 4403
+
+
 async def test_message_frame_reaches_both_participants(open_socket, owner_client, coparent_client, pair_thread):
     sockets = [await open_socket(owner_client), await open_socket(coparent_client)]
 
