@@ -2,6 +2,8 @@ import { configure } from '@testing-library/react-native'
 
 import '@/i18n'
 
+// An icon is a font glyph, which would become part of every accessible name.
+jest.mock('@expo/vector-icons/Feather', () => () => null)
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

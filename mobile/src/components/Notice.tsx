@@ -29,7 +29,7 @@ export function Notice({ message, tone = 'warning', icon = 'info', onPress }: No
   )
   if (!onPress) return <View style={style}>{content}</View>
   return (
-    <Touchable onPress={onPress} style={style}>
+    <Touchable aria-label={message} onPress={onPress} style={style}>
       {content}
     </Touchable>
   )

@@ -9,7 +9,7 @@ import { useColors } from '@/hooks/useColors'
 
 export function Tile({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
   return (
-    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: useColors().surface }]}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.tile, { backgroundColor: useColors().surface }]}>
       <Icon name={icon} size={22} color="primary" />
       <Text variant="label" color="primary" isCentered>
         {label}

@@ -21,6 +21,7 @@ export function purgeOnAccessChange(account: Account): () => void {
     previousFamily = family
     if (family && formerFamily?.membershipId === family.membershipId) purgeHiddenAreas(account, formerFamily, family)
     else purgeFormerMembership(account, family)
+    void account.cache.save()
   })
 }
 
