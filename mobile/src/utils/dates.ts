@@ -1,4 +1,4 @@
-import { addDays, addMonths, differenceInCalendarDays, differenceInCalendarMonths, format, parseISO } from 'date-fns'
+import { addDays, differenceInCalendarDays, differenceInCalendarMonths, format, parseISO } from 'date-fns'
 
 /** A calendar date, `YYYY-MM-DD`. It is never converted through UTC, and it sorts as a string. */
 export type DateString = string
@@ -25,11 +25,11 @@ export function countDaysBetween(startDate: DateString, endDate: DateString): nu
   return differenceInCalendarDays(parseDate(endDate), parseDate(startDate))
 }
 
-/** In a common year, a birthday on 29 February falls on 28 February. */
+/** In a common year, a birthday on 29 February falls on 1 March. */
 export function calculateAgeInMonths(birthDate: DateString, today: DateString): number {
   const birth = parseDate(birthDate)
   const monthCount = differenceInCalendarMonths(parseDate(today), birth)
-  return toDateString(addMonths(birth, monthCount)) > today ? monthCount - 1 : monthCount
+  return parseDate(today).getDate() < birth.getDate() ? monthCount - 1 : monthCount
 }
 
 /** A wall-clock time, `HH:mm`. */
