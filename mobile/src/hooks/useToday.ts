@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns'
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
@@ -17,4 +18,9 @@ function subscribeToClock(onChange: () => void): () => void {
 /** The device's date. The component renders again after midnight. */
 export function useToday(): DateString {
   return useSyncExternalStore(subscribeToClock, getToday)
+}
+
+/** The start of the current minute, in milliseconds since the epoch. The component renders again every minute. */
+export function useCurrentMinute(): number {
+  return useSyncExternalStore(subscribeToClock, () => startOfMinute(new Date()).getTime())
 }

@@ -1,4 +1,7 @@
-import { addDaysToDate, type DateString } from './dates'
+import { addDays, eachDayOfInterval, eachWeekOfInterval, type Day } from 'date-fns'
+
+import { addDaysToDate, parseDate, toDateString, type DateString } from './dates'
+import { deviceCalendar } from './locale'
 
 /** The number of months since January of year 0, so that neighbouring months differ by one. */
 export type MonthIndex = number
@@ -17,4 +20,14 @@ export function getMonthStart(month: MonthIndex): DateString {
 
 export function getMonthEnd(month: MonthIndex): DateString {
   return addDaysToDate(getMonthStart(month + 1), -1)
+}
+
+/** The dates of the whole weeks that cover `month`. A week starts on the device's first weekday. */
+export function listMonthWeeks(month: MonthIndex): DateString[][] {
+  // expo-localization counts from 1 for Sunday, and date-fns from 0.
+  const weekStartsOn = ((deviceCalendar.firstWeekday ?? 2) - 1) as Day
+  const interval = { start: parseDate(getMonthStart(month)), end: parseDate(getMonthEnd(month)) }
+  return eachWeekOfInterval(interval, { weekStartsOn }).map((start) =>
+    eachDayOfInterval({ start, end: addDays(start, 6) }).map(toDateString)
+  )
 }
