@@ -21,6 +21,12 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
   /** December */
   month: { month: 'long' },
+  /** Dec */
+  monthShort: { month: 'short' },
+  /** December 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+  /** Dec 2027 */
+  monthShortYear: { month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 
 export type DateStyle = keyof typeof DATE_STYLES
