@@ -48,7 +48,7 @@ class EventPatch(OccurrencePatch):
         ge=0,
         le=MAX_WEEK_INDEX,
         description="The occurrence from which a series is edited. The timing fields then describe that occurrence, "
-        "and the first one shifts by the same offset.",
+        "and every other week follows it.",
     )
 
     def get_changed_values(self) -> dict[str, Any]:

@@ -1,4 +1,5 @@
-from datetime import date, timedelta
+from calendar import monthrange
+from datetime import date
 
 from sqlalchemy import bindparam, select
 
@@ -29,5 +30,5 @@ async def list_birthdays(executor: Executor, member: Member, *, start_date: date
 
 
 def get_birthday(birth_date: date, *, year: int) -> date:
-    """In a common year, 29 February becomes 1 March, the day on which the age increases."""
-    return date(year, birth_date.month, 1) + timedelta(days=birth_date.day - 1)
+    """In a common year, a birthday on 29 February falls on 28 February."""
+    return date(year, birth_date.month, min(birth_date.day, monthrange(year, birth_date.month)[1]))

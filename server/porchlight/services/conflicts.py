@@ -3,7 +3,6 @@
 from collections.abc import Iterable, Mapping
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
@@ -12,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.errors import StaleWriteError
 from porchlight.models.audit import AuditEntry
+from porchlight.models.record import Record
 
 
 def expand_field_groups(names: Iterable[str], field_groups: Iterable[frozenset[str]]) -> set[str]:
@@ -20,15 +20,21 @@ def expand_field_groups(names: Iterable[str], field_groups: Iterable[frozenset[s
 
 
 async def reject_stale_write(
-    session: AsyncSession, *, record_id: UUID, edited_at: datetime, current_values: Mapping[str, Any]
+    session: AsyncSession, record: Record, *, edited_at: datetime, current_values: Mapping[str, Any]
 ) -> None:
-    """Raise StaleWriteError if an edit later than `edited_at` changed an attribute named in `current_values`."""
+    """Raise StaleWriteError if an edit later than `edited_at` changed an attribute named in `current_values`.
+
+    The error names a field group whole, because the app keeps or replaces its values together.
+    """
     query = select(func.jsonb_object_keys(AuditEntry.changes), AuditEntry.edited_at).where(
-        AuditEntry.record_id == record_id, AuditEntry.edited_at > edited_at
+        AuditEntry.record_id == record.id, AuditEntry.edited_at > edited_at
     )
     later_edits = (await session.execute(query)).all()
     later_fields = {field for field, _ in later_edits}
-    conflicts = {to_camel(name): value for name, value in current_values.items() if to_camel(name) in later_fields}
+    stale_names = expand_field_groups(
+        (name for name in current_values if to_camel(name) in later_fields), record.field_groups
+    )
+    conflicts = {to_camel(name): value for name, value in current_values.items() if name in stale_names}
     if conflicts:
         latest_edit_time = max(edit_time for _, edit_time in later_edits if edit_time)
         raise StaleWriteError(to_jsonable_python(conflicts), updated_at=latest_edit_time)

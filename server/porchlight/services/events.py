@@ -5,7 +5,6 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from porchlight.clock import get_current_time
 from porchlight.errors import ActionForbiddenError
 from porchlight.models.events import REPEAT_FIELDS, TIMING_FIELDS, Event, Repeat
 from porchlight.permissions import Member
@@ -13,10 +12,9 @@ from porchlight.schemas.base import Page
 from porchlight.schemas.events import EventCreate, EventPatch, EventRead
 from porchlight.services import records
 from porchlight.services.occurrence_exceptions import LockedOccurrence, build_series, load_occurrence
-from porchlight.services.occurrences import parse_overrides
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import CreateResult
-from porchlight.services.recurrence import WeeklySeries, parse_timing
+from porchlight.services.recurrence import WEEK, WeeklySeries, parse_timing
 
 EVENTS_QUERY = records.select_records(Event)
 EVENTS_PAGINATOR = Paginator(EVENTS_QUERY, EventRead, sort_keys=("created_at", "id"), descending=True)
@@ -46,7 +44,8 @@ async def update_event(session: AsyncSession, member: Member, *, event_id: UUID,
     if body.week_index is not None and event.repeat is Repeat.WEEKLY:
         origin = await load_occurrence(session, event, build_series(event, zone), week_index=body.week_index)
         values |= shift_series(origin, values)
-        update_existing_overrides(origin, body)
+        # An override would hide the edit on the very occurrence from which it was made.
+        origin.remove_overrides(values.keys())
     if (TIMING_FIELDS | REPEAT_FIELDS) & values.keys():
         values |= normalize_recurrence(EventRead.model_validate(event).model_dump() | values, zone)
     reject_holiday_changes(event, values)
@@ -71,17 +70,7 @@ def shift_series(origin: LockedOccurrence, values: Mapping[str, Any]) -> dict[st
     """Translate the timing that `values` gives to `origin` into the timing of the first occurrence."""
     if not TIMING_FIELDS & values.keys():
         return {}
-    return origin.series.move_occurrence(origin.merge_timing({}), origin.merge_timing(values)).first.to_values()
-
-
-def update_existing_overrides(origin: LockedOccurrence, body: EventPatch) -> None:
-    """An override of `origin` would otherwise hide the edit on the very occurrence from which it was made."""
-    values = body.get_changed_values()
-    if TIMING_FIELDS & values.keys():
-        values |= origin.merge_timing(values).to_values()
-    overridden_names = parse_overrides(origin.exception.overrides).keys() & values.keys()
-    edited_at = min(body.updated_at, get_current_time())
-    origin.override({name: values[name] for name in overridden_names}, edited_at=edited_at)
+    return origin.merge_timing(values).shift(-origin.exception.week_index * WEEK).to_values()
 
 
 def reject_holiday_changes(event: Event, values: Mapping[str, Any]) -> None:

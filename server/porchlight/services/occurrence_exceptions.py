@@ -1,6 +1,6 @@
 """Changes to one occurrence of a weekly series. The series' row lock serializes them."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Any
@@ -51,6 +51,14 @@ class LockedOccurrence:
         if "all_day" in values:
             exception.moved_first_date = values["start_date"] or values["start_at"].date()
             exception.moved_last_date = values["end_date"] or values["end_at"].date()
+
+    def remove_overrides(self, names: Collection[str]) -> None:
+        """`names` holds either all of TIMING_FIELDS or none."""
+        exception = self.exception
+        exception.overrides = {name: value for name, value in exception.overrides.items() if name not in names}
+        exception.edit_times = {name: value for name, value in exception.edit_times.items() if name not in names}
+        if "all_day" in names:
+            exception.moved_first_date = exception.moved_last_date = None
 
 
 async def update_occurrence(

@@ -106,7 +106,7 @@ async def update_record(
         return
     edited_at = min(edited_at, get_current_time())
     old_values = {name: getattr(record, name) for name in expand_field_groups(changed_values, record.field_groups)}
-    await reject_stale_write(session, record_id=record.id, edited_at=edited_at, current_values=old_values)
+    await reject_stale_write(session, record, edited_at=edited_at, current_values=old_values)
     await require_added_children(session, family_id=member.family_id, old_values=old_values, new_values=changed_values)
 
     for name, value in changed_values.items():

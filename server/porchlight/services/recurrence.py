@@ -107,11 +107,3 @@ class WeeklySeries:
         first_index = (period.start - self.first.end) // WEEK + 1
         last_date = min((period.end - DAY).date(), self.repeat_until or MAX_DATE)
         return range(max(first_index, 0), (last_date - self.first.start.date()).days // 7 + 1)
-
-    def move_occurrence(self, old_timing: Timing, new_timing: Timing) -> "WeeklySeries":
-        """Shift the series as far as one occurrence moved, and give it that occurrence's new length."""
-        if old_timing.all_day or new_timing.all_day or self.first.all_day:
-            offset = self.first.start.date() - old_timing.start.date()
-        else:
-            offset = self.first.start - old_timing.start
-        return WeeklySeries(new_timing.shift(offset), self.repeat_until)

@@ -53,7 +53,7 @@ async def test_invalid_range_is_refused(owner_client, end_date):
     assert get_error(response) == (422, "invalid_input")
 
 
-@pytest.mark.parametrize(("year", "expected_date", "expected_age"), [(2027, "2027-03-01", 7), (2028, "2028-02-29", 8)])
+@pytest.mark.parametrize(("year", "expected_date", "expected_age"), [(2027, "2027-02-28", 7), (2028, "2028-02-29", 8)])
 async def test_leap_day_birthday(owner_client, year, expected_date, expected_age):
     child = await create_record(owner_client, "/children", name="Mia", birthDate="2020-02-29")
 

@@ -88,6 +88,7 @@ async def test_timing_fields_conflict_as_one(owner_client, coparent_client, even
     )
 
     assert get_error(response) == (409, "stale_write")
+    assert response.json()["currentValues"].keys() == {"allDay", "startAt", "endAt", "startDate", "endDate"}
 
 
 async def test_guardian_cannot_change_a_parents_event(users, owner_client, event_path):

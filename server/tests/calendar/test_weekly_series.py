@@ -97,12 +97,12 @@ async def test_edit_from_a_later_occurrence_shifts_the_first_by_the_wall_clock_o
     assert response.json()["startAt"] == "2027-03-03T17:00:00Z"
 
 
-async def test_edit_from_a_moved_occurrence_shifts_it_and_the_series_alike(owner_client, series_path):
+async def test_edit_from_a_moved_occurrence_gives_the_series_its_day_and_time(owner_client, series_path):
     await patch_record(owner_client, f"{series_path}/occurrences/2027-03-09", **build_timing("2027-03-10"))
 
     await patch_record(owner_client, series_path, weekIndex=1, **build_timing("2027-03-10", hour=17))
 
-    expected_times = ["2027-03-02T17:00:00Z", "2027-03-10T17:00:00Z", "2027-03-16T17:00:00Z"]
+    expected_times = ["2027-03-03T17:00:00Z", "2027-03-10T17:00:00Z", "2027-03-17T17:00:00Z"]
     assert await list_occurrence_values(owner_client, "startAt") == expected_times
 
 
