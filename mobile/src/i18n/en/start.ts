@@ -1,1 +1,20 @@
-export const start = {} as const
+export const start = {
+  greeting: 'Hello, {{name}}',
+  title: "Let's get you started",
+  message: 'One parent creates the family. Everyone else joins it with a code.',
+  create: 'Create a family',
+  createDetail: "I'm the first one here",
+  createSubmit: 'Create',
+  join: 'Join with a code',
+  joinDetail: 'Someone has invited me',
+  joinMessage: 'Enter the 8-character code from your invite. Joining is free.',
+  code: 'Invite code',
+  codePlaceholder: 'ABCD-EFGH',
+  codeInvalid: 'An invite code has 8 letters and numbers.',
+  joinSubmit: 'Join family',
+  joined: 'Welcome to {{name}}',
+  replaceTitle: 'Delete {{name}} and join?',
+  replaceMessage:
+    "Your code works, but you can only be in one family. You're the only member of {{name}}. Everything in it will be deleted for good.",
+  replaceConfirm: 'Delete and join',
+} as const

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next'
+
+import { passwordFormSchema } from './accountForms'
+import { getIdentityProofDefault, IdentityProofField } from './IdentityProofField'
+import { useProfile } from '@/api/family'
+import type { PasswordUpdate, UserRead } from '@/api/schema'
+import { FormScreen } from '@/components/form/FormScreen'
+import { RecordLoader } from '@/components/form/RecordLoader'
+import { TextField } from '@/components/form/TextField'
+import { useZodForm } from '@/components/form/useZodForm'
+import { showToast } from '@/components/Toast'
+import { usePasswordInputProps } from '@/screens/auth/inputProps'
+import { useAccount } from '@/sync/contexts'
+
+export function PasswordFormScreen() {
+  return <RecordLoader query={useProfile()}>{(profile) => <PasswordForm profile={profile} />}</RecordLoader>
+}
+
+function PasswordForm({ profile }: { profile: UserRead }) {
+  const { t } = useTranslation()
+  const { api, queryClient } = useAccount()
+  const form = useZodForm(passwordFormSchema, { proof: getIdentityProofDefault(profile), password: '' })
+  const passwordInputProps = usePasswordInputProps('new-password')
+
+  async function savePassword(body: PasswordUpdate): Promise<void> {
+    await api.put('/me/password', body)
+    showToast(t('account.passwordSaved'))
+    void queryClient.invalidateQueries({ queryKey: ['account'] })
+  }
+
+  return (
+    <FormScreen
+      title={profile.hasPassword ? t('account.changePassword') : t('account.setPassword')}
+      form={form}
+      onSubmit={({ proof, password }) => savePassword({ ...proof, password })}
+    >
+      <IdentityProofField control={form.control} name="proof" email={profile.email} />
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('auth.newPassword')}
+        hint={t('auth.newPasswordHint')}
+        {...passwordInputProps}
+      />
+    </FormScreen>
+  )
+}
