@@ -5,12 +5,14 @@ import { RowCard } from '@/components/Card'
 import { Chip } from '@/components/Chip'
 import { ListRow } from '@/components/ListRow'
 import { useMembers } from '@/hooks/useMembers'
+import { usePermissions } from '@/hooks/usePermissions'
 
 /** Prompts the owner for each guardian whose levels they have not yet saved. */
 export function GuardianReviewCard() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { activeMembers, getMemberName } = useMembers()
+  if (!usePermissions().isOwner) return null
 
   return (
     <RowCard>
