@@ -1,7 +1,7 @@
 export const account = {
   profileTitle: 'Your profile',
   phone: 'Phone (optional)',
-  phoneHint: "Your family sees this number, so they can reach you in an emergency.",
+  phoneHint: 'Your family sees this number, so they can reach you in an emergency.',
   preferences: 'Preferences',
   notifications: 'Notifications',
   reminders: 'Reminders',

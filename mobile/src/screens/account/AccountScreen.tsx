@@ -51,8 +51,18 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         <SecuritySection />
         <Section title={t('account.data')}>
           <RowCard>
-            {hasFamily && <ListRow icon="upload-cloud" title={t('account.notSent')} onPress={() => navigation.navigate('NotSent')} />}
-            <ListRow icon="download" title={t('account.exportData')} onPress={() => navigation.navigate('ExportData')} />
+            {hasFamily && (
+              <ListRow
+                icon="upload-cloud"
+                title={t('account.notSent')}
+                onPress={() => navigation.navigate('NotSent')}
+              />
+            )}
+            <ListRow
+              icon="download"
+              title={t('account.exportData')}
+              onPress={() => navigation.navigate('ExportData')}
+            />
             <ListRow
               icon="trash-2"
               tone="neutral"

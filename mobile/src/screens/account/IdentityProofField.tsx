@@ -22,12 +22,19 @@ export function getIdentityProofDefault(profile: UserRead): IdentityProof {
   return { method: profile.hasPassword ? 'password' : 'unsentCode', text: '' }
 }
 
-type IdentityProofFieldProps<Values extends FieldValues> = Pick<FieldProps<Values, IdentityProof>, 'control' | 'name'> & {
+type IdentityProofFieldProps<Values extends FieldValues> = Pick<
+  FieldProps<Values, IdentityProof>,
+  'control' | 'name'
+> & {
   email: string
 }
 
 /** Confirms a sensitive action with the current password or a fresh emailed code. */
-export function IdentityProofField<Values extends FieldValues>({ control, name, email }: IdentityProofFieldProps<Values>) {
+export function IdentityProofField<Values extends FieldValues>({
+  control,
+  name,
+  email,
+}: IdentityProofFieldProps<Values>) {
   const { t } = useTranslation()
   const requestCode = useRequestCode()
   const passwordInputProps = usePasswordInputProps('current-password')
@@ -62,7 +69,9 @@ export function IdentityProofField<Values extends FieldValues>({ control, name, 
           />
         )}
       </Field>
-      {method === 'password' && <Button label={t('account.useCodeInstead')} variant="plain" isCompact {...requestProps} />}
+      {method === 'password' && (
+        <Button label={t('account.useCodeInstead')} variant="plain" isCompact {...requestProps} />
+      )}
       {method === 'code' && <ResendCodeButton email={email} />}
       <ErrorNotice error={codeRequest.error} />
     </View>

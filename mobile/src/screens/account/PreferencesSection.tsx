@@ -14,12 +14,24 @@ export function PreferencesSection() {
   return (
     <Section title={t('account.preferences')}>
       <RowCard>
-        <ListRow icon="bell" title={t('account.notifications')} onPress={() => navigation.navigate('NotificationSettings')} />
+        <ListRow
+          icon="bell"
+          title={t('account.notifications')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
         {hasCalendar && (
-          <ListRow icon="clock" title={t('account.reminders')} onPress={() => navigation.navigate('ReminderSettings')} />
+          <ListRow
+            icon="clock"
+            title={t('account.reminders')}
+            onPress={() => navigation.navigate('ReminderSettings')}
+          />
         )}
         {hasCalendar && (
-          <ListRow icon="calendar" title={t('account.calendarFeed')} onPress={() => navigation.navigate('CalendarFeed')} />
+          <ListRow
+            icon="calendar"
+            title={t('account.calendarFeed')}
+            onPress={() => navigation.navigate('CalendarFeed')}
+          />
         )}
       </RowCard>
     </Section>

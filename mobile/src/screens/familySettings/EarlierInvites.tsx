@@ -24,7 +24,10 @@ export function EarlierInvites({ invites }: { invites: InviteRead[] }) {
           title={formatInviteCode(code)}
           subtitle={joinDetails(t(`familySettings.roles.${role}`), usedBy && getMemberName(usedBy))}
           trailing={
-            <Chip tone={status === 'used' ? 'success' : 'neutral'} label={t(`familySettings.invites.statuses.${status}`)} />
+            <Chip
+              tone={status === 'used' ? 'success' : 'neutral'}
+              label={t(`familySettings.invites.statuses.${status}`)}
+            />
           }
         />
       ))}

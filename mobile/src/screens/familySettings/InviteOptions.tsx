@@ -30,7 +30,11 @@ export function InviteOptions({ openInvites }: { openInvites: InviteRead[] }) {
   }
 
   const coparentRefusal = getCoparentRefusal()
-  const addIcon = creation.isRunning ? <ActivityIndicator color={colors.primary} /> : <Icon name="plus" color="primary" />
+  const addIcon = creation.isRunning ? (
+    <ActivityIndicator color={colors.primary} />
+  ) : (
+    <Icon name="plus" color="primary" />
+  )
 
   return (
     <>

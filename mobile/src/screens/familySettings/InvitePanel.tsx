@@ -21,7 +21,11 @@ export function InvitePanel() {
 
   return (
     <Section title={t('familySettings.invites.title')}>
-      {unlocked ? <QueryContent query={query}>{(invites) => <Invites invites={invites} />}</QueryContent> : <LockedCard />}
+      {unlocked ? (
+        <QueryContent query={query}>{(invites) => <Invites invites={invites} />}</QueryContent>
+      ) : (
+        <LockedCard />
+      )}
     </Section>
   )
 }

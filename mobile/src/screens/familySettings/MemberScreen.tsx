@@ -51,7 +51,9 @@ function MemberDetails({ member }: { member: MemberRead }) {
         <ListRow
           leading={<MemberAvatar userId={member.userId} size={52} />}
           title={name}
-          subtitle={t('familySettings.joinedOn', { date: formatDate(toDateString(new Date(member.joinedAt)), 'medium') })}
+          subtitle={t('familySettings.joinedOn', {
+            date: formatDate(toDateString(new Date(member.joinedAt)), 'medium'),
+          })}
         />
         {member.phone ? (
           <ListRow

@@ -47,7 +47,9 @@ function LoadedFields({ form, countries }: { form: FamilyForm; countries: Countr
         control={control}
         name="countryCode"
         label={t('fields.countryCode')}
-        hint={t(`familySettings.form.${country?.hasPublicHolidays === false ? 'countryWithoutHolidays' : 'countryHint'}`)}
+        hint={t(
+          `familySettings.form.${country?.hasPublicHolidays === false ? 'countryWithoutHolidays' : 'countryHint'}`
+        )}
         icon="globe"
         options={countries.map(buildNamedOption)}
         onPick={applyCountryDefaults}
@@ -58,7 +60,10 @@ function LoadedFields({ form, countries }: { form: FamilyForm; countries: Countr
           name="regionCode"
           label={t('fields.regionCode')}
           icon="map-pin"
-          options={[{ value: '', label: t('familySettings.form.wholeCountry') }, ...country.regions.map(buildNamedOption)]}
+          options={[
+            { value: '', label: t('familySettings.form.wholeCountry') },
+            ...country.regions.map(buildNamedOption),
+          ]}
         />
       )}
       <SelectField
