@@ -73,7 +73,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         </Section>
         <SignOutButton />
         <Text variant="caption" isCentered>
-          {t('account.version', { version: Constants.expoConfig?.version })}
+          {t('account.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </ScreenScrollView>
     </Screen>

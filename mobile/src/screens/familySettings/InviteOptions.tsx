@@ -16,7 +16,7 @@ export function InviteOptions({ openInvites }: { openInvites: InviteRead[] }) {
   const { t } = useTranslation()
   const colors = useColors()
   const { account, refresher } = useMembership()
-  const { activeMembers, otherParent } = useMembers()
+  const { activeMembers, otherParent, getMemberName } = useMembers()
   const guardianCount = activeMembers.filter((member) => member.role === 'guardian').length
 
   const creation = useAction(async (role: InviteCreate['role']) => {
@@ -25,7 +25,7 @@ export function InviteOptions({ openInvites }: { openInvites: InviteRead[] }) {
   })
 
   function getCoparentRefusal(): string | undefined {
-    if (otherParent) return t('familySettings.invites.coparentJoined', { name: otherParent.displayName })
+    if (otherParent) return t('familySettings.invites.coparentJoined', { name: getMemberName(otherParent.userId) })
     if (openInvites.some((invite) => invite.role === 'coparent')) return t('familySettings.invites.coparentInvited')
   }
 
