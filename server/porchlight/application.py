@@ -12,6 +12,7 @@ from porchlight.routes import get_routers
 from porchlight.routes.body_limit import BodyLimitMiddleware
 from porchlight.routes.error_handlers import EXCEPTION_HANDLERS
 from porchlight.schemas.errors import ErrorRead
+from porchlight.services.mail_queue import send_committed_mails
 from porchlight.services.notification_delivery import send_pending_pushes
 from porchlight.settings import Settings
 
@@ -37,6 +38,7 @@ def create_app(settings: Settings, database: Database, gateways: Gateways) -> Fa
     app.state.database = database
     app.state.gateways = gateways
     database.add_commit_listener(partial(send_pending_pushes, gateways.push))
+    database.add_commit_listener(partial(send_committed_mails, database, gateways.mailer))
     app.add_middleware(BodyLimitMiddleware)
     for router in get_routers():
         app.include_router(router)

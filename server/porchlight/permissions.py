@@ -82,6 +82,9 @@ class Member:
         """An `area` of None stands for data of the family as a whole."""
         return self.role in AUDIENCE_ROLES[audience] and (area is None or self.permissions[area] is not Level.NONE)
 
+    def list_visible_areas(self) -> list[Area]:
+        return [area for area in Area if self.can_view(area)]
+
     def require_access(
         self, area: Area | None, level: Level = Level.VIEW, audience: Audience = Audience.MEMBERS
     ) -> None:

@@ -1,4 +1,4 @@
-"""Create the extensions"""
+"""Create the extensions and functions"""
 
 from alembic import op
 
@@ -7,5 +7,11 @@ down_revision = None
 
 
 def upgrade() -> None:
-    # A trusted extension: the database's owner can create it without superuser rights.
-    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
+    # Trusted extensions: the database's owner can create them without superuser rights.
+    for extension in ("btree_gin", "pg_trgm", "unaccent"):
+        op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
+    # An index needs an immutable function, and unaccent is only stable. Reindex if its rules change.
+    op.execute(
+        "CREATE FUNCTION normalize_search_text(VARIADIC parts text[]) RETURNS text IMMUTABLE PARALLEL SAFE "
+        "RETURN lower(unaccent('unaccent', array_to_string(parts, ' ')))"
+    )

@@ -17,6 +17,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("scope", "subject", name=op.f("pk_attempt_counters")),
     )
     op.create_table(
+        "directory_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("prefix", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_directory_deletions")),
+    )
+    op.create_table(
         "email_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -39,6 +45,15 @@ def upgrade() -> None:
         "public_holiday_cache",
         ["country_code", "date"],
         unique=False,
+    )
+    op.create_table(
+        "queued_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_mails")),
     )
     op.create_table(
         "store_transactions",
@@ -69,6 +84,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("received", "done", name="deletionstatus", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_deletion_requests_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_deletion_requests_user_id")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_due_at"),
+        "deletion_requests",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'received'"),
+    )
     op.create_table(
         "families",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -102,6 +137,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
     )
+    op.create_table(
+        "stored_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_stored_exports_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_exports")),
+    )
+    op.create_index(op.f("ix_stored_exports_expires_at"), "stored_exports", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_stored_exports_user_id"), "stored_exports", ["user_id"], unique=False)
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -216,6 +264,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
     )
     op.create_index(op.f("ix_contacts_family_id_name_id"), "contacts", ["family_id", "name", "id"], unique=False)
+    op.create_index(
+        "ix_contacts_search_text",
+        "contacts",
+        ["family_id", sa.literal_column("normalize_search_text(name, role, phone, email, notes)").label("search_text")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -266,6 +323,15 @@ def upgrade() -> None:
         "events",
         ["family_id", "last_date", "first_date"],
         unique=False,
+    )
+    op.create_index(
+        "ix_events_search_text",
+        "events",
+        ["family_id", sa.literal_column("normalize_search_text(title, notes)").label("search_text")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_table(
         "expense_series",
@@ -579,6 +645,15 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_documents_family_id_created_at_id"), "documents", ["family_id", "created_at", "id"], unique=False
     )
+    op.create_index(
+        "ix_documents_search_text",
+        "documents",
+        ["family_id", sa.literal_column("normalize_search_text(title)").label("search_text")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.create_table(
         "expenses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -635,6 +710,15 @@ def upgrade() -> None:
         "expenses",
         ["family_id", "date", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_expenses_search_text",
+        "expenses",
+        ["family_id", sa.literal_column("normalize_search_text(title, category)").label("search_text")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_index(op.f("ix_expenses_settlement_id"), "expenses", ["settlement_id"], unique=False)
     op.create_index(
@@ -716,7 +800,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint("thread_id", "sent_at", name=op.f("uq_messages_thread_id_sent_at")),
     )
-    op.create_index(op.f("ix_messages_family_id"), "messages", ["family_id"], unique=False)
+    op.create_index(op.f("ix_messages_family_id_sent_at_id"), "messages", ["family_id", "sent_at", "id"], unique=False)
+    op.create_index(
+        "ix_messages_search_text",
+        "messages",
+        ["family_id", sa.literal_column("normalize_search_text(text)").label("search_text")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -881,6 +974,15 @@ def upgrade() -> None:
         "timeline_entries",
         ["family_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_timeline_entries_search_text",
+        "timeline_entries",
+        ["family_id", sa.literal_column("normalize_search_text(body)").label("search_text")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_table(
         "wishlist_items",

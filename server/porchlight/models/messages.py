@@ -8,6 +8,7 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     ForeignKey,
+    Index,
     UniqueConstraint,
     Uuid,
     any_,
@@ -68,13 +69,13 @@ class Message(FileOwner):
     """
 
     __tablename__ = "messages"
-    __table_args__ = (UniqueConstraint("thread_id", "sent_at"),)
+    __table_args__ = (UniqueConstraint("thread_id", "sent_at"), Index(None, "family_id", "sent_at", "id"))
 
     record_type = "message"
     area = Area.MESSAGES
     file_fields = (FileField("attachment_url", IMAGE_MIME_TYPES),)
 
-    family_id: Mapped[FamilyId] = mapped_column(index=True)
+    family_id: Mapped[FamilyId]
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
     sequence: Mapped[int]
     sender_id: Mapped[UserId]

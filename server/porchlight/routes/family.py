@@ -25,8 +25,15 @@ async def update_family(body: FamilyPatch, member: CurrentOwner, session: WriteS
 
 
 @router.delete("", status_code=204)
-async def delete_family(member: CurrentOwner, session: WriteSession, gateways: AppGateways) -> None:
-    await family_deletion.delete_family(session, member, gateways=gateways)
+async def delete_family(
+    member: CurrentOwner, session: WriteSession, database: AppDatabase, gateways: AppGateways
+) -> None:
+    await family_deletion.delete_family(session, database, gateways.file_storage, member)
+
+
+@router.post("/cancel-deletion", status_code=204)
+async def cancel_family_deletion(member: CurrentOwner, session: WriteSession) -> None:
+    await family_deletion.cancel_notice(session, member)
 
 
 @router.post("/join")
@@ -37,5 +44,7 @@ async def join_family(
 
 
 @router.post("/leave", status_code=204)
-async def leave_family(member: CurrentMember, session: WriteSession, gateways: AppGateways) -> None:
-    await departures.remove_member(session, member, user_id=member.user_id, gateways=gateways)
+async def leave_family(
+    member: CurrentMember, session: WriteSession, database: AppDatabase, gateways: AppGateways
+) -> None:
+    await departures.remove_member(session, database, gateways.file_storage, member, user_id=member.user_id)

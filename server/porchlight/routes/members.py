@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from porchlight.permissions import Area, Level
 from porchlight.routes.access import CurrentOwner
-from porchlight.routes.dependencies import AppGateways, WriteSession
+from porchlight.routes.dependencies import AppDatabase, AppGateways, WriteSession
 from porchlight.schemas.family import PermissionsRead
 from porchlight.services import departures, guardian_permissions
 
@@ -19,5 +19,7 @@ async def update_permissions(
 
 
 @router.delete("/{user_id}", status_code=204)
-async def remove_member(user_id: UUID, member: CurrentOwner, session: WriteSession, gateways: AppGateways) -> None:
-    await departures.remove_member(session, member, user_id=user_id, gateways=gateways)
+async def remove_member(
+    user_id: UUID, member: CurrentOwner, session: WriteSession, database: AppDatabase, gateways: AppGateways
+) -> None:
+    await departures.remove_member(session, database, gateways.file_storage, member, user_id=user_id)

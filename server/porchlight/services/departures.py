@@ -6,29 +6,39 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.clock import get_current_time
+from porchlight.database import Database
 from porchlight.errors import ConflictError
-from porchlight.gateways import Gateways
+from porchlight.gateways.file_storage import FileStorage
 from porchlight.models.audit import AuditAction
 from porchlight.models.family import Membership, MembershipStatus
 from porchlight.permissions import Member, Role
 from porchlight.services.audit import append_audit_entry
 from porchlight.services.expenses.series import stop_family_series
-from porchlight.services.family_deletion import delete_family
+from porchlight.services.export.builder import build_archive
+from porchlight.services.export.stored import store_export
+from porchlight.services.family_deletion import erase_family
 from porchlight.services.members import lock_family
 from porchlight.services.memberships import describe_membership, get_active_member, has_other_members
 from porchlight.services.request_transitions import withdraw_pending_requests
 
 
-async def remove_member(session: AsyncSession, actor: Member, *, user_id: UUID, gateways: Gateways) -> None:
+async def remove_member(
+    session: AsyncSession, database: Database, storage: FileStorage, actor: Member, *, user_id: UUID
+) -> None:
     """`user_id` is the actor's own id when they leave. An owner who leaves as the only member deletes the family."""
-    await lock_family(session, family_id=actor.family_id)
+    family = await lock_family(session, family_id=actor.family_id)
     member = await get_active_member(session, family_id=actor.family_id, user_id=user_id)
-    if member.role is not Role.OWNER:
-        await end_membership(session, member, actor_id=actor.user_id)
-    elif await has_other_members(session, member):
-        raise ConflictError("owner_cannot_leave", "The owner cannot leave while other members are active.")
-    else:
-        await delete_family(session, member, gateways=gateways)
+    match member.role:
+        case Role.GUARDIAN:
+            await end_membership(session, member, actor_id=actor.user_id)
+        case Role.COPARENT:
+            archive = await build_archive(session, storage, user_id=user_id, member=member)
+            await end_membership(session, member, actor_id=actor.user_id)
+            await store_export(session, storage, member, archive, is_removed=user_id != actor.user_id)
+        case Role.OWNER:
+            if await has_other_members(session, member):
+                raise ConflictError("owner_cannot_leave", "The owner cannot leave while other members are active.")
+            await erase_family(session, database, storage, family)
 
 
 async def end_membership(session: AsyncSession, member: Member, *, actor_id: UUID) -> None:

@@ -1,7 +1,10 @@
 from typing import Any
 
-from sqlalchemy import BindParameter, ColumnElement, bindparam, or_
+from sqlalchemy import ARRAY, BindParameter, ColumnElement, Text, bindparam, or_
 from sqlalchemy.orm import InstrumentedAttribute
+
+# Takes the result of `Member.list_visible_areas`.
+VISIBLE_AREAS = bindparam("visible_areas", type_=ARRAY(Text()))
 
 
 def build_optional_condition(parameter_name: str, column: InstrumentedAttribute[Any]) -> ColumnElement[bool]:

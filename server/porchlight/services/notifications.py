@@ -4,14 +4,14 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, delete, func, or_, select
+from sqlalchemy import any_, bindparam, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from porchlight.clock import get_current_time
 from porchlight.models.accounts import User
 from porchlight.models.family import Membership
 from porchlight.models.notifications import Notification, NotificationKind
-from porchlight.permissions import Area, Member
+from porchlight.permissions import Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.notifications import (
     Alert,
@@ -21,6 +21,7 @@ from porchlight.schemas.notifications import (
     NotificationTarget,
     UnseenSummary,
 )
+from porchlight.services.filters import VISIBLE_AREAS
 from porchlight.services.members import IS_ACTIVE
 from porchlight.services.notification_delivery import mark_seen
 from porchlight.services.notification_preferences import get_preferences, is_in_quiet_hours
@@ -42,7 +43,7 @@ class NotificationRow(NotificationSubject):
 
 
 IS_LISTED = (Notification.membership_id == bindparam("membership_id")) & or_(
-    Notification.area.is_(None), Notification.area == any_(bindparam("visible_areas", type_=ARRAY(Text())))
+    Notification.area.is_(None), Notification.area == any_(VISIBLE_AREAS)
 )
 IS_UNSEEN = Notification.unseen_since.is_not(None)
 
@@ -65,7 +66,7 @@ UNSEEN_COUNTS_QUERY = select(func.count(), func.count().filter(Notification.kind
 
 def build_listing_parameters(member: Member) -> dict[str, Any]:
     """Return the parameters of IS_LISTED. The current permissions apply, not those at the time of the change."""
-    return {"membership_id": member.membership_id, "visible_areas": [area for area in Area if member.can_view(area)]}
+    return {"membership_id": member.membership_id, "visible_areas": member.list_visible_areas()}
 
 
 async def list_notifications(

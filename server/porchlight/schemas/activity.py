@@ -1,0 +1,49 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from pydantic import Field
+
+from porchlight.models.audit import AuditAction
+from porchlight.permissions import Area
+from porchlight.schemas.base import Schema
+
+
+class FieldChange(Schema):
+    old_value: Any = Field(alias="from")
+    new_value: Any = Field(alias="to")
+
+
+class ActivityEntryRead(Schema):
+    id: UUID
+    actor_id: UUID | None = Field(description="Null for a change that a job or a store made.")
+    area: Area | None
+    record_type: str
+    record_id: UUID
+    action: AuditAction
+    label: str | None = Field(description="Null once the record is purged.")
+    changes: dict[str, FieldChange]
+    created_at: datetime
+
+
+class RestorableType(StrEnum):
+    CHILD = "child"
+    CONTACT = "contact"
+    DOCUMENT = "document"
+    EVENT = "event"
+    EXPENSE = "expense"
+    PACKING_ITEM = "packing_item"
+    TIMELINE_ENTRY = "timeline_entry"
+    WISHLIST_ITEM = "wishlist_item"
+
+
+class DeletedRecordRead(Schema):
+    id: UUID
+    record_type: RestorableType
+    area: Area
+    label: str
+    deleted_by: UUID
+    deleted_at: datetime
+    restorable_until: datetime = Field(description="A child stays longer while another author's records depend on it.")
+    can_restore: bool

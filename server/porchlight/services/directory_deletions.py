@@ -1,0 +1,29 @@
+"""Deletes a storage directory once the deletion of its rows has committed, also after a crash in between."""
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.database import Database, run_after_commit
+from porchlight.gateways.file_storage import FileStorage
+from porchlight.models.privacy import DirectoryDeletion
+
+
+def schedule_directory_deletion(
+    session: AsyncSession, database: Database, storage: FileStorage, *, prefix: str
+) -> None:
+    deletion = DirectoryDeletion(prefix=prefix)
+    session.add(deletion)
+    run_after_commit(session, lambda: complete_deletion(database, storage, deletion))
+
+
+async def retry_directory_deletions(database: Database, storage: FileStorage) -> None:
+    async with database.begin() as session:
+        deletions = list(await session.scalars(select(DirectoryDeletion)))
+    for deletion in deletions:
+        await complete_deletion(database, storage, deletion)
+
+
+async def complete_deletion(database: Database, storage: FileStorage, deletion: DirectoryDeletion) -> None:
+    await storage.delete_directory(deletion.prefix)
+    async with database.connect_for_write() as connection:
+        await connection.execute(delete(DirectoryDeletion).where(DirectoryDeletion.id == deletion.id))

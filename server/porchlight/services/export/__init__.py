@@ -1,0 +1,1 @@
+"""A ZIP of all that one user may see: JSON, files and printable HTML."""

@@ -1,0 +1,75 @@
+"""The archive that is kept for a co-parent whose membership has ended."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from porchlight.clock import get_current_time
+from porchlight.errors import NotFoundError
+from porchlight.gateways.file_storage import FileStorage
+from porchlight.models.privacy import StoredExport
+from porchlight.permissions import Member
+from porchlight.schemas.base import Page
+from porchlight.schemas.privacy import StoredExportRead
+from porchlight.services import privacy_mails
+from porchlight.services.accounts import get_user
+from porchlight.services.export.archive import Archive
+from porchlight.services.mail_queue import queue_mail
+from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.uploads import translate_storage_errors
+
+RETENTION_PERIOD = timedelta(days=30)
+
+EXPORTS_QUERY = select(StoredExport.__table__).where(
+    StoredExport.user_id == bindparam("user_id"), StoredExport.expires_at > bindparam("now")
+)
+EXPORTS_PAGINATOR = Paginator(EXPORTS_QUERY, StoredExportRead, sort_keys=("created_at", "id"), descending=True)
+KEYS_QUERY = EXPORTS_QUERY.with_only_columns(StoredExport.storage_key)
+
+
+def get_storage_prefix(user_id: UUID) -> str:
+    return f"exports/{user_id}"
+
+
+async def store_export(
+    session: AsyncSession, storage: FileStorage, member: Member, archive: Archive, *, is_removed: bool
+) -> None:
+    """The archive is durable before `session` commits, so deleting the family next cannot affect it."""
+    storage_key = f"{get_storage_prefix(member.user_id)}/{uuid4()}.zip"
+    expires_at = get_current_time() + RETENTION_PERIOD
+    email = (await get_user(session, user_id=member.user_id)).email
+    expiry_date = privacy_mails.format_date(expires_at, member.time_zone)
+    queue_mail(session, privacy_mails.build_departure_mail(email, is_removed=is_removed, expiry_date=expiry_date))
+    await session.flush()
+    with translate_storage_errors():
+        size_bytes = await storage.save_chunks(storage_key, archive.iterate_chunks())
+    session.add(
+        StoredExport(user_id=member.user_id, storage_key=storage_key, size_bytes=size_bytes, expires_at=expires_at)
+    )
+
+
+async def list_exports(connection: AsyncConnection, *, user_id: UUID, page: PageRequest) -> Page[StoredExportRead]:
+    return await EXPORTS_PAGINATOR.fetch_page(connection, page, {"user_id": user_id, "now": get_current_time()})
+
+
+async def get_storage_key(connection: AsyncConnection, *, user_id: UUID, export_id: UUID) -> str:
+    query = KEYS_QUERY.where(StoredExport.id == export_id)
+    storage_key: str | None = await connection.scalar(query, {"user_id": user_id, "now": get_current_time()})
+    if storage_key is None:
+        raise NotFoundError(f"Stored export {export_id} does not exist or has expired.")
+    return storage_key
+
+
+async def find_latest_storage_key(connection: AsyncConnection, *, user_id: UUID) -> str | None:
+    query = KEYS_QUERY.order_by(StoredExport.created_at.desc()).limit(1)
+    storage_key: str | None = await connection.scalar(query, {"user_id": user_id, "now": get_current_time()})
+    return storage_key
+
+
+async def purge_expired_exports(session: AsyncSession, storage: FileStorage) -> None:
+    """Content goes first, so an interrupted run leaves a row for the next."""
+    for export in await session.scalars(select(StoredExport).where(StoredExport.expires_at <= get_current_time())):
+        await storage.delete(export.storage_key)
+        await session.delete(export)

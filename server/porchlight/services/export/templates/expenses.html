@@ -1,0 +1,25 @@
+{% extends "base.html" %}
+{% block content %}
+<h2>Balance</h2>
+{% for balance in balances %}
+<p>
+  {{ formatter.get_member_name(balance.debtor_id) }} owes {{ formatter.get_member_name(balance.creditor_id) }}
+  {{ round_down(balance.amount, balance.currency) }} {{ balance.currency }}
+</p>
+{% else %}
+<p>Nothing is owed.</p>
+{% endfor %}
+<h2>All expenses</h2>
+<table>
+<thead><tr>{% for column_title in column_titles %}<th>{{ column_title }}</th>{% endfor %}<th>Receipt</th></tr></thead>
+<tbody>
+{% for expense in expenses %}
+{% set receipt_name = formatter.file_names.get(expense.receipt_url) %}
+<tr>
+{% for cell in format_cells(expense, formatter.names) %}<td>{{ cell }}</td>{% endfor %}
+<td>{% if receipt_name %}<a href="{{ receipt_name }}">Open</a>{% endif %}</td>
+</tr>
+{% endfor %}
+</tbody>
+</table>
+{% endblock %}

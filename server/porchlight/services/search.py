@@ -1,0 +1,186 @@
+"""Finds the records that contain every word of a query, ignoring case and accents."""
+
+import re
+from datetime import UTC, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Date,
+    Integer,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    all_,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    null,
+    select,
+    tuple_,
+    union_all,
+)
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from porchlight.models.contacts import Contact
+from porchlight.models.documents import Document
+from porchlight.models.events import Event
+from porchlight.models.expenses import Expense
+from porchlight.models.messages import Message, build_reader_parameters
+from porchlight.models.search import SEARCH_TEXTS, SearchedModel, normalize_text
+from porchlight.models.timeline import TimelineEntry
+from porchlight.permissions import Area, Member
+from porchlight.schemas.base import Page
+from porchlight.schemas.search import SearchResultRead
+from porchlight.services.filters import VISIBLE_AREAS
+from porchlight.services.message_access import READABLE_MESSAGES_QUERY
+from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.records import RowQuery, select_records
+from porchlight.services.timeline import ENTRIES_QUERY
+
+EXCERPT_LENGTH = 160
+EXCERPT_LEAD_LENGTH = 40
+
+NORMALIZE_QUERY = select(normalize_text(bindparam("query", type_=Text())))
+FIRST_PAGE_CURSOR = {"cursor_created_at": datetime.max.replace(tzinfo=UTC), "cursor_id": UUID(int=0)}
+
+Expression = SQLColumnExpression[Any]
+NULL = null()
+
+
+class SearchRow(SearchResultRead):
+    """`excerpt` holds the whole text."""
+
+    match_index: int
+
+
+def select_matches(
+    model: SearchedModel,
+    readable_rows: RowQuery,
+    *,
+    author_id: Expression,
+    created_at: Expression,
+    title: Expression = NULL,
+    text: Expression = NULL,
+    thread_id: Expression = NULL,
+    child_id: Expression = NULL,
+    date: Expression = NULL,
+) -> RowQuery:
+    """PostgreSQL does not push a limit into a union, so each branch applies the paginator's cursor and limit."""
+    search_text = SEARCH_TEXTS[model]
+    area: ColumnElement[str] = literal_column(f"'{model.area}'", Text())
+    return (
+        readable_rows.with_only_columns(
+            model.id,
+            literal_column(f"'{model.record_type}'", Text()).label("record_type"),
+            area.label("area"),
+            cast(title, Text).label("title"),
+            func.concat(text).label("excerpt"),
+            author_id.label("author_id"),
+            cast(thread_id, Uuid).label("thread_id"),
+            cast(child_id, Uuid).label("child_id"),
+            cast(date, Date).label("date"),
+            created_at.label("created_at"),
+        )
+        .where(
+            area == any_(VISIBLE_AREAS),
+            model.family_id == bindparam("family_id"),
+            # Only a single pattern can use the trigram index.
+            search_text.like(bindparam("first_pattern")),
+            search_text.like(all_(bindparam("other_patterns", type_=ARRAY(Text())))),
+            tuple_(created_at, model.id)
+            < tuple_(bindparam("cursor_created_at", type_=Event.created_at.type), bindparam("cursor_id", type_=Uuid())),
+        )
+        .order_by(created_at.desc(), model.id.desc())
+        .limit(bindparam("row_limit", type_=Integer))
+    )
+
+
+def select_record_matches(model: type[Event | Document | Contact | Expense], **columns: Expression) -> RowQuery:
+    return select_matches(
+        model, select_records(model), author_id=model.created_by, created_at=model.created_at, **columns
+    )
+
+
+MATCHES = union_all(
+    select_matches(
+        Message,
+        READABLE_MESSAGES_QUERY,
+        author_id=Message.sender_id,
+        created_at=Message.sent_at,
+        text=Message.text,
+        thread_id=Message.thread_id,
+    ),
+    select_matches(
+        TimelineEntry,
+        ENTRIES_QUERY,
+        author_id=TimelineEntry.created_by,
+        created_at=TimelineEntry.created_at,
+        text=TimelineEntry.body,
+        child_id=TimelineEntry.child_id,
+    ),
+    select_record_matches(
+        Event,
+        title=Event.title,
+        text=Event.notes,
+        date=func.coalesce(Event.start_date, cast(func.timezone(bindparam("time_zone"), Event.start_at), Date)),
+    ),
+    select_record_matches(Document, title=Document.title, child_id=Document.child_id),
+    select_record_matches(
+        Contact,
+        title=Contact.name,
+        text=func.concat_ws(" · ", func.nullif(Contact.role, ""), Contact.phone, Contact.email, Contact.notes),
+    ),
+    select_record_matches(
+        Expense,
+        title=func.coalesce(func.nullif(Expense.title, ""), func.initcap(Expense.category)),
+        date=Expense.date,
+    ),
+).subquery()
+MATCH_INDEX = func.strpos(normalize_text(MATCHES.c.excerpt), bindparam("first_word", type_=Text())) - 1
+PAGINATOR = Paginator(
+    select(MATCHES, MATCH_INDEX.label("match_index")), SearchRow, sort_keys=("created_at", "id"), descending=True
+)
+
+
+async def search_records(
+    connection: AsyncConnection, member: Member, *, query: str, area: Area | None, page: PageRequest
+) -> Page[SearchResultRead]:
+    """Return the matches in `area`, or in every visible area, newest first."""
+    normalized_query = (await connection.execute(NORMALIZE_QUERY, {"query": query})).scalar_one()
+    # The longest word is usually the most selective one.
+    words = sorted(set(normalized_query.split()), key=lambda word: (-len(word), word))
+    if not words:
+        return Page(items=[], next_cursor=None)
+    first_pattern, *other_patterns = map(build_pattern, words)
+    parameters = {
+        **build_reader_parameters(member),
+        **FIRST_PAGE_CURSOR,
+        "family_id": member.family_id,
+        "time_zone": member.time_zone,
+        "visible_areas": [visible for visible in member.list_visible_areas() if area in (None, visible)],
+        "first_word": words[0],
+        "first_pattern": first_pattern,
+        "other_patterns": other_patterns,
+    }
+    rows = await PAGINATOR.fetch_page(connection, page, parameters)
+    items = [SearchResultRead.model_validate(dict(row, excerpt=build_excerpt(row))) for row in rows.items]
+    return Page(items=items, next_cursor=rows.next_cursor)
+
+
+def build_pattern(word: str) -> str:
+    return "%" + re.sub(r"[\\%_]", r"\\\g<0>", word) + "%"
+
+
+def build_excerpt(row: SearchRow) -> str:
+    """Start at a word shortly before the match, and mark each cut with an ellipsis."""
+    text = row.excerpt
+    start = max(row.match_index - EXCERPT_LEAD_LENGTH, 0)
+    if start > 0:
+        start = max(text.find(" ", start, row.match_index), start)
+    end = start + EXCERPT_LENGTH
+    return ("…" if start > 0 else "") + " ".join(text[start:end].split()) + ("…" if end < len(text) else "")
