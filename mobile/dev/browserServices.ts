@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { BrowserDatePicker } from './BrowserDatePicker'
 import { browserFileServices } from './browserFileServices'
+import { browserNotifications } from './browserNotifications'
+import { openSocket } from '@/services/socket'
 import type { NetworkMonitor, Services } from '@/services/types'
 import { createFakeStore, type FakeOutcome } from '@test/fakeStore'
 
@@ -24,6 +26,8 @@ export function createBrowserServices(apiPort: number): Services {
     cacheStorage: AsyncStorage,
     keyValueStorage: AsyncStorage,
     network: browserNetwork,
+    openSocket,
+    notifications: browserNotifications,
     billing: createFakeStore((new URLSearchParams(location.search).get('store') ?? 'paid') as FakeOutcome),
     DatePicker: BrowserDatePicker,
     ...browserFileServices,

@@ -2,7 +2,9 @@ import { parse } from 'date-fns'
 import { TextInput } from 'react-native'
 
 import { createFakeFileServices } from './fakeFileServices'
+import { createFakeNotifications } from './fakeNotifications'
 import { createFakeStore } from './fakeStore'
+import { openSocket } from '@/services/socket'
 import type { DatePickerProps, KeyValueStorage, NetworkMonitor } from '@/services/types'
 
 export function createMemoryStorage() {
@@ -51,6 +53,8 @@ export function createFakeServices() {
     cacheStorage: createMemoryStorage(),
     keyValueStorage: createMemoryStorage(),
     network: createFakeNetwork(),
+    openSocket,
+    notifications: createFakeNotifications(),
     billing: createFakeStore(),
     DatePicker: FakeDatePicker,
     ...createFakeFileServices(),

@@ -4,10 +4,14 @@ import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { TabParamList } from './routes'
+import { useUnreadMessageCount } from '@/api/messages'
+import { formatBadgeCount } from '@/components/CountBadge'
 import { Icon, type IconName } from '@/components/Icon'
 import { fonts } from '@/constants/typography'
 import { useColors } from '@/hooks/useColors'
+import { usePermissions } from '@/hooks/usePermissions'
 import { FamilyScreen } from '@/screens/family/FamilyScreen'
+import { InboxScreen } from '@/screens/messages/InboxScreen'
 import { TodayScreen } from '@/screens/today/TodayScreen'
 
 const TAB_BAR_HEIGHT = 60
@@ -27,6 +31,14 @@ export function MainTabs() {
   const { t } = useTranslation()
   const colors = useColors()
   const insets = useSafeAreaInsets()
+  const { canView } = usePermissions()
+  const unreadCount = useUnreadMessageCount()
+  const unreadOptions = unreadCount
+    ? {
+        tabBarBadge: formatBadgeCount(unreadCount),
+        tabBarAccessibilityLabel: `${t('modules.messages')}, ${t('messages.unreadCount', { count: unreadCount })}`,
+      }
+    : {}
 
   return (
     <Tabs.Navigator
@@ -42,6 +54,13 @@ export function MainTabs() {
       }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} options={buildTabOptions(t('modules.today'), 'sun')} />
+      {canView('messages') && (
+        <Tabs.Screen
+          name="Messages"
+          component={InboxScreen}
+          options={{ ...buildTabOptions(t('modules.messages'), 'message-circle'), ...unreadOptions }}
+        />
+      )}
       <Tabs.Screen name="Family" component={FamilyScreen} options={buildTabOptions(t('modules.family'), 'users')} />
     </Tabs.Navigator>
   )

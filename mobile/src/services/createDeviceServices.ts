@@ -6,9 +6,11 @@ import { DatePicker } from './DatePicker'
 import { filePicker } from './filePicker'
 import { fileStore } from './fileStore'
 import { network } from './network'
+import { notifications } from './notifications'
 import { PdfViewer } from './PdfViewer'
 import { secureStorage } from './secureStorage'
 import { sharing } from './sharing'
+import { openSocket } from './socket'
 import { storeBilling } from './storeBilling'
 import type { Services } from './types'
 
@@ -19,6 +21,8 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     cacheStorage,
     keyValueStorage: AsyncStorage,
     network,
+    openSocket,
+    notifications,
     billing: storeBilling,
     DatePicker,
     fileStore,

@@ -1,6 +1,8 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage'
 import type { ComponentType } from 'react'
 
+import type { Alert, NotificationTarget } from '@/api/schema'
+
 export interface TextStorage {
   getItem(key: string): Promise<string | null>
   setItem(key: string, value: string): Promise<void>
@@ -108,6 +110,28 @@ export interface PdfViewerProps {
   title: string
 }
 
+export type SocketConnection = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>
+export type OpenSocket = (url: string) => SocketConnection
+
+/** `undetermined` means that the system's prompt can still be shown. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined'
+
+export interface NotificationService {
+  /** An entry point calls this once, at module level. */
+  initialize(runBackgroundTask: () => Promise<void>): void
+  scheduleBackgroundTask(): Promise<void>
+  getPermission(): Promise<NotificationPermission>
+  requestPermission(): Promise<NotificationPermission>
+  /** Null where the platform issues none. */
+  getDeviceToken(): Promise<string | null>
+  /** Replaces an earlier alert for the same record. */
+  showAlert(alert: Alert): Promise<void>
+  dismissAlertsExcept(recordIds: string[]): Promise<void>
+  setBadgeCount(count: number): Promise<void>
+  /** Also reports the tap that launched the app. Returns the unsubscribe function. */
+  subscribeToTaps(listener: (target: NotificationTarget) => void): () => void
+}
+
 /** Everything that touches the device. An entry point passes the implementations to `<App>`. */
 export interface Services {
   apiBaseUrl: string
@@ -118,6 +142,8 @@ export interface Services {
   /** Holds the write queue, drafts and preferences. Keys with account data start with `getAccountKeyPrefix`. */
   keyValueStorage: KeyValueStorage
   network: NetworkMonitor
+  openSocket: OpenSocket
+  notifications: NotificationService
   billing: StoreBilling
   DatePicker: ComponentType<DatePickerProps>
   fileStore: FileStore

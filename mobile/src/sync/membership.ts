@@ -1,14 +1,17 @@
 import { AppState } from 'react-native'
 
 import type { Account } from './account'
+import { startLiveUpdates } from './liveUpdates'
 import { getQueueKeyPrefix } from './localData'
 import { LocalFiles } from './LocalFiles'
+import { sendMessageWrite, settleMessageWrite } from './messageSync'
 import { ScopeRefresher } from './ScopeRefresher'
 import { sendJsonWrite } from './sendJsonWrite'
 import type { QueuedWrite, WriteChannel } from './types'
 import { sendUpload, settleUpload } from './uploads'
 import { WriteQueue } from './WriteQueue'
 import { WriteSender } from './WriteSender'
+import { SocketClient } from '@/api/SocketClient'
 import { subscribeToReconnect } from '@/stores/connectivity'
 
 /** Everything that belongs to one membership. It is discarded when the membership ends. */
@@ -17,6 +20,7 @@ export interface Membership {
   account: Account
   queue: WriteQueue
   refresher: ScopeRefresher
+  socket: SocketClient
   files: LocalFiles
 }
 
@@ -34,7 +38,7 @@ const recordHandler: ChannelHandler = {
 const CHANNEL_HANDLERS: Record<WriteChannel, ChannelHandler> = {
   record: recordHandler,
   upload: { sendWrite: sendUpload, settleWrite: settleUpload },
-  message: recordHandler,
+  message: { sendWrite: sendMessageWrite, settleWrite: settleMessageWrite },
 }
 
 export function createMembership(account: Account, membershipId: string): Membership {
@@ -43,11 +47,13 @@ export function createMembership(account: Account, membershipId: string): Member
     keyPrefix: getQueueKeyPrefix(account.userId, membershipId),
     userId: account.userId,
   })
+  const { openSocket, apiBaseUrl } = account.services
   return {
     membershipId,
     account,
     queue,
     refresher: new ScopeRefresher(account, queue),
+    socket: new SocketClient({ openSocket, apiBaseUrl, token: account.token, membershipId }),
     files: new LocalFiles(account, membershipId, queue),
   }
 }
@@ -62,6 +68,7 @@ export function startMembership(membership: Membership): () => void {
     onSettled: (write) => void CHANNEL_HANDLERS[write.channel].settleWrite(membership, write),
   })
   const stopSender = sender.start()
+  const stopLiveUpdates = startLiveUpdates(membership)
   const stopFiles = membership.files.start()
 
   const refreshAll = () => void refresher.refreshAll()
@@ -74,6 +81,7 @@ export function startMembership(membership: Membership): () => void {
 
   return () => {
     stopSender()
+    stopLiveUpdates()
     stopFiles()
     unsubscribeFromReconnect()
     appStateSubscription.remove()

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query'
 
 import { fetchOfflineCalendar } from '@/api/calendar'
 import { childrenQuery } from '@/api/children'
+import { fetchOfflineMessages } from '@/api/messages'
 import type { Scope } from '@/api/queries'
 import type { FamilyRead } from '@/api/schema'
 
@@ -11,4 +12,5 @@ type FetchOfflineQueries = (queryClient: QueryClient, family: FamilyRead) => Pro
 export const offlineQueriesByScope: Partial<Record<Scope, FetchOfflineQueries>> = {
   calendar: fetchOfflineCalendar,
   children: (queryClient) => queryClient.fetchQuery(childrenQuery),
+  messages: fetchOfflineMessages,
 }

@@ -10,10 +10,11 @@ import { radii, spacing } from '@/constants/layout'
 interface PhotoTileProps extends FileImageProps {
   /** The photos that the viewer swipes through, `fileUrl` among them. */
   photoUrls?: string[]
+  onLongPress?(): void
 }
 
 /** A thumbnail with its upload state, which opens the full-screen viewer. `style` gives its size. */
-export function PhotoTile({ area, fileUrl, photoUrls = [fileUrl], style }: PhotoTileProps) {
+export function PhotoTile({ area, fileUrl, photoUrls = [fileUrl], onLongPress, style }: PhotoTileProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const initialIndex = photoUrls.indexOf(fileUrl)
@@ -23,6 +24,7 @@ export function PhotoTile({ area, fileUrl, photoUrls = [fileUrl], style }: Photo
       <Touchable
         aria-label={t('files.photoPosition', { position: initialIndex + 1, count: photoUrls.length })}
         onPress={() => navigation.navigate('PhotoViewer', { area, photoUrls, initialIndex })}
+        onLongPress={onLongPress}
         style={StyleSheet.absoluteFill}
       >
         <FileImage area={area} fileUrl={fileUrl} style={styles.image} />

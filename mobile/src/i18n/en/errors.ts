@@ -27,6 +27,8 @@ export const errors = {
   receipt_in_use: 'This purchase already unlocks another family.',
   invalid_receipt: "The store couldn't confirm this purchase.",
 
+  thread_closed: 'This person has left the family, so the conversation is closed.',
+
   status_changed: 'This request has already been answered or withdrawn.',
 
   file_too_large: 'This file is larger than 20 MB. Please choose a smaller one.',

@@ -1,3 +1,5 @@
+import { NotificationSettingsScreen } from './NotificationSettingsScreen'
+import { NotificationsScreen } from './NotificationsScreen'
 import type { ScreenDefinition } from '@/navigation/screenDefinition'
 
 export type NotificationRoutes = {
@@ -5,4 +7,7 @@ export type NotificationRoutes = {
   NotificationSettings: undefined
 }
 
-export const notificationScreens: ScreenDefinition[] = []
+export const notificationScreens: ScreenDefinition[] = [
+  { name: 'Notifications', component: NotificationsScreen },
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+]

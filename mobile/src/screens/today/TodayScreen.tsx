@@ -6,10 +6,13 @@ import { WelcomeCard } from './WelcomeCard'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
+import { TileGrid } from '@/components/Tile'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useToday } from '@/hooks/useToday'
+import { UnreadTile } from '@/screens/messages/UnreadTile'
+import { NotificationBell } from '@/screens/notifications/NotificationBell'
 import { useMembership } from '@/sync/contexts'
 import { formatDate } from '@/utils/formatDates'
 
@@ -18,16 +21,23 @@ export function TodayScreen() {
   const today = useToday()
   const { account, refresher } = useMembership()
   const { getMemberName } = useMembers()
-  const { isParent } = usePermissions()
+  const { isParent, canView } = usePermissions()
   const { children } = useChildNames()
   const isFirstRun = isParent && children.length === 0
   const title = isFirstRun ? t('today.welcome', { name: getMemberName(account.userId) }) : t('modules.today')
 
   return (
-    <Screen header={<TabHeader caption={formatDate(today, 'weekdayLong')} title={title} />}>
+    <Screen
+      header={<TabHeader caption={formatDate(today, 'weekdayLong')} title={title} actions={<NotificationBell />} />}
+    >
       <ScreenScrollView onRefresh={() => refresher.refreshAll()}>
         {isFirstRun && <WelcomeCard />}
         {isParent && <SetupSteps />}
+        {!isFirstRun && canView('messages') && (
+          <TileGrid>
+            <UnreadTile />
+          </TileGrid>
+        )}
         <ModuleTiles />
       </ScreenScrollView>
     </Screen>

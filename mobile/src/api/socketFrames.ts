@@ -1,0 +1,23 @@
+/** The frames of /ws, which OpenAPI cannot describe. They mirror the server's schemas/frames.py. */
+import type { Area } from './areas'
+import type { Alert, MessageCreate, MessageRead } from './schema'
+
+export type OutgoingMessage = MessageCreate & { threadId: string }
+
+export type ClientFrame =
+  { type: 'auth'; token: string; membershipId: string } | ({ type: 'message' } & OutgoingMessage) | { type: 'ping' }
+
+export interface ReadReceipt {
+  threadId: string
+  sequence: number
+  userId: string
+  readAt: string
+}
+
+export type ServerFrame =
+  | { type: 'ready' | 'pong' }
+  | { type: 'message'; message: MessageRead }
+  | ({ type: 'read' } & ReadReceipt)
+  | { type: 'change'; area: Area | null }
+  | { type: 'notification'; notification: Alert }
+  | { type: 'error'; id: string | null; code: string; status: number; detail: string }

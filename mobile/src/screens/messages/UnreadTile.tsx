@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next'
+
+import { useUnreadMessageCount } from '@/api/messages'
+import { SummaryTile } from '@/components/Tile'
+import { linksByArea } from '@/navigation/moduleLinks'
+import { useOpenDestination } from '@/navigation/useOpenDestination'
+
+export function UnreadTile() {
+  const { t } = useTranslation()
+  const openDestination = useOpenDestination()
+  const count = useUnreadMessageCount()
+  const value = count ? t('messages.unreadCount', { count }) : t('messages.allRead')
+
+  return (
+    <SummaryTile
+      caption={t('modules.messages')}
+      value={count === undefined ? '–' : value}
+      onPress={() => openDestination(linksByArea.messages.destination)}
+    />
+  )
+}

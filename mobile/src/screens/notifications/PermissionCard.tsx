@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
+
+import { useNotificationPermission } from './useNotificationPermission'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { ListRow } from '@/components/ListRow'
+import { showErrorToast } from '@/components/Toast'
+
+/** Explains notifications before the system's prompt. After a refusal it appears only with `explainsDenial`. */
+export function PermissionCard({ explainsDenial = false }: { explainsDenial?: boolean }) {
+  const { t } = useTranslation()
+  const { permission, requestPermission } = useNotificationPermission()
+
+  if (permission === 'undetermined') {
+    return (
+      <Card>
+        <ListRow
+          icon="bell"
+          title={t('notifications.permission.askTitle')}
+          subtitle={t('notifications.permission.askMessage')}
+        />
+        <Button
+          label={t('notifications.permission.ask')}
+          variant="secondary"
+          isCompact
+          onPress={() => requestPermission().catch(showErrorToast)}
+        />
+      </Card>
+    )
+  }
+  if (permission !== 'denied' || !explainsDenial) return null
+  return (
+    <Card>
+      <ListRow
+        icon="bell-off"
+        tone="neutral"
+        title={t('notifications.permission.deniedTitle')}
+        subtitle={t('notifications.permission.deniedMessage')}
+      />
+      <Button
+        label={t('notifications.permission.openSettings')}
+        variant="secondary"
+        isCompact
+        onPress={() => Linking.openSettings()}
+      />
+    </Card>
+  )
+}

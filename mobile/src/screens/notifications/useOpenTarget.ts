@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native'
+
+import type { NotificationTarget } from '@/api/schema'
+import { destinationsByRecordType } from '@/navigation/recordDestinations'
+import type { Destination } from '@/navigation/routes'
+import { useOpenDestination } from '@/navigation/useOpenDestination'
+
+const ACTIVITY: Destination = { name: 'Activity', params: undefined }
+
+/** Opens the record. If it was deleted or has no screen that the member may open, Activity says what happened. */
+export function useOpenTarget(): (target: NotificationTarget) => void {
+  const openDestination = useOpenDestination()
+  const navigation = useNavigation()
+
+  // A route that the member may not open is not registered.
+  const isPermitted = ({ name }: Destination) => navigation.getState()?.routeNames.includes(name)
+
+  return ({ recordType, recordId, action }) => {
+    const detail = action === 'deleted' ? undefined : destinationsByRecordType[recordType]?.getDetail(recordId)
+    openDestination(detail && isPermitted(detail) ? detail : ACTIVITY)
+  }
+}

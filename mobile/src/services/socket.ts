@@ -1,0 +1,3 @@
+import type { OpenSocket } from './types'
+
+export const openSocket: OpenSocket = (url) => new WebSocket(url)
