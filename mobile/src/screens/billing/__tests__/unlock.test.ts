@@ -17,7 +17,11 @@ it.each([
   services.billing.setOutcome(outcome)
   await services.billing.buy()
 
-  const result = await completeInterruptedUnlock({ api, services, queryClient: new QueryClient() } as unknown as Account)
+  const result = await completeInterruptedUnlock({
+    api,
+    services,
+    queryClient: new QueryClient(),
+  } as unknown as Account)
 
   expect(result).toBe(outcome)
   expect(await services.billing.listUnfinishedTransactions()).toHaveLength(1)
