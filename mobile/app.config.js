@@ -42,7 +42,7 @@ module.exports = {
     'expo-background-task',
     '@react-native-community/datetimepicker',
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
-    ['expo-notifications', { color: '#0A6871' }],
+    ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: '#0A6871' }],
     [
       'expo-image-picker',
       {

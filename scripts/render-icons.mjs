@@ -27,6 +27,8 @@ const images = {
   'adaptive-icon': drawMark({ scale: 0.54, ...lightTheme }),
   splash: drawMark({ scale: 0.8, ...lightTheme }),
   'splash-dark': drawMark({ scale: 0.8, haloColor: '#41330F', groundColor: '#163C41' }),
+  // Android draws only the alpha channel of a notification icon.
+  'notification-icon': drawMark({ scale: 1.1, haloColor: 'none', groundColor: 'none' }),
 }
 
 const executablePath = process.env.CHROMIUM_PATH || execSync('command -v chromium', { encoding: 'utf8' }).trim()

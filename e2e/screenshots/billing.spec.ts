@@ -10,7 +10,7 @@ const BUY_LABEL = 'Unlock for £9.99'
 async function openPaywall(page: Page, storeOutcome: string) {
   await page.goto(`/?store=${storeOutcome}`)
   await pressButton(page, /Invite your co-parent/)
-  await pressButton(page, /^Unlock/)
+  await pressButton(page, 'Unlock invites')
   await findText(page, 'Bring your family in').waitFor()
 }
 

@@ -20,7 +20,7 @@ beforeEach(async () => {
 async function openPaywall() {
   await renderApp({ signedInAs: owner, services })
   await pressButton(/Invite your co-parent/)
-  await pressButton(/^Unlock/)
+  await pressButton('Unlock invites')
   await screen.findByText('Bring your family in')
 }
 
