@@ -8,7 +8,7 @@ import type { Page } from './queries'
 import type { MessageRead } from './schema'
 import type { ReadReceipt } from './socketFrames'
 
-export type MessageHistory = InfiniteData<Page<MessageRead>, string | null>
+export type MessageHistory = InfiniteData<Page<MessageRead>>
 
 export function listMessages(history: MessageHistory | undefined): MessageRead[] {
   return history?.pages.flatMap((page) => page.items) ?? []

@@ -9,7 +9,7 @@ import type { MessageRead } from '@/api/schema'
 import type { OutgoingMessage, ReadReceipt } from '@/api/socketFrames'
 
 function getHistory({ account }: Membership, threadId: string): MessageHistory | undefined {
-  return account.queryClient.getQueryData<MessageHistory>(defineMessagesQuery(threadId).queryKey)
+  return account.queryClient.getQueryData(defineMessagesQuery(threadId).queryKey)
 }
 
 /** Returns false, and changes nothing, if the thread is not cached or `update` returns undefined. */
@@ -24,7 +24,7 @@ function updateHistory(
   const updatedHistory = history && update(history)
   if (!updatedHistory) return false
   const wasInvalidated = queryClient.getQueryState(queryKey)?.isInvalidated
-  queryClient.setQueryData(queryKey, updatedHistory)
+  queryClient.setQueryData<MessageHistory>(queryKey, updatedHistory)
   // setQueryData marks the query as current, but receipts that it missed earlier are still missing.
   if (wasInvalidated) void queryClient.invalidateQueries({ queryKey, refetchType: 'none' })
   return true
