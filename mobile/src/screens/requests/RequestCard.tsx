@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { TONE_BY_STATUS } from './requestAppearance'
+import { RequesterActions } from './RequesterActions'
+import { RequestOutcome } from './RequestOutcome'
+import { ResponseForm } from './ResponseForm'
+import { PatternSummary } from '../schedule/PatternSummary'
+import { SwapSummary } from '../schedule/SwapSummary'
+import type { ParentRequest } from '@/api/requests'
+import { Card } from '@/components/Card'
+import { Chip } from '@/components/Chip'
+import { MemberAvatar } from '@/components/MemberAvatar'
+import { Notice } from '@/components/Notice'
+import { SyncChip } from '@/components/SyncChip'
+import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
+import { useChildNames } from '@/hooks/useChildNames'
+import { useMembers } from '@/hooks/useMembers'
+import { useAccount } from '@/sync/contexts'
+import type { Synced } from '@/sync/types'
+import { countDaysBetween } from '@/utils/dates'
+import { formatDate, formatElapsedTime } from '@/utils/formatDates'
+import { formatRequestDates, formatRequestTitle } from '@/utils/requestText'
+import { joinDetails } from '@/utils/text'
+
+/** A request in full, with the actions that the user has or with its outcome. */
+export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
+  const { t } = useTranslation()
+  const { getMemberName } = useMembers()
+  const { formatChildNames } = useChildNames()
+  const isRequester = request.requesterId === useAccount().userId
+  const isPending = request.status === 'pending'
+  const requesterName = isRequester ? t('common.you') : getMemberName(request.requesterId)
+  const duration =
+    request.kind === 'holiday' &&
+    t('requests.dayCount', { count: countDaysBetween(request.startDate, request.endDate) + 1 })
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <MemberAvatar userId={request.requesterId} />
+        <View style={styles.titles}>
+          <Text variant="rowTitle">{formatRequestTitle(request)}</Text>
+          <Text variant="caption">{joinDetails(requesterName, formatElapsedTime(request.createdAt))}</Text>
+        </View>
+        <Chip tone={TONE_BY_STATUS[request.status]} label={t(`requests.statuses.${request.status}`)} />
+      </View>
+      <View>
+        <Text variant="heading">{formatRequestDates(request, 'weekdayShort')}</Text>
+        <Text variant="caption">{joinDetails(duration, formatChildNames(request.childIds))}</Text>
+      </View>
+      {request.note ? <Text selectable>{request.note}</Text> : null}
+      {request.kind === 'pattern' && <PatternSummary pattern={request} />}
+      {request.kind === 'swap' && <SwapSummary swap={request} previousNights={request.previousNights} />}
+      {isPending && request.kind === 'holiday' && request.firstOverlapDate ? (
+        <Notice
+          message={t(isRequester ? 'requests.overlap' : 'requests.overlapApprove', {
+            date: formatDate(request.firstOverlapDate, 'short'),
+          })}
+        />
+      ) : null}
+      {!isPending && <RequestOutcome request={request} />}
+      {/* SyncChip's "Pending" would read as the request's own status. */}
+      {request.syncStatus === 'pending' && <Chip tone="warning" icon="clock" label={t('requests.waitingToSend')} />}
+      {request.syncStatus === 'failed' && <SyncChip status="failed" />}
+      {isPending &&
+        request.syncStatus !== 'failed' &&
+        (isRequester ? <RequesterActions request={request} /> : <ResponseForm request={request} />)}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+})

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native'
+
+import { Icon } from '@/components/Icon'
+import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
+import { parseTimeOfDay, type TimeString } from '@/utils/dates'
+import { formatTime } from '@/utils/formatDates'
+import { joinDetails } from '@/utils/text'
+
+interface HandoverLineProps {
+  title: string
+  time?: TimeString | null
+  location?: string | null
+}
+
+export function HandoverLine({ title, time, location }: HandoverLineProps) {
+  return (
+    <View style={styles.line}>
+      <Icon name={location ? 'map-pin' : 'clock'} size={16} color="textTertiary" />
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {joinDetails(title, time && formatTime(parseTimeOfDay(time)), location)}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+})

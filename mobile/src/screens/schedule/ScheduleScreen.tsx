@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+
+import { ActivePatterns } from './ActivePatterns'
+import { NightCountsSection } from './NightCountsSection'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { ScreenScrollView } from '@/components/ScreenScrollView'
+import { usePermissions } from '@/hooks/usePermissions'
+import { useMembership } from '@/sync/contexts'
+
+export function ScheduleScreen() {
+  const { t } = useTranslation()
+  const { isParent } = usePermissions()
+  const { refresher } = useMembership()
+  return (
+    <Screen header={<ScreenHeader title={t('schedule.title')} />}>
+      <ScreenScrollView onRefresh={() => refresher.refreshScope('calendar')}>
+        {isParent && <ActivePatterns />}
+        <NightCountsSection />
+      </ScreenScrollView>
+    </Screen>
+  )
+}
