@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import partial
@@ -8,9 +9,9 @@ from porchlight.database import Database
 from porchlight.gateways import Gateways
 from porchlight.jobs import get_jobs
 from porchlight.jobs.runner import JobContext, schedule_jobs
-from porchlight.routes import get_routers
 from porchlight.routes.body_limit import BodyLimitMiddleware
 from porchlight.routes.error_handlers import EXCEPTION_HANDLERS
+from porchlight.routes.routers import ROUTERS
 from porchlight.schemas.errors import ErrorRead
 from porchlight.services.mail_queue import send_committed_mails
 from porchlight.services.notification_delivery import send_pending_pushes
@@ -20,6 +21,8 @@ from porchlight.settings import Settings
 def create_app(settings: Settings, database: Database, gateways: Gateways) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Modules, schemas and statements live as long as the process, so the collector need not scan them.
+        gc.freeze()
         async with schedule_jobs(get_jobs(), JobContext(settings, database, gateways)):
             yield
         await database.close()
@@ -40,6 +43,6 @@ def create_app(settings: Settings, database: Database, gateways: Gateways) -> Fa
     database.add_commit_listener(partial(send_pending_pushes, gateways.push))
     database.add_commit_listener(partial(send_committed_mails, database, gateways.mailer))
     app.add_middleware(BodyLimitMiddleware)
-    for router in get_routers():
+    for router in ROUTERS:
         app.include_router(router)
     return app

@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from functools import partial
 
 import structlog
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, async_sessionmaker, create_async_engine
 
@@ -44,6 +44,7 @@ class Database:
             connect_args=CONNECTION_TIMEOUTS,
             isolation_level="AUTOCOMMIT",
             pool_reset_on_return=None,
+            json_deserializer=from_json,
         )
         self._write_engine = create_async_engine(
             engine_url,

@@ -1,6 +1,7 @@
 """Issues bearer tokens and resolves them to callers."""
 
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -47,8 +48,14 @@ async def issue_token(
 
 
 def decode_auth_session_id(settings: Settings, token: str) -> UUID:
+    return verify_token(token, settings.secret_key.get_secret_value())
+
+
+# Only the signature check is cached. Expiry, revocation and permissions are read on every request.
+@lru_cache(maxsize=10_000)
+def verify_token(token: str, secret_key: str) -> UUID:
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM], {"require": ["sid"]})
+        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], {"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("The bearer token is missing or its signature is invalid.") from error
     return UUID(claims["sid"])
