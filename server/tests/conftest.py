@@ -14,6 +14,8 @@ from porchlight.jobs.runner import JobContext
 from tests.support.records import create_record
 from tests.support.users import ApiClient, UserFactory
 
+pytest_plugins = ["tests.support.live_server"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 

@@ -11,23 +11,16 @@ A rule has these keys:
 """
 
 import re
-import tomllib
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 
 from dev.demo import seed_demo_family
 from porchlight.models.base import Base
 from porchlight.permissions import Area
+from tests.support.access_rules import RULES, list_family_values
 from tests.support.records import generate_id, get_error
 
-RULES = {
-    operation: rule
-    for path in sorted((Path(__file__).parent / "access_rules").glob("*.toml"))
-    for operation, rule in tomllib.loads(path.read_text()).items()
-}
 PROTECTED_OPERATIONS = [operation for operation, rule in RULES.items() if rule["caller"] != "anyone"]
 FAMILY_OPERATIONS = [operation for operation in PROTECTED_OPERATIONS if RULES[operation]["caller"] != "signed_in"]
 
@@ -58,14 +51,6 @@ async def demo_family_id(database, job_context):
     async with database.begin() as session:
         demo = await seed_demo_family(session, job_context, email_domain=f"{uuid4().hex}.example.com")
     return demo.owner.family_id
-
-
-async def list_family_values(database, family_id, qualified_column):
-    table_name, column_name = qualified_column.split(".")
-    table = Base.metadata.tables[table_name]
-    async with database.connect() as connection:
-        values = await connection.scalars(select(table.c[column_name]).where(table.c.family_id == family_id))
-        return [str(value) for value in values]
 
 
 @pytest.fixture(scope="module")

@@ -12,6 +12,6 @@ def upgrade() -> None:
         op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
     # An index needs an immutable function, and unaccent is only stable. Reindex if its rules change.
     op.execute(
-        "CREATE FUNCTION normalize_search_text(VARIADIC parts text[]) RETURNS text IMMUTABLE PARALLEL SAFE "
+        "CREATE FUNCTION normalize_search_text(parts text[]) RETURNS text IMMUTABLE PARALLEL SAFE "
         "RETURN lower(unaccent('unaccent', array_to_string(parts, ' ')))"
     )

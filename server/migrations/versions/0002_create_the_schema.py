@@ -267,7 +267,10 @@ def upgrade() -> None:
     op.create_index(
         "ix_contacts_search_text",
         "contacts",
-        ["family_id", sa.literal_column("normalize_search_text(name, role, phone, email, notes)").label("search_text")],
+        [
+            "family_id",
+            sa.literal_column("normalize_search_text(ARRAY[name, role, phone, email, notes])").label("search_text"),
+        ],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -327,7 +330,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_events_search_text",
         "events",
-        ["family_id", sa.literal_column("normalize_search_text(title, notes)").label("search_text")],
+        ["family_id", sa.literal_column("normalize_search_text(ARRAY[title, notes])").label("search_text")],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -648,7 +651,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_documents_search_text",
         "documents",
-        ["family_id", sa.literal_column("normalize_search_text(title)").label("search_text")],
+        ["family_id", sa.literal_column("normalize_search_text(ARRAY[title])").label("search_text")],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -714,7 +717,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_expenses_search_text",
         "expenses",
-        ["family_id", sa.literal_column("normalize_search_text(title, category)").label("search_text")],
+        ["family_id", sa.literal_column("normalize_search_text(ARRAY[title, category])").label("search_text")],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -804,7 +807,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_messages_search_text",
         "messages",
-        ["family_id", sa.literal_column("normalize_search_text(text)").label("search_text")],
+        ["family_id", sa.literal_column("normalize_search_text(ARRAY[text])").label("search_text")],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -978,7 +981,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_timeline_entries_search_text",
         "timeline_entries",
-        ["family_id", sa.literal_column("normalize_search_text(body)").label("search_text")],
+        ["family_id", sa.literal_column("normalize_search_text(ARRAY[body])").label("search_text")],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},

@@ -3,6 +3,7 @@
 from typing import Any
 
 from sqlalchemy import ColumnElement, Index, Text, func
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import InstrumentedAttribute
 
 from porchlight.models.contacts import Contact
@@ -20,7 +21,7 @@ PENDING_LIST_LIMIT = 64
 
 def normalize_text(*values: ColumnElement[Any] | InstrumentedAttribute[Any]) -> ColumnElement[str]:
     """Join `values` in lower case and without accents. The first migration defines the SQL function."""
-    return func.normalize_search_text(*values, type_=Text())
+    return func.normalize_search_text(array(values), type_=Text())
 
 
 SEARCH_TEXTS: dict[SearchedModel, ColumnElement[str]] = {
