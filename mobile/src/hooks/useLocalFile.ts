@@ -13,8 +13,8 @@ interface LoadResult {
   error?: Error
 }
 
-/** The URI of a file on the phone. A download that failed is repeated on reconnecting. */
-export function useLocalFile(area: Area, fileUrl: string, size: FileSize): Loadable<string> {
+/** The URI of a file on the phone, under `filename` if given. A download that failed is repeated on reconnecting. */
+export function useLocalFile(area: Area, fileUrl: string, size: FileSize, filename?: string): Loadable<string> {
   const { files } = useMembership()
   const isOnline = useIsOnline()
   // The local copy changes its path when the upload is acknowledged.
@@ -24,12 +24,13 @@ export function useLocalFile(area: Area, fileUrl: string, size: FileSize): Loada
 
   useEffect(() => {
     let isCurrent = true
-    files.loadFile(area, fileUrl, size).then(
+    const loading = filename ? files.loadNamedFile(area, fileUrl, filename) : files.loadFile(area, fileUrl, size)
+    loading.then(
       (uri) => isCurrent && setResult({ fileUrl, uri }),
       (error: Error) => isCurrent && setResult({ fileUrl, error })
     )
     return () => void (isCurrent = false)
-  }, [files, area, fileUrl, size, isOnline, isQueued, attemptCount])
+  }, [files, area, fileUrl, size, filename, isOnline, isQueued, attemptCount])
 
   async function refetch(): Promise<void> {
     setResult(undefined)

@@ -25,7 +25,7 @@ const STAGED_FILE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000
 export class LocalFiles {
   /** The sent fraction of each running upload, by file id. */
   readonly uploadProgress = createStore<Record<string, number | undefined>>(() => ({}))
-  private readonly runningDownloads = new Map<string, Promise<void>>()
+  private readonly runningWrites = new Map<string, Promise<void>>()
   private readonly bytesUntilEviction = new Map<Area, number>()
   private isStopped = false
 
@@ -80,12 +80,15 @@ export class LocalFiles {
 
   /** Like `loadFile`, for viewers and recipients that go by the file name. */
   async loadNamedFile(area: Area, fileUrl: string, filename: string): Promise<string> {
-    const sourcePath = await this.loadPath(area, fileUrl, 'original')
     const directory = this.getCachedPath(area, 'named/')
-    // Only the latest copy remains, so that opening a file does not double its size on disk.
-    for (const { path } of await this.store.listFiles(directory)) await this.store.deleteFile(path)
-    await this.store.copyFile(sourcePath, directory + filename)
-    return this.requireUri(directory + filename)
+    const namedPath = `${directory}${getFileId(fileUrl)}/${filename}`
+    await this.writeOnce(namedPath, async () => {
+      const sourcePath = await this.loadPath(area, fileUrl, 'original')
+      // Only the latest copy remains, so that opening files does not double their size on disk.
+      for (const { path } of await this.store.listFiles(directory)) await this.store.deleteFile(path)
+      await this.store.copyFile(sourcePath, namedPath)
+    })
+    return this.requireUri(namedPath)
   }
 
   private getCachedPath(area: Area, name: string): string {
@@ -105,14 +108,21 @@ export class LocalFiles {
     for (const path of new Set([requestedPath, originalPath, this.getStagedPath(fileId)])) {
       if (await this.store.findUri(path)) return path
     }
-    const download =
-      this.runningDownloads.get(requestedPath) ??
-      this.downloadFile(area, `${buildFileUrl(fileId)}?size=${size}`, requestedPath).finally(() =>
-        this.runningDownloads.delete(requestedPath)
-      )
-    this.runningDownloads.set(requestedPath, download)
-    await download
+    const url = `${buildFileUrl(fileId)}?size=${size}`
+    await this.writeOnce(requestedPath, () => this.downloadFile(area, url, requestedPath))
     return requestedPath
+  }
+
+  /** Runs `writeFile` unless `path` exists. Concurrent callers share one run. */
+  private writeOnce(path: string, writeFile: () => Promise<void>): Promise<void> {
+    const write =
+      this.runningWrites.get(path) ??
+      this.store
+        .findUri(path)
+        .then((uri) => (uri ? undefined : writeFile()))
+        .finally(() => this.runningWrites.delete(path))
+    this.runningWrites.set(path, write)
+    return write
   }
 
   private async downloadFile(area: Area, url: string, path: string): Promise<void> {

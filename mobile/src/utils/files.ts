@@ -41,17 +41,18 @@ export function detectMimeType(signature: Uint8Array): MimeType | undefined {
   return MIME_TYPES.find((mimeType) => FILE_TYPES[mimeType].signature.test(text))
 }
 
-export function getExtension(mimeType: MimeType): string {
-  return FILE_TYPES[mimeType].extension
-}
-
 /** Returns a name that is valid in a path and a URI, whatever `title` holds. */
 export function buildFilename(title: string, mimeType: MimeType): string {
   const characters = [...title.replace(/[\s\x00-\x1f/\\:*?"<>|.%#[\]^]+/g, ' ').trim()]
-  return `${characters.slice(0, MAX_FILENAME_LENGTH).join('') || t('common.appName')}.${getExtension(mimeType)}`
+  return `${characters.slice(0, MAX_FILENAME_LENGTH).join('') || t('common.appName')}.${FILE_TYPES[mimeType].extension}`
 }
 
-export function formatFileSize(sizeBytes: number): string {
+/** "PDF, 240 KB" */
+export function describeFile({ mimeType, sizeBytes }: { mimeType: MimeType; sizeBytes: number }): string {
+  return `${FILE_TYPES[mimeType].extension.toUpperCase()}, ${formatFileSize(sizeBytes)}`
+}
+
+function formatFileSize(sizeBytes: number): string {
   if (sizeBytes < MEBIBYTE) return t('files.kilobytes', { size: Math.ceil(sizeBytes / KIBIBYTE) })
   const size = (sizeBytes / MEBIBYTE).toLocaleString(deviceLocale, { maximumFractionDigits: 1 })
   return t('files.megabytes', { size })

@@ -1,1 +1,22 @@
-export const documents = {} as const
+export const documents = {
+  add: 'Add a document',
+  addFirst: 'Add your first document',
+  edit: 'Rename or edit',
+  editTitle: 'Edit document',
+  delete: 'Delete document',
+  options: 'Edit or delete document',
+  search: 'Search documents',
+  file: 'File',
+  fileHint: 'PDF, JPG, PNG or HEIC, up to 20 MB.',
+  removeFile: 'Remove file',
+  fileRequired: 'Please add a PDF or photo.',
+  titleRequired: 'Please give this a title.',
+  titlePlaceholder: 'Passport, school letter, prescription',
+  wholeFamily: 'Whole family',
+  addedBy: 'Added by {{name}} on {{date}}',
+  emptyTitle: 'No documents yet',
+  emptyMessage: 'Keep passports, school letters and medical papers where both homes can find them.',
+  emptyViewOnlyMessage: "The family's documents will appear here.",
+  noMatchTitle: 'No matching documents',
+  noMatchMessage: 'Try other words, another child or another category.',
+} as const

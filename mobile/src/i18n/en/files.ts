@@ -8,6 +8,8 @@ export const files = {
   previousPhoto: 'Previous photo',
   nextPhoto: 'Next photo',
   sources: { document: 'Choose a file', camera: 'Take a photo', library: 'Choose from your photos' },
+  allCategories: 'All categories',
+  restorable: 'It can be restored for 30 days.',
   share: 'Share',
   retry: 'Retry',
   retryUpload: 'Retry upload',

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+
+import { TextInput } from './form/TextInput'
+import { IconButton } from './IconButton'
+
+interface SearchInputProps {
+  label: string
+  value: string
+  onChange(text: string): void
+}
+
+export function SearchInput({ label, value, onChange }: SearchInputProps) {
+  const { t } = useTranslation()
+  const clearButton = (
+    <IconButton icon="x" variant="plain" label={t('common.clearField', { label })} onPress={() => onChange('')} />
+  )
+  return (
+    <TextInput
+      label={label}
+      placeholder={label}
+      icon="search"
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      autoCapitalize="none"
+      returnKeyType="search"
+      trailing={value ? clearButton : undefined}
+    />
+  )
+}

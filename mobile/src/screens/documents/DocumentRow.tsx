@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { DocumentPreview } from './DocumentPreview'
+import type { DocumentRead } from '@/api/schema'
+import { UploadBadge } from '@/components/files/UploadBadge'
+import { ListRow } from '@/components/ListRow'
+import { SyncChip } from '@/components/SyncChip'
+import { useChildNames } from '@/hooks/useChildNames'
+import type { Synced } from '@/sync/types'
+import { describeFile } from '@/utils/files'
+import { joinDetails } from '@/utils/text'
+
+export function DocumentRow({ document }: { document: Synced<DocumentRead> }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const childName = useChildNames().findChild(document.childId)?.name
+
+  return (
+    <ListRow
+      leading={<DocumentPreview file={document} category={document.category} />}
+      title={document.title}
+      subtitle={joinDetails(childName, t(`fieldValues.${document.category}`), describeFile(document))}
+      footer={<SyncChip status={document.syncStatus} />}
+      onPress={() => navigation.navigate('Document', { documentId: document.id })}
+      control={document.syncStatus && <UploadBadge fileUrl={document.fileUrl} />}
+    />
+  )
+}

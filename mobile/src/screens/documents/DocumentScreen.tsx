@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { FullSizePhoto } from '../files/FullSizePhoto'
+import { DocumentActions } from './DocumentActions'
+import { useDocuments } from '@/api/documents'
+import type { DocumentRead } from '@/api/schema'
+import { UploadBadge } from '@/components/files/UploadBadge'
+import { QueryContent } from '@/components/QueryContent'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { SkeletonPage } from './SkeletonPage'
+import { SyncChip } from '@/components/SyncChip'
+import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
+import { useBottomInset } from '@/hooks/useBottomInset'
+import { useChildNames } from '@/hooks/useChildNames'
+import { useLocalFile } from '@/hooks/useLocalFile'
+import { useMembers } from '@/hooks/useMembers'
+import type { ScreenProps } from '@/navigation/routes'
+import { useServices } from '@/services/context'
+import type { Synced } from '@/sync/types'
+import { selectRecord } from '@/sync/useOverlaidList'
+import { toDateString } from '@/utils/dates'
+import { buildFilename } from '@/utils/files'
+import { formatDate } from '@/utils/formatDates'
+import { joinDetails } from '@/utils/text'
+
+export function DocumentScreen({ route }: ScreenProps<'Document'>) {
+  const { t } = useTranslation()
+  const { findChild } = useChildNames()
+  const query = selectRecord(useDocuments(), route.params.documentId)
+  const document = query.data ?? undefined
+
+  const header = (
+    <ScreenHeader
+      title={document?.title}
+      subtitle={document && joinDetails(findChild(document.childId)?.name, t(`fieldValues.${document.category}`))}
+      actions={document && <DocumentActions document={document} />}
+    />
+  )
+
+  return (
+    <Screen header={header}>
+      <View style={styles.content}>
+        <QueryContent query={query} skeleton={<SkeletonPage />}>
+          {(loadedDocument) =>
+            loadedDocument.mimeType === 'application/pdf' ? (
+              <PdfContent document={loadedDocument} />
+            ) : (
+              <FullSizePhoto area="documents" fileUrl={loadedDocument.fileUrl} label={loadedDocument.title} />
+            )
+          }
+        </QueryContent>
+      </View>
+      {document && <DocumentFooter document={document} />}
+    </Screen>
+  )
+}
+
+function PdfContent({ document: { fileUrl, title, mimeType } }: { document: DocumentRead }) {
+  const { PdfViewer } = useServices()
+  const file = useLocalFile('documents', fileUrl, 'original', buildFilename(title, mimeType))
+  return (
+    <QueryContent query={file} skeleton={<SkeletonPage />}>
+      {(uri) => <PdfViewer uri={uri} title={title} />}
+    </QueryContent>
+  )
+}
+
+function DocumentFooter({ document }: { document: Synced<DocumentRead> }) {
+  const { t } = useTranslation()
+  const name = useMembers().getMemberName(document.createdBy)
+  const date = formatDate(toDateString(new Date(document.createdAt)), 'medium')
+  return (
+    <View style={[styles.footer, { paddingBottom: useBottomInset() + spacing.md }]}>
+      <Text variant="caption" isCentered>
+        {t('documents.addedBy', { name, date })}
+      </Text>
+      <SyncChip status={document.syncStatus} />
+      <UploadBadge fileUrl={document.fileUrl} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, justifyContent: 'center' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+})

@@ -1,0 +1,18 @@
+import { t } from 'i18next'
+
+import type { DocumentCategory } from '@/api/schema'
+import type { IconName } from '@/components/Icon'
+import type { Tone } from '@/constants/colors'
+
+export const CATEGORY_APPEARANCES: Record<DocumentCategory, { icon: IconName; tone: Tone }> = {
+  medical: { icon: 'heart', tone: 'success' },
+  school: { icon: 'book-open', tone: 'primary' },
+  id: { icon: 'user', tone: 'warning' },
+  other: { icon: 'file-text', tone: 'neutral' },
+}
+
+export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as DocumentCategory[]
+
+export function getCategoryOptions() {
+  return CATEGORIES.map((value) => ({ value, label: t(`fieldValues.${value}`), icon: CATEGORY_APPEARANCES[value].icon }))
+}

@@ -1,0 +1,18 @@
+import { t } from 'i18next'
+
+import type { TimelineCategory } from '@/api/schema'
+import type { IconName } from '@/components/Icon'
+import type { Tone } from '@/constants/colors'
+
+export const CATEGORY_APPEARANCES: Record<TimelineCategory, { icon: IconName; tone: Tone }> = {
+  general: { icon: 'sun', tone: 'neutral' },
+  health: { icon: 'heart', tone: 'success' },
+  school: { icon: 'book-open', tone: 'primary' },
+  milestone: { icon: 'star', tone: 'warning' },
+}
+
+export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as TimelineCategory[]
+
+export function getCategoryOptions() {
+  return CATEGORIES.map((value) => ({ value, label: t(`fieldValues.${value}`), icon: CATEGORY_APPEARANCES[value].icon }))
+}
