@@ -6,6 +6,7 @@ import { buildQueuedRecord, type OverlayRules } from '@/sync/overlay'
 import type { RecordResource, RecordWriter } from '@/sync/recordWriter'
 import { useOverlaidList, type ListResult } from '@/sync/useOverlaidList'
 import { useRecordWriter } from '@/sync/useRecordWriter'
+import { getFileIds } from '@/utils/files'
 
 export type ChildValues = Omit<ChildCreate, 'id'>
 
@@ -16,6 +17,7 @@ const childResource: RecordResource<ChildValues> = {
   recordType: 'child',
   path: '/children',
   getLabel: (child) => child.name,
+  getReferencedIds: (child) => getFileIds(child.photoUrl),
 }
 
 const childOverlayRules: OverlayRules<ChildRead> = { buildRecord: buildQueuedRecord }

@@ -1,18 +1,18 @@
-import { useInfiniteQuery, useQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query'
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query'
+import { t } from 'i18next'
 import { useMemo } from 'react'
 
-import { definePagedQuery, defineQuery, type Page } from './queries'
+import { definePagedQuery } from './queries'
 import type { TimelineCategory, TimelineEntryCreate, TimelineEntryRead } from './schema'
 import { useChildNames } from '@/hooks/useChildNames'
 import { buildQueuedRecord, type OverlayRules } from '@/sync/overlay'
 import type { RecordResource, RecordWriter } from '@/sync/recordWriter'
 import type { Synced } from '@/sync/types'
-import { selectRecord, useOverlaidList, type ListResult, type Loadable } from '@/sync/useOverlaidList'
+import { useOverlaidList, type ListResult, type Loadable } from '@/sync/useOverlaidList'
+import { useOverlaidRecord } from '@/sync/useOverlaidRecord'
 import { useRecordWriter } from '@/sync/useRecordWriter'
-import { useWrites } from '@/sync/useWrites'
-import { compareNewestFirst } from '@/utils/records'
 import { getFileIds } from '@/utils/files'
-import { t } from 'i18next'
+import { compareNewestFirst } from '@/utils/records'
 
 type TimelineValues = Required<Omit<TimelineEntryCreate, 'id'>>
 
@@ -55,7 +55,11 @@ export function useTimeline({ childId, category }: TimelineFilter): TimelineResu
   const { findChild } = useChildNames()
   const query = useInfiniteQuery(defineTimelineQuery({ childId, category }))
   const unfilteredPages = useQueryClient().getQueryData(timelineQuery.queryKey)
-  const list = useOverlaidList({ ...query, data: query.data ?? unfilteredPages }, entryResource.recordType, entryOverlayRules)
+  const list = useOverlaidList(
+    { ...query, data: query.data ?? unfilteredPages },
+    entryResource.recordType,
+    entryOverlayRules
+  )
 
   const entries = useMemo(
     () =>
@@ -72,34 +76,13 @@ export function useTimeline({ childId, category }: TimelineFilter): TimelineResu
     // No match among the loaded pages does not mean that the timeline has none.
     data: entries?.length || isComplete || query.data ? entries : undefined,
     hasMore: !isComplete,
-    // Fetching a page would cancel a running refresh.
-    loadMore: () => void query.fetchNextPage({ cancelRefetch: false }),
+    // By default, fetching a page cancels a running refresh.
+    loadMore: () => void (isComplete || query.fetchNextPage({ cancelRefetch: false })),
   }
 }
 
-function findListedEntry(queryClient: QueryClient, entryId: string): TimelineEntryRead | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: timelineQuery.queryKey })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as InfiniteData<Page<TimelineEntryRead>> | undefined)?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((entry) => entry.id === entryId)
-}
-
-/** Works offline for an entry that any list has loaded. */
 export function useTimelineEntry(entryId: string): Loadable<Synced<TimelineEntryRead> | null> {
-  const isUnsent = useWrites(entryResource.recordType).some(
-    (write) => write.recordId === entryId && write.action === 'create' && write.status !== 'acknowledged'
-  )
-  const queryClient = useQueryClient()
-  const query = useQuery({ ...defineQuery<TimelineEntryRead>('timeline', `${PATH}/${entryId}`), enabled: !isUnsent })
-  const listedEntry = findListedEntry(queryClient, entryId)
-  const entry = query.data && !(listedEntry && listedEntry.updatedAt > query.data.updatedAt) ? query.data : listedEntry
-  const list = useOverlaidList({ ...query, data: entry && [entry] }, entryResource.recordType, entryOverlayRules)
-  const result = selectRecord(list, entryId)
-  // Other queued entries fill the list before this one has loaded.
-  return { ...result, data: result.data ?? (entry && null) }
+  return useOverlaidRecord(entryResource, entryId, entryOverlayRules)
 }
 
 export function useTimelineWriter(): RecordWriter<TimelineValues> {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Text } from './Text'
@@ -10,9 +11,11 @@ interface AvatarProps {
   name: string
   tone: Tone
   size?: number
+  /** Covers the initial. */
+  photo?: ReactNode
 }
 
-export function Avatar({ name, tone, size = 40 }: AvatarProps) {
+export function Avatar({ name, tone, size = 40, photo }: AvatarProps) {
   const backgroundColor = useColors()[`${tone}Tint`]
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
@@ -24,10 +27,11 @@ export function Avatar({ name, tone, size = 40 }: AvatarProps) {
       >
         {getInitial(name)}
       </Text>
+      {photo}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  avatar: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+  avatar: { borderRadius: radii.pill, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
 })

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
+import { ChildFilterChips } from './ChildFilterChips'
 import { ChoiceChip, ChoiceChipBar } from './ChoiceChip'
 import { useDialogs } from './Dialog'
 import type { IconName } from './Icon'
-import { useChildNames } from '@/hooks/useChildNames'
 
 export interface RecordFilter<Category> {
   childId?: string
@@ -19,7 +19,6 @@ interface ChildCategoryFilterProps<Category> {
 /** A chip for each child, and one that chooses a category. */
 export function ChildCategoryFilter<Category>({ filter, categories, onChange }: ChildCategoryFilterProps<Category>) {
   const { t } = useTranslation()
-  const { children } = useChildNames()
   const { chooseOption } = useDialogs()
   const selectedCategory = categories.find(({ value }) => value === filter.category)
 
@@ -31,14 +30,7 @@ export function ChildCategoryFilter<Category>({ filter, categories, onChange }: 
 
   return (
     <ChoiceChipBar>
-      {[{ id: undefined, name: t('common.everyone') }, ...children].map(({ id, name }) => (
-        <ChoiceChip
-          key={id ?? 'everyone'}
-          label={name}
-          isSelected={id === filter.childId}
-          onPress={() => onChange({ ...filter, childId: id })}
-        />
-      ))}
+      <ChildFilterChips childId={filter.childId} onChange={(childId) => onChange({ ...filter, childId })} />
       <ChoiceChip
         role="button"
         icon={selectedCategory?.icon ?? 'filter'}

@@ -10,6 +10,7 @@ import { spacing } from '@/constants/layout'
 
 interface ListRowProps {
   title: string
+  titleLineCount?: number
   subtitle?: string | null
   icon?: IconName
   tone?: Tone
@@ -19,30 +20,44 @@ interface ListRowProps {
   trailing?: ReactNode
   /** Shown below the subtitle, for example chips. */
   footer?: ReactNode
+  /** A second control beside a pressable row, in place of the chevron. */
+  control?: ReactNode
   onPress?(): void
 }
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, footer, onPress }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { title, titleLineCount, subtitle, icon, tone, leading, trailing, footer, control, onPress } = props
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
       <View style={styles.texts}>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" numberOfLines={titleLineCount}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {footer}
       </View>
-      {trailing || (onPress && <Icon name="chevron-right" color="textTertiary" />)}
+      {trailing || (onPress && !control && <Icon name="chevron-right" color="textTertiary" />)}
     </>
   )
   if (!onPress) return <View style={styles.row}>{content}</View>
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
+  const pressableRow = (
+    <Touchable onPress={onPress} style={[styles.row, Boolean(control) && styles.fill]}>
       {content}
     </Touchable>
+  )
+  if (!control) return pressableRow
+  return (
+    <View style={styles.controlRow}>
+      {pressableRow}
+      {control}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 62, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  controlRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
   texts: { flex: 1, gap: 1 },
 })

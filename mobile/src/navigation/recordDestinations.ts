@@ -8,6 +8,18 @@ interface RecordDestinations {
 /** Where a record opens from "Not sent", notifications, activity and search. Keyed by the server's record type. */
 export const destinationsByRecordType: Record<string, RecordDestinations | undefined> = {
   thread: { getDetail: (threadId) => ({ name: 'Chat', params: { threadId } }) },
+  timeline_entry: {
+    getDetail: (entryId) => ({ name: 'TimelineEntry', params: { entryId } }),
+    getForm: (entryId) => ({ name: 'TimelineForm', params: { entryId } }),
+  },
+  document: {
+    getDetail: (documentId) => ({ name: 'Document', params: { documentId } }),
+    getForm: (documentId) => ({ name: 'DocumentForm', params: { documentId } }),
+  },
+  contact: {
+    getDetail: (contactId) => ({ name: 'Contact', params: { contactId } }),
+    getForm: (contactId) => ({ name: 'ContactForm', params: { contactId } }),
+  },
   child: {
     getDetail: (childId) => ({ name: 'ChildProfile', params: { childId } }),
     getForm: (childId) => ({ name: 'ChildForm', params: { childId } }),

@@ -2,9 +2,12 @@ import type { QueryClient } from '@tanstack/react-query'
 
 import { fetchOfflineCalendar } from '@/api/calendar'
 import { childrenQuery } from '@/api/children'
+import { contactsQuery } from '@/api/contacts'
+import { documentsQuery } from '@/api/documents'
 import { fetchOfflineMessages } from '@/api/messages'
 import type { Scope } from '@/api/queries'
 import type { FamilyRead } from '@/api/schema'
+import { timelineQuery } from '@/api/timeline'
 
 type FetchOfflineQueries = (queryClient: QueryClient, family: FamilyRead) => Promise<unknown>
 
@@ -12,5 +15,8 @@ type FetchOfflineQueries = (queryClient: QueryClient, family: FamilyRead) => Pro
 export const offlineQueriesByScope: Partial<Record<Scope, FetchOfflineQueries>> = {
   calendar: fetchOfflineCalendar,
   children: (queryClient) => queryClient.fetchQuery(childrenQuery),
+  contacts: (queryClient) => queryClient.fetchQuery(contactsQuery),
+  documents: (queryClient) => queryClient.fetchQuery(documentsQuery),
+  timeline: (queryClient) => queryClient.fetchInfiniteQuery(timelineQuery),
   messages: fetchOfflineMessages,
 }

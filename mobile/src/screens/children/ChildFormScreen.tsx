@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next'
 
 import { childFormSchema, getChildFormDefaults } from './childForm'
-import { useChildren, useChildWriter } from '@/api/children'
+import { useChildren, useChildWriter, type ChildValues } from '@/api/children'
 import type { ChildRead } from '@/api/schema'
 import { ChoiceField } from '@/components/form/ChoiceField'
 import { DateField } from '@/components/form/DateField'
 import { FormScreen } from '@/components/form/FormScreen'
+import { PhotoField } from '@/components/form/PhotoField'
 import { RecordLoader } from '@/components/form/RecordLoader'
 import { TextField } from '@/components/form/TextField'
 import { useZodForm } from '@/components/form/useZodForm'
 import { useHomes } from '@/hooks/useHomes'
 import type { ScreenProps } from '@/navigation/routes'
+import { useMembership } from '@/sync/contexts'
+import { queueUploads } from '@/sync/uploads'
 import { selectRecord } from '@/sync/useOverlaidList'
 import { getToday } from '@/utils/dates'
 
@@ -22,17 +25,19 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
 
 function ChildForm({ child }: { child?: ChildRead }) {
   const { t } = useTranslation()
+  const membership = useMembership()
   const homes = useHomes()
   const { createRecord, updateRecord } = useChildWriter()
   const form = useZodForm(childFormSchema, getChildFormDefaults(child))
   const { control, setFocus } = form
 
+  async function saveChild(values: ChildValues): Promise<void> {
+    await queueUploads(membership, { area: 'children', fileUrls: [values.photoUrl], label: values.name })
+    await (child ? updateRecord(child, values) : createRecord(values))
+  }
+
   return (
-    <FormScreen
-      title={child ? t('children.editTitle') : t('children.add')}
-      form={form}
-      onSubmit={(values) => (child ? updateRecord(child, values) : createRecord(values))}
-    >
+    <FormScreen title={child ? t('children.editTitle') : t('children.add')} form={form} onSubmit={saveChild}>
       <TextField
         control={control}
         name="name"
@@ -42,6 +47,7 @@ function ChildForm({ child }: { child?: ChildRead }) {
         autoFocus={!child}
         returnKeyType="done"
       />
+      <PhotoField control={control} name="photoUrl" label={t('files.photo')} area="children" />
       <DateField
         control={control}
         name="birthDate"

@@ -5,6 +5,7 @@ import { formatAge } from './formatAge'
 import type { ChildRead } from '@/api/schema'
 import { ChildAvatar } from '@/components/ChildAvatar'
 import { Chip } from '@/components/Chip'
+import { UploadBadge } from '@/components/files/UploadBadge'
 import { SyncChip } from '@/components/SyncChip'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
@@ -39,6 +40,7 @@ export function ChildIdentity({ child }: { child: Synced<ChildRead> }) {
         />
         <SyncChip status={child.syncStatus} />
       </View>
+      {child.photoUrl && <UploadBadge fileUrl={child.photoUrl} />}
     </View>
   )
 }

@@ -16,12 +16,13 @@ import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { useConfirmedDelete } from '@/hooks/useConfirmedDelete'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
+import { ChildContacts } from '@/screens/contacts/ChildContacts'
 import { selectRecord } from '@/sync/useOverlaidList'
 
 export function ChildProfileScreen({ route, navigation }: ScreenProps<'ChildProfile'>) {
   const { childId } = route.params
   const { t } = useTranslation()
-  const { isParent } = usePermissions()
+  const { isParent, canView } = usePermissions()
   const query = selectRecord(useChildren(), childId)
   const openForm = isParent ? () => navigation.navigate('ChildForm', { childId }) : undefined
   const editButton = openForm && query.data && (
@@ -37,6 +38,7 @@ export function ChildProfileScreen({ route, navigation }: ScreenProps<'ChildProf
               <ChildIdentity child={child} />
               <ChildDetails child={child} onAddDetails={openForm} />
               <ChildLinks childId={childId} />
+              {canView('contacts') && <ChildContacts childId={childId} />}
               <EmergencyNumbers />
               {isParent && <DeleteChildButton child={child} />}
             </>

@@ -6,6 +6,7 @@ import { createOptionalTextSchema, createRequiredTextSchema, TEXT_LIMITS } from 
 
 export const childFormSchema = z.object({
   name: createRequiredTextSchema(TEXT_LIMITS.name, () => t('children.nameRequired')),
+  photoUrl: z.string().nullable(),
   birthDate: z.string().nullable(),
   primaryHome: z.enum(['A', 'B', 'both']),
   allergies: createOptionalTextSchema(TEXT_LIMITS.shortText),
@@ -18,6 +19,7 @@ export const childFormSchema = z.object({
 export function getChildFormDefaults(child: ChildRead | undefined): z.input<typeof childFormSchema> {
   return {
     name: child?.name ?? '',
+    photoUrl: child?.photoUrl ?? null,
     birthDate: child?.birthDate ?? null,
     primaryHome: child?.primaryHome ?? 'both',
     allergies: child?.allergies ?? '',

@@ -15,8 +15,16 @@ export function ContactActions({ contact: { phone, email } }: { contact: Contact
     <TileGrid>
       {phone ? (
         <>
-          <Tile icon="phone-call" label={t('contacts.call')} onPress={() => openUrl(`tel:${toDialableNumber(phone)}`)} />
-          <Tile icon="message-circle" label={t('contacts.text')} onPress={() => openUrl(`sms:${toDialableNumber(phone)}`)} />
+          <Tile
+            icon="phone-call"
+            label={t('contacts.call')}
+            onPress={() => openUrl(`tel:${toDialableNumber(phone)}`)}
+          />
+          <Tile
+            icon="message-circle"
+            label={t('contacts.text')}
+            onPress={() => openUrl(`sms:${toDialableNumber(phone)}`)}
+          />
         </>
       ) : null}
       {email ? <Tile icon="mail" label={t('fields.email')} onPress={() => openUrl(buildMailtoUrl(email))} /> : null}

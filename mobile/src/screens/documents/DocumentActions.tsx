@@ -26,7 +26,12 @@ export function DocumentActions({ document }: { document: DocumentRead }) {
 
   return (
     <>
-      <IconButton icon="share" label={t('files.share')} isDisabled={sharing.isRunning} onPress={() => sharing.run(document)} />
+      <IconButton
+        icon="share"
+        label={t('files.share')}
+        isDisabled={sharing.isRunning}
+        onPress={() => sharing.run(document)}
+      />
       {isEditable && <IconButton icon="more-horizontal" label={t('documents.options')} onPress={openMenu} />}
     </>
   )

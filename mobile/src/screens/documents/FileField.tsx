@@ -38,7 +38,12 @@ export function FileField({ control, onPicked }: FileFieldProps) {
             title={file.name ?? t('files.photo')}
             subtitle={describeFile(file)}
             trailing={
-              <IconButton icon="x" variant="plain" label={t('documents.removeFile')} onPress={() => field.onChange(null)} />
+              <IconButton
+                icon="x"
+                variant="plain"
+                label={t('documents.removeFile')}
+                onPress={() => field.onChange(null)}
+              />
             }
           />
         </RowCard>

@@ -7,9 +7,7 @@ import type { StagedFile } from '@/hooks/useFilePicker'
 import { createRequiredTextSchema, TEXT_LIMITS } from '@/utils/validation'
 
 export const documentFormSchema = z.object({
-  file: z
-    .custom<StagedFile | null>()
-    .pipe(z.custom<StagedFile>(Boolean, { error: () => t('documents.fileRequired') })),
+  file: z.custom<StagedFile | null>().pipe(z.custom<StagedFile>(Boolean, { error: () => t('documents.fileRequired') })),
   title: createRequiredTextSchema(TEXT_LIMITS.title, () => t('documents.titleRequired')),
   childId: z.string().nullable(),
   category: z.enum(CATEGORIES),

@@ -31,7 +31,9 @@ export function LatestUpdates() {
     >
       {!entries && <SkeletonRows rowCount={1} />}
       <RowCard>
-        {entries?.slice(0, ENTRY_COUNT).map((entry) => <EntryRow key={entry.id} entry={entry} />)}
+        {entries?.slice(0, ENTRY_COUNT).map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
         {entries?.length === 0 && (
           <ListRow
             icon="image"

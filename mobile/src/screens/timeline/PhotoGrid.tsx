@@ -5,7 +5,16 @@ import { PhotoTile } from '@/components/files/PhotoTile'
 const GAP = 6
 
 /** The photo indexes in each column, by photo count. */
-const COLUMN_LAYOUTS = [[], [[0]], [[0], [1]], [[0], [1, 2]], [[0, 2], [1, 3]]]
+const COLUMN_LAYOUTS = [
+  [],
+  [[0]],
+  [[0], [1]],
+  [[0], [1, 2]],
+  [
+    [0, 2],
+    [1, 3],
+  ],
+]
 
 export function PhotoGrid({ photoUrls }: { photoUrls: string[] }) {
   if (photoUrls.length === 0) return null
@@ -14,7 +23,13 @@ export function PhotoGrid({ photoUrls }: { photoUrls: string[] }) {
       {COLUMN_LAYOUTS[photoUrls.length]?.map((indexes, columnIndex) => (
         <View key={columnIndex} style={styles.column}>
           {indexes.map((index) => (
-            <PhotoTile key={index} area="timeline" fileUrl={photoUrls[index]!} photoUrls={photoUrls} style={styles.tile} />
+            <PhotoTile
+              key={index}
+              area="timeline"
+              fileUrl={photoUrls[index]!}
+              photoUrls={photoUrls}
+              style={styles.tile}
+            />
           ))}
         </View>
       ))}

@@ -47,7 +47,13 @@ function TimelineForm({ entry, defaults = {} }: { entry?: TimelineEntryRead; def
         label={t('fields.childId')}
         options={children.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <TextField control={control} name="body" label={t('fields.body')} placeholder={t('timeline.placeholder')} multiline />
+      <TextField
+        control={control}
+        name="body"
+        label={t('fields.body')}
+        placeholder={t('timeline.placeholder')}
+        multiline
+      />
       <PhotoField
         control={control}
         name="photoUrls"

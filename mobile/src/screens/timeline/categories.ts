@@ -14,5 +14,9 @@ export const CATEGORY_APPEARANCES: Record<TimelineCategory, { icon: IconName; to
 export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as TimelineCategory[]
 
 export function getCategoryOptions() {
-  return CATEGORIES.map((value) => ({ value, label: t(`fieldValues.${value}`), icon: CATEGORY_APPEARANCES[value].icon }))
+  return CATEGORIES.map((value) => ({
+    value,
+    label: t(`fieldValues.${value}`),
+    icon: CATEGORY_APPEARANCES[value].icon,
+  }))
 }

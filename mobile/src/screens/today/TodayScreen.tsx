@@ -13,6 +13,7 @@ import { usePermissions } from '@/hooks/usePermissions'
 import { useToday } from '@/hooks/useToday'
 import { UnreadTile } from '@/screens/messages/UnreadTile'
 import { NotificationBell } from '@/screens/notifications/NotificationBell'
+import { LatestUpdates } from '@/screens/timeline/LatestUpdates'
 import { useMembership } from '@/sync/contexts'
 import { formatDate } from '@/utils/formatDates'
 
@@ -38,6 +39,7 @@ export function TodayScreen() {
             <UnreadTile />
           </TileGrid>
         )}
+        {children.length > 0 && canView('timeline') && <LatestUpdates />}
         <ModuleTiles />
       </ScreenScrollView>
     </Screen>
