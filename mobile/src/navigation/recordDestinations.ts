@@ -24,4 +24,9 @@ export const destinationsByRecordType: Record<string, RecordDestinations | undef
     getDetail: (childId) => ({ name: 'ChildProfile', params: { childId } }),
     getForm: (childId) => ({ name: 'ChildForm', params: { childId } }),
   },
+  packing_item: {
+    getDetail: () => ({ name: 'PackingList', params: undefined }),
+    getForm: (itemId) => ({ name: 'PackingItemForm', params: { itemId } }),
+  },
+  request: { getDetail: (requestId) => ({ name: 'RequestDetail', params: { requestId } }) },
 }

@@ -6,6 +6,7 @@ import { contactsQuery } from '@/api/contacts'
 import { documentsQuery } from '@/api/documents'
 import { fetchOfflineMessages } from '@/api/messages'
 import type { Scope } from '@/api/queries'
+import { fetchScheduleQueries } from '@/api/schedule'
 import type { FamilyRead } from '@/api/schema'
 import { timelineQuery } from '@/api/timeline'
 
@@ -13,7 +14,8 @@ type FetchOfflineQueries = (queryClient: QueryClient, family: FamilyRead) => Pro
 
 /** The queries that are kept current even while no screen shows them, so that every module opens offline. */
 export const offlineQueriesByScope: Partial<Record<Scope, FetchOfflineQueries>> = {
-  calendar: fetchOfflineCalendar,
+  calendar: (queryClient, family) =>
+    Promise.all([fetchOfflineCalendar(queryClient), fetchScheduleQueries(queryClient, family)]),
   children: (queryClient) => queryClient.fetchQuery(childrenQuery),
   contacts: (queryClient) => queryClient.fetchQuery(contactsQuery),
   documents: (queryClient) => queryClient.fetchQuery(documentsQuery),

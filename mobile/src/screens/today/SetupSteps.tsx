@@ -5,6 +5,7 @@ import { RowCard } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useFamily } from '@/hooks/useFamily'
+import { useNeedsSchedule } from '@/screens/schedule/useNeedsSchedule'
 
 /** The first-run prompts. Each one disappears once its step is done. */
 export function SetupSteps() {
@@ -12,6 +13,7 @@ export function SetupSteps() {
   const navigation = useNavigation()
   const family = useFamily()
   const { children } = useChildNames()
+  const needsSchedule = useNeedsSchedule()
   const needsCoparent = !family.members.some((member) => member.role === 'coparent')
 
   return (
@@ -22,6 +24,14 @@ export function SetupSteps() {
           title={t('children.add')}
           subtitle={t('today.addChildDetail')}
           onPress={() => navigation.navigate('ChildForm')}
+        />
+      )}
+      {needsSchedule && (
+        <ListRow
+          icon="repeat"
+          title={t('today.setSchedule')}
+          subtitle={t('today.setScheduleDetail')}
+          onPress={() => navigation.navigate('PatternForm')}
         />
       )}
       {needsCoparent && (

@@ -16,6 +16,8 @@ import { NotificationBell } from '@/screens/notifications/NotificationBell'
 import { LatestUpdates } from '@/screens/timeline/LatestUpdates'
 import { useMembership } from '@/sync/contexts'
 import { formatDate } from '@/utils/formatDates'
+import { PendingRequestsCard } from '@/screens/requests/PendingRequestsCard'
+import { HandoverCard } from '@/screens/schedule/HandoverCard'
 
 export function TodayScreen() {
   const { t } = useTranslation()
@@ -32,8 +34,10 @@ export function TodayScreen() {
       header={<TabHeader caption={formatDate(today, 'weekdayLong')} title={title} actions={<NotificationBell />} />}
     >
       <ScreenScrollView onRefresh={() => refresher.refreshAll()}>
+        {canView('calendar') && <HandoverCard />}
         {isFirstRun && <WelcomeCard />}
         {isParent && <SetupSteps />}
+        {isParent && <PendingRequestsCard />}
         {!isFirstRun && canView('messages') && (
           <TileGrid>
             <UnreadTile />
