@@ -1,11 +1,11 @@
 export const billing = {
   locked: {
     title: 'Bring your family in',
-    message: 'One payment unlocks invites for good.\nEveryone you invite joins free.',
+    message: 'One payment unlocks invites for good. Everyone you invite joins free.',
   },
   unlocked: {
     title: 'Your family is unlocked',
-    message: 'Thank you. You can send invites now,\nand everyone joins free.',
+    message: 'Thank you. You can send invites now. Everyone you invite joins free.',
   },
   benefits: {
     coparent: { title: 'Invite your co-parent', detail: 'The same everyday tools as you' },

@@ -44,7 +44,9 @@ export function PaywallScreen() {
           <Text variant="title" role="heading" isCentered>
             {t(`billing.${state}.title`)}
           </Text>
-          <Text isCentered>{t(`billing.${state}.message`)}</Text>
+          <Text isCentered style={styles.message}>
+            {t(`billing.${state}.message`)}
+          </Text>
         </View>
         <RowCard>
           {BENEFITS.map(({ name, icon }) => (
@@ -68,5 +70,6 @@ export function PaywallScreen() {
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-end', paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   introduction: { gap: spacing.xs, marginBottom: spacing.xs },
+  message: { maxWidth: 320, alignSelf: 'center' },
   actions: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
 })
