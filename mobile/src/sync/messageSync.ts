@@ -60,8 +60,9 @@ export async function sendMessageWrite(membership: Membership, write: QueuedWrit
 
 export async function settleMessageWrite(membership: Membership, write: QueuedWrite): Promise<void> {
   const { threadId } = write.body as OutgoingMessage
-  const isCached = listMessages(getHistory(membership, threadId)).some((message) => message.id === write.recordId)
-  if (!isCached) return membership.refresher.refreshScope('messages')
+  const isCached = () => listMessages(getHistory(membership, threadId)).some((message) => message.id === write.recordId)
+  if (!isCached()) await membership.refresher.refreshScope('messages')
+  if (!isCached()) return
   await membership.account.cache.save()
   await membership.queue.remove([write]).catch(console.warn)
 }

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
+import { NavigationContainerRefContext } from '@react-navigation/native'
+import { use } from 'react'
 
 import type { NotificationTarget } from '@/api/schema'
 import { destinationsByRecordType } from '@/navigation/recordDestinations'
@@ -10,10 +11,10 @@ const ACTIVITY: Destination = { name: 'Activity', params: undefined }
 /** Opens the record. If it was deleted or has no screen that the member may open, Activity says what happened. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
   const openDestination = useOpenDestination()
-  const navigation = useNavigation()
+  const navigationContainer = use(NavigationContainerRefContext)
 
   // A route that the member may not open is not registered.
-  const isPermitted = ({ name }: Destination) => navigation.getState()?.routeNames.includes(name)
+  const isPermitted = ({ name }: Destination) => navigationContainer?.getRootState()?.routeNames.includes(name)
 
   return ({ recordType, recordId, action }) => {
     const detail = action === 'deleted' ? undefined : destinationsByRecordType[recordType]?.getDetail(recordId)

@@ -1,0 +1,76 @@
+import { PING_INTERVAL_MS, RESPONSE_TIMEOUT_MS, SocketClient } from '../SocketClient'
+import { FakeSocketServer } from '@test/fakeSocketServer'
+
+let server: FakeSocketServer
+let client: SocketClient
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  server = new FakeSocketServer()
+  const options = { apiBaseUrl: 'https://api.example.com', token: 'secret', membershipId: 'membership' }
+  client = new SocketClient({ ...options, openSocket: server.openSocket })
+})
+
+afterEach(() => {
+  client.disconnect()
+  jest.useRealTimers()
+  jest.restoreAllMocks()
+})
+
+async function connect() {
+  client.connect()
+  await jest.advanceTimersByTimeAsync(0)
+}
+
+it('sends the token in the first frame and not in the URL', async () => {
+  await connect()
+
+  expect(server.urls).toEqual(['wss://api.example.com/ws'])
+  expect(server.receivedFrames).toEqual([{ type: 'auth', token: 'secret', membershipId: 'membership' }])
+})
+
+it('keeps a connection that answers pings', async () => {
+  await connect()
+
+  await jest.advanceTimersByTimeAsync(10 * PING_INTERVAL_MS)
+
+  expect([server.urls.length, client.isReady]).toEqual([1, true])
+})
+
+it('replaces a connection that stops answering', async () => {
+  await connect()
+  server.mode = 'silent'
+
+  await jest.advanceTimersByTimeAsync(PING_INTERVAL_MS + RESPONSE_TIMEOUT_MS + 1000)
+
+  expect(server.urls).toHaveLength(2)
+})
+
+it('doubles the delay between failed attempts', async () => {
+  jest.spyOn(Math, 'random').mockReturnValue(1)
+  server.mode = 'refusing'
+  await connect()
+
+  await jest.advanceTimersByTimeAsync(1000 + 2000 + 4000 + 7999)
+
+  expect(server.urls).toHaveLength(4)
+})
+
+it('rejects a send without an acknowledgement, although other frames arrive', async () => {
+  await connect()
+  const outcome = client.sendMessage({ id: 'message', threadId: 'thread', text: 'Hello' }).catch((error) => error.code)
+
+  server.sendFrame({ type: 'change', area: 'calendar' })
+  await jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS)
+
+  expect(await outcome).toBe('network_error')
+})
+
+it('stays closed after disconnect', async () => {
+  await connect()
+
+  client.disconnect()
+  await jest.advanceTimersByTimeAsync(10 * PING_INTERVAL_MS)
+
+  expect(server.isConnected).toBe(false)
+})
