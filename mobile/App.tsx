@@ -10,6 +10,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary'
 import { ToastHost } from '@/components/Toast'
 import { fontAssets } from '@/constants/typography'
 import { useColors } from '@/hooks/useColors'
+import { PendingDestinationProvider } from '@/navigation/PendingDestination'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { ServicesContext } from '@/services/context'
 import type { Services } from '@/services/types'
@@ -28,7 +29,9 @@ export function App({ services }: { services: Services }) {
             <StatusBar style="auto" />
             <ErrorBoundary>
               <SessionProvider>
-                <RootNavigator />
+                <PendingDestinationProvider>
+                  <RootNavigator />
+                </PendingDestinationProvider>
               </SessionProvider>
             </ErrorBoundary>
             <ToastHost />

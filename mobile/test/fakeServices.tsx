@@ -1,6 +1,7 @@
 import { parse } from 'date-fns'
 import { TextInput } from 'react-native'
 
+import { createFakeDeviceLock } from './fakeDeviceLock'
 import { createFakeFileServices } from './fakeFileServices'
 import { createFakeNotifications } from './fakeNotifications'
 import { createFakeStore } from './fakeStore'
@@ -53,6 +54,7 @@ export function createFakeServices() {
     cacheStorage: createMemoryStorage(),
     keyValueStorage: createMemoryStorage(),
     network: createFakeNetwork(),
+    deviceLock: createFakeDeviceLock(),
     openSocket,
     notifications: createFakeNotifications(),
     billing: createFakeStore(),

@@ -22,16 +22,17 @@ interface ListRowProps {
   footer?: ReactNode
   /** A second control beside a pressable row, in place of the chevron. */
   control?: ReactNode
+  isDisabled?: boolean
   onPress?(): void
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, titleLineCount, subtitle, icon, tone, leading, trailing, footer, control, onPress } = props
+  const { title, titleLineCount, subtitle, icon, tone, leading, trailing, footer, control, isDisabled, onPress } = props
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={titleLineCount}>
+        <Text variant="rowTitle" color={isDisabled ? 'textTertiary' : undefined} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
@@ -42,7 +43,7 @@ export function ListRow(props: ListRowProps) {
   )
   if (!onPress) return <View style={styles.row}>{content}</View>
   const pressableRow = (
-    <Touchable onPress={onPress} style={[styles.row, Boolean(control) && styles.fill]}>
+    <Touchable onPress={onPress} disabled={isDisabled} style={[styles.row, Boolean(control) && styles.fill]}>
       {content}
     </Touchable>
   )

@@ -4,6 +4,7 @@ import { FamilyNavigator } from './FamilyNavigator'
 import type { ScreenDefinition } from './screenDefinition'
 import { StackNavigator } from './StackNavigator'
 import { familyQuery } from '@/api/family'
+import { AppLock } from '@/screens/account/AppLock'
 import { authScreens } from '@/screens/auth/routes'
 import { LaunchScreen } from '@/screens/launch/LaunchScreen'
 import { startScreens } from '@/screens/start/routes'
@@ -20,7 +21,9 @@ export function RootNavigator() {
   if (session === null) return <StackNavigator screens={authScreens} />
   return (
     <AccountProvider key={session.token} session={session}>
-      <AccountNavigator />
+      <AppLock userId={session.userId}>
+        <AccountNavigator />
+      </AppLock>
     </AccountProvider>
   )
 }

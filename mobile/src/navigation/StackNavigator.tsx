@@ -5,6 +5,7 @@ import { useState, type PropsWithChildren } from 'react'
 import { useColorScheme } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
+import { PendingDestinationOpener } from './PendingDestination'
 import type { RootParamList } from './routes'
 import type { ScreenDefinition } from './screenDefinition'
 import { DialogProvider } from '@/components/Dialog'
@@ -48,6 +49,7 @@ export function StackNavigator({ screens, children }: PropsWithChildren<{ screen
           />
         ))}
       </Stack.Navigator>
+      {isReady && <PendingDestinationOpener screens={screens} />}
       {isReady && children}
     </NavigationContainer>
   )

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { addressBook } from './addressBook'
 import { cacheStorage } from './cacheStorage'
 import { DatePicker } from './DatePicker'
+import { deviceLock } from './deviceLock'
 import { filePicker } from './filePicker'
 import { fileStore } from './fileStore'
 import { network } from './network'
@@ -21,6 +22,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     cacheStorage,
     keyValueStorage: AsyncStorage,
     network,
+    deviceLock,
     openSocket,
     notifications,
     billing: storeBilling,

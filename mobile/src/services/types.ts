@@ -132,6 +132,15 @@ export interface NotificationService {
   subscribeToTaps(listener: (target: NotificationTarget) => void): () => void
 }
 
+export interface DeviceLock {
+  /** Whether the phone has a passcode or biometrics set up. */
+  isAvailable(): Promise<boolean>
+  /** Shows the system's prompt. Resolves to false if the user cancels or is not recognised. */
+  authenticate(promptMessage: string): Promise<boolean>
+  /** Hides the app's content in the app switcher. */
+  setPreviewHidden(isHidden: boolean): Promise<void>
+}
+
 /** Everything that touches the device. An entry point passes the implementations to `<App>`. */
 export interface Services {
   apiBaseUrl: string
@@ -142,6 +151,7 @@ export interface Services {
   /** Holds the write queue, drafts and preferences. Keys with account data start with `getAccountKeyPrefix`. */
   keyValueStorage: KeyValueStorage
   network: NetworkMonitor
+  deviceLock: DeviceLock
   openSocket: OpenSocket
   notifications: NotificationService
   billing: StoreBilling

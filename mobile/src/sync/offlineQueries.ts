@@ -4,6 +4,7 @@ import { fetchOfflineCalendar } from '@/api/calendar'
 import { childrenQuery } from '@/api/children'
 import { contactsQuery } from '@/api/contacts'
 import { documentsQuery } from '@/api/documents'
+import { profileQuery } from '@/api/family'
 import { fetchOfflineMessages } from '@/api/messages'
 import type { Scope } from '@/api/queries'
 import { fetchScheduleQueries } from '@/api/schedule'
@@ -14,6 +15,7 @@ type FetchOfflineQueries = (queryClient: QueryClient, family: FamilyRead) => Pro
 
 /** The queries that are kept current even while no screen shows them, so that every module opens offline. */
 export const offlineQueriesByScope: Partial<Record<Scope, FetchOfflineQueries>> = {
+  account: (queryClient) => queryClient.fetchQuery(profileQuery),
   calendar: (queryClient, family) =>
     Promise.all([fetchOfflineCalendar(queryClient), fetchScheduleQueries(queryClient, family)]),
   children: (queryClient) => queryClient.fetchQuery(childrenQuery),

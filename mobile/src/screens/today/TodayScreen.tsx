@@ -11,6 +11,7 @@ import { useChildNames } from '@/hooks/useChildNames'
 import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useToday } from '@/hooks/useToday'
+import { GuardianReviewCard } from '@/screens/familySettings/GuardianReviewCard'
 import { UnreadTile } from '@/screens/messages/UnreadTile'
 import { NotificationBell } from '@/screens/notifications/NotificationBell'
 import { LatestUpdates } from '@/screens/timeline/LatestUpdates'
@@ -34,6 +35,7 @@ export function TodayScreen() {
       header={<TabHeader caption={formatDate(today, 'weekdayLong')} title={title} actions={<NotificationBell />} />}
     >
       <ScreenScrollView onRefresh={() => refresher.refreshAll()}>
+        <GuardianReviewCard />
         {canView('calendar') && <HandoverCard />}
         {isFirstRun && <WelcomeCard />}
         {isParent && <SetupSteps />}
