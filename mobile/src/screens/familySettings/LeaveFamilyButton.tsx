@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { DEPARTURE_TIMEOUT_MS } from './members'
 import { ConfirmedActionButton } from '@/components/ConfirmedActionButton'
 import { useFamily } from '@/hooks/useFamily'
 import { useUnsentWarning } from '@/screens/account/useUnsentWarning'
@@ -17,13 +18,18 @@ export function LeaveFamilyButton() {
     unsentWarning,
   ]
 
+  async function leaveFamily(): Promise<null> {
+    await account.api.post('/family/leave', undefined, { timeout: DEPARTURE_TIMEOUT_MS })
+    return null
+  }
+
   return (
     <ConfirmedActionButton
       label={t('familySettings.leave')}
       title={t('familySettings.leaveTitle', { name })}
       message={paragraphs.filter(Boolean).join('\n\n')}
       confirmLabel={t('familySettings.leaveConfirm')}
-      onConfirm={() => changeFamily(account, () => account.api.post('/family/leave').then(() => null))}
+      onConfirm={() => changeFamily(account, leaveFamily)}
     />
   )
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
+import { DEPARTURE_TIMEOUT_MS } from './members'
 import type { MemberRead } from '@/api/schema'
 import { ConfirmedActionButton } from '@/components/ConfirmedActionButton'
 import { showToast } from '@/components/Toast'
@@ -14,7 +15,7 @@ export function RemoveMemberButton({ member }: { member: MemberRead }) {
   const name = useMembers().getMemberName(member.userId)
 
   async function removeMember(): Promise<void> {
-    await account.api.delete(`/members/${member.userId}`)
+    await account.api.delete(`/members/${member.userId}`, { timeout: DEPARTURE_TIMEOUT_MS })
     navigation.goBack()
     showToast(t('familySettings.removed', { name }))
     await refresher.refreshScope('family')

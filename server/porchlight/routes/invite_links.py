@@ -1,0 +1,20 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+from fastapi.responses import HTMLResponse
+
+from porchlight.services.invite_links import render_invite_page
+from porchlight.services.invites import CODE_ALPHABET, CODE_LENGTH
+
+PAGE_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+    "Referrer-Policy": "no-referrer",
+}
+
+router = APIRouter(prefix="/join", tags=["family"])
+
+
+@router.get("/{code}", response_class=HTMLResponse)
+async def get_invite_page(code: Annotated[str, Path(pattern=f"^[{CODE_ALPHABET}]{{{CODE_LENGTH}}}$")]) -> HTMLResponse:
+    return HTMLResponse(render_invite_page(code), headers=PAGE_HEADERS)
