@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+
+import { ExpenseRow } from './ExpenseRow'
+import type { useExpenses } from '@/api/expenses'
+import { RowCardSegment } from '@/components/Card'
+import { QueryContent } from '@/components/QueryContent'
+import { ScreenList } from '@/components/ScreenList'
+import { useMembership } from '@/sync/contexts'
+
+interface ExpenseListProps {
+  query: ReturnType<typeof useExpenses>
+  emptyState: ReactElement
+  header?: ReactElement
+  hasFloatingButton?: boolean
+}
+
+export function ExpenseList({ query, emptyState, header, hasFloatingButton }: ExpenseListProps) {
+  const { refresher } = useMembership()
+  const expenses = query.data ?? []
+  return (
+    <ScreenList
+      data={expenses}
+      keyExtractor={(expense) => expense.id}
+      renderItem={({ item, index }) => (
+        <RowCardSegment isFirst={index === 0} isLast={index === expenses.length - 1}>
+          <ExpenseRow expense={item} />
+        </RowCardSegment>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+      onEndReached={query.fetchNextPage}
+      onRefresh={() => refresher.refreshScope('expenses')}
+      hasFloatingButton={hasFloatingButton}
+    />
+  )
+}

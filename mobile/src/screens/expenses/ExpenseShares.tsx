@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { useBalanceText } from './useBalanceText'
+import { useConfirmedSettlement } from './useConfirmedSettlement'
+import { useExpenseRights } from './useExpenseRights'
+import type { Expense } from '@/api/expenses'
+import type { Balance } from '@/api/schema'
+import { Button } from '@/components/Button'
+import { RowCard } from '@/components/Card'
+import { ListRow } from '@/components/ListRow'
+import { MemberAvatar } from '@/components/MemberAvatar'
+import { Notice } from '@/components/Notice'
+import { Text } from '@/components/Text'
+import { useFamily } from '@/hooks/useFamily'
+import { useMembers } from '@/hooks/useMembers'
+import { toDateString } from '@/utils/dates'
+import { formatDate } from '@/utils/formatDates'
+import { formatMoney, splitAmount, toHundredths, type Amount } from '@/utils/money'
+import { joinDetails } from '@/utils/text'
+
+function getExpenseBalances({ counterpartyId, payerId, owedAmount, currency }: Expense): Balance[] {
+  if (!counterpartyId || toHundredths(owedAmount) === 0) return []
+  return [{ debtorId: counterpartyId, creditorId: payerId, amount: owedAmount, currency }]
+}
+
+/** Each parent's share of an expense, what it does to the balance, and the way to settle it. */
+export function ExpenseShares({ expense }: { expense: Expense }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { getMemberName } = useMembers()
+  const { canSettle } = useExpenseRights(expense)
+  const confirmSettlement = useConfirmedSettlement()
+  const { amount, currency, payerId, payerSharePct, counterpartyId, runningBalance, settledAt } = expense
+  const { payerAmount, owedAmount } = splitAmount(amount, currency, payerSharePct)
+
+  const renderShare = (userId: string, share: Amount, sharePct: number) => (
+    <ListRow
+      leading={<MemberAvatar userId={userId} />}
+      title={t('expenses.shareOf', { name: getMemberName(userId) })}
+      subtitle={joinDetails(`${sharePct}%`, userId === payerId && t('expenses.paidInFull'))}
+      trailing={<Text variant="rowTitle">{formatMoney(share, currency)}</Text>}
+    />
+  )
+
+  return (
+    <>
+      <RowCard>
+        {counterpartyId ? (
+          renderShare(payerId, payerAmount, payerSharePct)
+        ) : (
+          <ListRow
+            leading={<MemberAvatar userId={payerId} />}
+            title={t('expenses.paidBy', { name: getMemberName(payerId) })}
+          />
+        )}
+        {counterpartyId && renderShare(counterpartyId, owedAmount, 100 - payerSharePct)}
+        {runningBalance && <RunningBalanceRow balance={runningBalance} />}
+        {settledAt && (
+          <ListRow
+            icon="check-circle"
+            tone="success"
+            title={t('expenses.settlement.settledOn', {
+              date: formatDate(toDateString(new Date(settledAt)), 'medium'),
+            })}
+            subtitle={t('expenses.settlement.viewHistory')}
+            onPress={() => navigation.navigate('Settlements')}
+          />
+        )}
+      </RowCard>
+      {!counterpartyId && !expense.settled && <OutsideBalanceNotice expense={expense} />}
+      {canSettle && (
+        <Button
+          icon="check"
+          label={t('expenses.settlement.settleOne')}
+          onPress={() => confirmSettlement({ expenseIds: [expense.id], balances: getExpenseBalances(expense) })}
+        />
+      )}
+    </>
+  )
+}
+
+function RunningBalanceRow({ balance }: { balance: Balance }) {
+  const { t } = useTranslation()
+  const text = useBalanceText()(balance)
+  const title = toHundredths(balance.amount) ? t('expenses.balance.owesAmount', text) : t('expenses.balance.allSquare')
+  return <ListRow icon="trending-up" title={title} subtitle={t('expenses.balance.afterThis')} />
+}
+
+function OutsideBalanceNotice({ expense }: { expense: Expense }) {
+  const { t } = useTranslation()
+  const hasHadCoparent = useFamily().members.some((member) => member.role === 'coparent')
+  const parentNote = hasHadCoparent ? t('expenses.noCoparentNote') : t('expenses.firstCoparentNote')
+  return <Notice tone="neutral" message={expense.paidByGuardian ? t('expenses.guardianNote') : parentNote} />
+}

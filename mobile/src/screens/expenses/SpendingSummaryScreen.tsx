@@ -1,0 +1,105 @@
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { MonthChart } from './MonthChart'
+import { SpendingBreakdown } from './SpendingBreakdown'
+import type { MonthSpending } from '@/api/schema'
+import { defineSpendingQuery, getSpendingPeriod } from '@/api/spending'
+import { Card } from '@/components/Card'
+import { ChoiceChip, ChoiceChipBar } from '@/components/ChoiceChip'
+import { EmptyState } from '@/components/EmptyState'
+import { IconButton } from '@/components/IconButton'
+import { QueryContent } from '@/components/QueryContent'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { ScreenScrollView } from '@/components/ScreenScrollView'
+import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
+import { useFamily } from '@/hooks/useFamily'
+import { useToday } from '@/hooks/useToday'
+import type { ScreenProps } from '@/navigation/routes'
+import { formatDate, formatDateRange } from '@/utils/formatDates'
+import { formatMoney } from '@/utils/money'
+
+export function SpendingSummaryScreen({ navigation }: ScreenProps<'SpendingSummary'>) {
+  const { t } = useTranslation()
+  const [periodIndex, setPeriodIndex] = useState(0)
+  const period = getSpendingPeriod(useToday(), periodIndex)
+  const query = useQuery(defineSpendingQuery(period))
+  const exportButton = (
+    <IconButton icon="share" label={t('expenses.export.title')} onPress={() => navigation.navigate('ExpenseExport')} />
+  )
+
+  return (
+    <Screen header={<ScreenHeader title={t('expenses.summary.title')} actions={exportButton} />}>
+      <ScreenScrollView onRefresh={query.refetch}>
+        <View style={styles.period}>
+          <IconButton
+            icon="arrow-left"
+            variant="tinted"
+            label={t('expenses.summary.earlier')}
+            onPress={() => setPeriodIndex(periodIndex - 1)}
+          />
+          <Text variant="button" isCentered style={styles.periodTitle}>
+            {formatDateRange(period.startDate, period.endDate, 'monthShortYear')}
+          </Text>
+          <IconButton
+            icon="arrow-right"
+            variant="tinted"
+            label={t('expenses.summary.later')}
+            isDisabled={periodIndex === 0}
+            onPress={() => setPeriodIndex(periodIndex + 1)}
+          />
+        </View>
+        <QueryContent query={query}>
+          {({ items }) => <PeriodSpending key={periodIndex} months={period.months} items={items} />}
+        </QueryContent>
+      </ScreenScrollView>
+    </Screen>
+  )
+}
+
+function PeriodSpending({ months, items }: { months: string[]; items: MonthSpending[] }) {
+  const { t } = useTranslation()
+  const familyCurrency = useFamily().currency
+  const currencies = [...new Set([familyCurrency, ...items.map((item) => item.currency)])]
+  const [currency, setCurrency] = useState(familyCurrency)
+  const [month, setMonth] = useState(months.at(-1)!)
+  const spending = items.filter((item) => item.currency === currency)
+  const monthSpending = spending.find((item) => item.month === month)
+
+  return (
+    <>
+      {currencies.length > 1 && (
+        <ChoiceChipBar>
+          {currencies.map((code) => (
+            <ChoiceChip key={code} label={code} isSelected={code === currency} onPress={() => setCurrency(code)} />
+          ))}
+        </ChoiceChipBar>
+      )}
+      <Card>
+        <View>
+          <Text variant="caption">{formatDate(`${month}-01`, 'monthYear')}</Text>
+          <Text variant="title">{formatMoney(monthSpending?.amount ?? '0.00', currency)}</Text>
+        </View>
+        <MonthChart months={months} spending={spending} currency={currency} selectedMonth={month} onSelect={setMonth} />
+      </Card>
+      {monthSpending ? (
+        <SpendingBreakdown spending={monthSpending} />
+      ) : (
+        <EmptyState
+          icon="bar-chart-2"
+          title={t('expenses.summary.emptyTitle', { month: formatDate(`${month}-01`, 'month') })}
+          message={t('expenses.summary.emptyMessage')}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  period: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  periodTitle: { flex: 1 },
+})

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+
+import { fillField, openTab, pressButton, waitUntilAbsent } from '@test/actions'
+import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp'
+import { addCoparent, addGuardian, createOwner, createRecord, listItems, type TestUser } from '@test/testApi'
+
+let owner: TestUser
+let childId: string
+
+beforeEach(async () => {
+  owner = await createOwner()
+  childId = (await createRecord(owner, '/children', { name: 'Mia' })).id
+})
+
+async function openWishlist(user: TestUser) {
+  const services = await renderApp({ signedInAs: user })
+  await openTab('Family')
+  await pressButton(/^Wishlist/)
+  return services
+}
+
+it('adds a wish whose link opens as https', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  await openWishlist(owner)
+
+  await pressButton('Add a wish')
+  await fillField('What would they like?', 'Bike')
+  await fillField('Link', 'example.com/bike')
+  await pressButton('Save')
+  await waitUntilAbsent('Save')
+  await pressButton(/^Bike/)
+  await pressButton(/example\.com.*Link/)
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/bike')
+})
+
+describe('marking a wish bought', () => {
+  let itemPath: string
+
+  beforeEach(async () => {
+    itemPath = `/wishlist-items/${(await createRecord(owner, '/wishlist-items', { childId, title: 'Bike', estPrice: '160' })).id}`
+  })
+
+  it('logs a prefilled expense and links it', async () => {
+    const services = await openWishlist(owner)
+
+    await pressButton('Mark bought: Bike')
+    await pressButton('Log an expense')
+    await pressButton('Save')
+    await waitUntilAbsent('Save')
+    await waitUntilSynced(services)
+
+    const [expense] = await listItems(owner, '/expenses')
+    expect(expense).toMatchObject({ title: 'Bike', amount: '160.00', childIds: [childId] })
+    expect(await listItems(owner, '/wishlist-items')).toMatchObject([{ status: 'bought', expenseId: expense.id }])
+  })
+
+  it('can be undone', async () => {
+    await owner.api.post(`${itemPath}/mark-bought`)
+    const services = await openWishlist(owner)
+
+    await pressButton(/^Bike/)
+    await pressButton('Mark as still wanted')
+    await waitUntilAbsent('Bought by you')
+    await waitUntilSynced(services)
+
+    expect(await listItems(owner, '/wishlist-items')).toMatchObject([{ status: 'wanted' }])
+  })
+
+  it('tells the second buyer who was first', async () => {
+    const coparent = await addCoparent(owner)
+    const services = await openWishlist(owner)
+    await screen.findByText('Bike')
+    await setOnline(services, false)
+    await pressButton('Mark bought: Bike')
+    await pressButton('Not now')
+
+    await coparent.api.post(`${itemPath}/mark-bought`)
+    await setOnline(services, true)
+
+    expect(await screen.findByText('Sam had already marked Bike as bought.')).toBeOnTheScreen()
+    expect(await screen.findByText('Bought by Sam')).toBeOnTheScreen()
+  })
+
+  it('offers no expense to a guardian without expenses', async () => {
+    await openWishlist(await addGuardian(owner, { wishlist: 'edit' }))
+
+    await pressButton('Mark bought: Bike')
+    await screen.findByText('Marked as bought')
+
+    expect(screen.queryByText('Log an expense')).not.toBeOnTheScreen()
+  })
+})

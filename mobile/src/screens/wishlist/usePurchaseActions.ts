@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { useWishlistStatusWriter, type WishlistItem } from '@/api/wishlist'
+import { useDialogs } from '@/components/Dialog'
+import { showErrorToast, showToast } from '@/components/Toast'
+import { usePermissions } from '@/hooks/usePermissions'
+
+/** Marks an item bought or wanted again, with the questions that go with each. Both report their own errors. */
+export function usePurchaseActions(item: WishlistItem): { buyItem(): void; undoPurchase(): void } {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { canEdit } = usePermissions()
+  const { confirmAction } = useDialogs()
+  const { markBought, markWanted } = useWishlistStatusWriter()
+
+  async function buyItem(): Promise<void> {
+    await markBought(item)
+    const isOfferAccepted =
+      canEdit('expenses') &&
+      (await confirmAction({
+        title: t('wishlist.offerTitle'),
+        message: t('wishlist.offerMessage', { title: item.title }),
+        confirmLabel: t('wishlist.logExpense'),
+        cancelLabel: t('wishlist.notNow'),
+      }))
+    if (isOfferAccepted) return navigation.navigate('ExpenseForm', { wishlistItem: item })
+    showToast(t('wishlist.markedBought'), {
+      label: t('wishlist.undo'),
+      onPress: () => void markWanted(item).catch(showErrorToast),
+    })
+  }
+
+  async function undoPurchase(): Promise<void> {
+    const isConfirmed =
+      !item.expenseId ||
+      (await confirmAction({
+        title: t('wishlist.unlinkTitle'),
+        message: t('wishlist.unlinkMessage'),
+        confirmLabel: t('wishlist.markWanted'),
+      }))
+    if (isConfirmed) await markWanted(item)
+  }
+
+  return {
+    buyItem: () => void buyItem().catch(showErrorToast),
+    undoPurchase: () => void undoPurchase().catch(showErrorToast),
+  }
+}
