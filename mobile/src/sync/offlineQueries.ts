@@ -4,12 +4,14 @@ import { fetchOfflineCalendar } from '@/api/calendar'
 import { childrenQuery } from '@/api/children'
 import { contactsQuery } from '@/api/contacts'
 import { documentsQuery } from '@/api/documents'
+import { fetchOfflineExpenses } from '@/api/expenseOfflineQueries'
 import { profileQuery } from '@/api/family'
 import { fetchOfflineMessages } from '@/api/messages'
 import type { Scope } from '@/api/queries'
 import { fetchScheduleQueries } from '@/api/schedule'
 import type { FamilyRead } from '@/api/schema'
 import { timelineQuery } from '@/api/timeline'
+import { wishlistQuery } from '@/api/wishlist'
 
 type FetchOfflineQueries = (queryClient: QueryClient, family: FamilyRead) => Promise<unknown>
 
@@ -23,4 +25,6 @@ export const offlineQueriesByScope: Partial<Record<Scope, FetchOfflineQueries>> 
   documents: (queryClient) => queryClient.fetchQuery(documentsQuery),
   timeline: (queryClient) => queryClient.fetchInfiniteQuery(timelineQuery),
   messages: fetchOfflineMessages,
+  expenses: fetchOfflineExpenses,
+  wishlist: (queryClient) => queryClient.fetchQuery(wishlistQuery),
 }

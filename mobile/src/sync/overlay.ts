@@ -1,5 +1,7 @@
 import type { QueuedWrite, Synced, SyncStatus } from './types'
 
+const CONFLICT_CODES = ['stale_write', 'status_changed', 'already_bought', 'question_exists', 'expense_settled']
+
 export interface OverlayRules<Item> {
   /** Returns the record that a queued `create` will produce. */
   buildRecord(write: QueuedWrite): Item
@@ -14,7 +16,7 @@ export function buildQueuedRecord<Item>(write: QueuedWrite): Item {
 
 /** Whether `write` failed because someone else's change came first. The stored version then stays on screen. */
 export function hasConflict(write: QueuedWrite): boolean {
-  return write.failure?.code === 'stale_write' || write.failure?.code === 'status_changed'
+  return CONFLICT_CODES.includes(write.failure?.code ?? '')
 }
 
 /**

@@ -38,5 +38,7 @@ export const errors = {
   unsupported_file_type: 'Please choose a PDF, JPG, PNG or HEIC file.',
 
   expense_settled: 'This expense is settled. Undo the settlement to change it.',
+  question_exists: 'This expense already has a question waiting for an answer.',
+  already_bought: 'Someone else marked this as bought first. The wishlist shows who.',
   settlement_changed: 'The expenses have changed since you confirmed. Please check the new amount.',
 } as const

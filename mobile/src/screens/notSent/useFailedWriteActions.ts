@@ -11,9 +11,16 @@ import { createEditStamp } from '@/sync/editStamps'
 import type { QueuedWrite } from '@/sync/types'
 
 /** Sending the same write again can never succeed after these. */
-const FINAL_CODES = ['status_changed', 'settlement_changed']
+const FINAL_CODES = ['status_changed', 'settlement_changed', 'already_bought']
 /** The form is unavailable after these, or an edit would not help. */
-const UNEDITABLE_CODES = [...FINAL_CODES, 'stale_write', 'not_found', 'area_access_denied', 'action_forbidden']
+const UNEDITABLE_CODES = [
+  ...FINAL_CODES,
+  'stale_write',
+  'expense_settled',
+  'not_found',
+  'area_access_denied',
+  'action_forbidden',
+]
 
 interface FailedWriteActions {
   dependentCount: number
