@@ -27,6 +27,7 @@ test('inbox, chat and notifications', async ({ openApp }) => {
   await findText(page, 'Packed. Shin pads too.').click({ delay: 800 })
   await captureScreen(page, 'chat-details')
   await pressButton(page, 'Close')
+  await findText(page, 'Message details').waitFor({ state: 'hidden' })
   await page.context().setOffline(true)
   await submitMessage(page, 'We might be ten minutes late after swimming.')
   await captureScreen(page, 'chat-offline')

@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 
 import { registerApp } from '../registerApp'
 import { createBrowserServices } from './browserServices'
+import { applyBrowserStyles } from './browserStyles'
 import { createDeviceServices } from '@/services/createDeviceServices'
 import type { Services } from '@/services/types'
 import { createFakeStore } from '@test/fakeStore'
@@ -15,4 +16,5 @@ function createPhoneServices(): Services {
   return { ...createDeviceServices(`http://${hostname}:${API_PORT}`), billing: createFakeStore() }
 }
 
+if (Platform.OS === 'web') applyBrowserStyles()
 registerApp(Platform.OS === 'web' ? createBrowserServices(API_PORT) : createPhoneServices())

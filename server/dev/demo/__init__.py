@@ -4,6 +4,7 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.family import DEMO_ACCOUNTS, DemoFamily, create_demo_family
+from dev.demo.notifications import mark_demo_history_seen
 from porchlight.discovery import import_submodules
 from porchlight.jobs.runner import JobContext
 from porchlight.models.accounts import User
@@ -14,6 +15,7 @@ async def seed_demo_family(session: AsyncSession, context: JobContext, *, email_
     for module in import_submodules(__name__, __path__):
         if hasattr(module, "add_demo_data"):
             await module.add_demo_data(session, demo)
+    await mark_demo_history_seen(session, demo)
     return demo
 
 

@@ -14,7 +14,7 @@ from porchlight.models.record import Record
 from porchlight.permissions import Area, Audience
 from porchlight.schemas.notifications import NotificationSubject
 from porchlight.services.notification_delivery import notify_members, shorten_label
-from porchlight.services.notification_rules import classify_change
+from porchlight.services.notification_rules import classify_change, resolve_action
 from porchlight.services.realtime_notices import ChangeNotice, publish_notice
 
 
@@ -75,13 +75,14 @@ async def append_audit_entry(
         )
     )
     await announce_change(session, subject)
-    if kind := classify_change(subject.record_type, action, changes or {}):
+    notified_action = resolve_action(action, changes or {})
+    if kind := classify_change(subject.record_type, notified_action, changes or {}):
         notification = NotificationSubject(
             kind=kind,
             area=subject.area,
             record_type=subject.record_type,
             record_id=subject.record_id,
-            action=action,
+            action=notified_action,
             actor_id=actor_id,
             label=subject.label and shorten_label(subject.label),
         )

@@ -12,6 +12,14 @@ HEALTH_FIELDS = frozenset({"allergies", "medication"})
 EMAILED_KINDS = frozenset({NotificationKind.MESSAGES, NotificationKind.REQUESTS})
 
 
+def resolve_action(action: AuditAction, changes: Mapping[str, Any]) -> AuditAction:
+    """The deletion of one occurrence and the notice to delete a family are stored as updates, but read as deletions."""
+    change = changes.get("isDeleted") or changes.get("deletionDueAt")
+    if change is None:
+        return action
+    return AuditAction.DELETED if change["to"] else AuditAction.RESTORED
+
+
 def classify_change(record_type: str, action: AuditAction, changes: Mapping[str, Any]) -> NotificationKind | None:
     """Return the kind of notification that an audit entry causes, or None."""
     match record_type, action:

@@ -34,7 +34,8 @@ SPECIAL_PREDICATES = {
     ("membership", AuditAction.LEFT): "left the family",
     ("membership", AuditAction.REMOVED): "removed a member",
     ("membership", AuditAction.UPDATED): "changed a guardian's permissions",
-    ("family", AuditAction.UPDATED): "changed whether the family will be deleted",
+    ("family", AuditAction.DELETED): "asked for the family to be deleted",
+    ("family", AuditAction.RESTORED): "cancelled the family's deletion",
 }
 
 

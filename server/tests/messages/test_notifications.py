@@ -199,3 +199,27 @@ async def test_event_notifies_a_guardian(owner_client, guardian_client):
     )
 
     assert await list_titles(guardian_client) == ["Alex added an event"]
+
+
+async def test_deleted_occurrence_notifies_as_a_deletion(owner_client, coparent_client):
+    dates = {"allDay": True, "startDate": "2027-03-01", "endDate": "2027-03-01"}
+    event = await create_record(owner_client, "/events", title="Swimming", repeat="weekly", **dates)
+
+    await owner_client.delete(f"/events/{event['id']}/occurrences/2027-03-08")
+
+    assert await list_titles(coparent_client) == ["Alex deleted an event"]
+
+
+async def test_notice_to_delete_the_family_notifies_members(owner_client, guardian_client):
+    await owner_client.delete("/family")
+
+    assert await list_titles(guardian_client) == ["Alex asked for the family to be deleted"]
+
+
+async def test_marking_one_record_seen_leaves_the_others(owner_client, coparent_client, child):
+    entry = await share_update(owner_client, child)
+    await share_update(owner_client, child)
+
+    await coparent_client.post("/notifications/mark-seen", json={"recordId": entry["id"]})
+
+    assert [item["isSeen"] for item in await list_items(coparent_client, "/notifications")] == [False, True]

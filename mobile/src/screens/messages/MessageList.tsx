@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
 
 import { buildChatItems, type ChatItem } from './chatItems'
 import { MessageDetailsSheet } from './MessageDetailsSheet'
@@ -18,13 +17,11 @@ import { SkeletonBlock } from '@/components/Skeleton'
 import { elevation, radii, spacing } from '@/constants/layout'
 import { useAccount } from '@/sync/contexts'
 
-/** As a fraction of the list's height. Within it the list follows new messages, and they count as read. */
-const BOTTOM_THRESHOLD = 0.3
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: BOTTOM_THRESHOLD }
-
-function isScrolledToBottom({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + BOTTOM_THRESHOLD)
-}
+/** Within this distance of the end, the list follows new messages and they count as read. */
+const BOTTOM_THRESHOLD_PIXELS = 80
+/** The mounted rows, in heights of the list. */
+const WINDOW_SIZE = 5
+const SCROLL_ANCHORING = { minIndexForVisible: 0 }
 
 export function MessageList({ thread }: { thread: ThreadRead }) {
   const { t } = useTranslation()
@@ -46,19 +43,19 @@ type LoadedListProps = ThreadMessages & { data: NonNullable<ThreadMessages['data
 function LoadedList({ data: messages, hasOlderMessages, isLoadingOlder, loadOlder, thread }: LoadedListProps) {
   const { t } = useTranslation()
   const { userId } = useAccount()
-  const listRef = useRef<FlashListRef<ChatItem>>(null)
+  const listRef = useRef<FlatList<ChatItem>>(null)
   const [isAtBottom, setIsAtBottom] = useState(true)
   const [detailsMessageId, setDetailsMessageId] = useState<string>()
   const renderItem = useChatItemRenderer(thread, setDetailsMessageId)
   const items = useMemo(
-    () => buildChatItems(messages, (message) => thread.kind === 'family' && message.senderId !== userId),
+    () => buildChatItems(messages, (message) => thread.kind === 'family' && message.senderId !== userId).reverse(),
     [messages, thread.kind, userId]
   )
   useReadReceipt(messages, { isLatestVisible: isAtBottom })
 
   const latestPendingId = messages.findLast((message) => message.syncStatus === 'pending')?.id
   useEffect(() => {
-    if (latestPendingId) listRef.current?.scrollToEnd()
+    if (latestPendingId) listRef.current?.scrollToOffset({ offset: 0 })
   }, [latestPendingId])
 
   const detailsMessage = messages.find((message) => message.id === detailsMessageId)
@@ -68,16 +65,19 @@ function LoadedList({ data: messages, hasOlderMessages, isLoadingOlder, loadOlde
 
   return (
     <View style={styles.list}>
-      <FlashList
+      {/* FlashList cannot invert. An inverted list stays at its end as the keyboard opens and older pages load. */}
+      <FlatList
         ref={listRef}
+        inverted
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={loadOlder}
-        onScroll={(event) => setIsAtBottom(isScrolledToBottom(event.nativeEvent))}
-        ListHeaderComponent={hasOlderMessages ? olderButton : null}
+        initialNumToRender={24}
+        windowSize={WINDOW_SIZE}
+        maintainVisibleContentPosition={isAtBottom ? undefined : SCROLL_ANCHORING}
+        onEndReached={loadOlder}
+        onScroll={(event) => setIsAtBottom(event.nativeEvent.contentOffset.y <= BOTTOM_THRESHOLD_PIXELS)}
+        ListFooterComponent={hasOlderMessages ? olderButton : null}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         testID="message-list"
@@ -87,7 +87,7 @@ function LoadedList({ data: messages, hasOlderMessages, isLoadingOlder, loadOlde
           <IconButton
             icon="chevron-down"
             label={t('messages.jumpToLatest')}
-            onPress={() => listRef.current?.scrollToEnd()}
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
           />
         </View>
       )}

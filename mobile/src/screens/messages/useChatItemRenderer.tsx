@@ -1,4 +1,4 @@
-import type { ListRenderItem } from '@shopify/flash-list'
+import type { ListRenderItem } from 'react-native'
 
 import type { ChatItem } from './chatItems'
 import { DaySeparator, SenderLabel, StatusLine } from './ChatLabels'
