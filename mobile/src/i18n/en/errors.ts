@@ -14,10 +14,17 @@ export const errors = {
   stale_write: 'This was changed on another phone after your edit.',
 
   invalid_credentials: "That doesn't match. Please check it and try again.",
+  code_expired: 'Your code has expired. Please go back and ask for a new one.',
+  account_not_found: "There's no account for this address yet. Go back to create one.",
+  account_exists: 'This address already has an account. Go back to sign in.',
+  screen_lock_missing: "First set up a passcode in your phone's settings.",
   mail_unavailable: "We couldn't send the email just now. Please try again in a moment.",
 
   invalid_invite: "That code isn't working. Check it, or ask for a new one.",
   membership_exists: 'You already belong to a family.',
+  own_invite: "That's your own family's code. Share it with the person you're inviting.",
+  invite_used: 'This invite has already been used.',
+  invite_limit_reached: 'You have 20 open invites. Revoke one to make another.',
   family_locked: 'Unlock your family to send invites.',
   coparent_exists: 'This family already has a co-parent or an open co-parent invite.',
   guardian_limit_reached: 'This family already has 4 trusted guardians.',
