@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { BrowserDatePicker } from './BrowserDatePicker'
 import { browserFileServices } from './browserFileServices'
 import { browserNotifications } from './browserNotifications'
+import { browserReminders } from './browserReminders'
 import { openSocket } from '@/services/socket'
 import type { NetworkMonitor, Services } from '@/services/types'
 import { createFakeStore, type FakeOutcome } from '@test/fakeStore'
@@ -28,6 +29,7 @@ export function createBrowserServices(apiPort: number): Services {
     network: browserNetwork,
     openSocket,
     notifications: browserNotifications,
+    reminders: browserReminders,
     billing: createFakeStore((new URLSearchParams(location.search).get('store') ?? 'paid') as FakeOutcome),
     DatePicker: BrowserDatePicker,
     ...browserFileServices,

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native'
 import { createFakeDeviceLock } from './fakeDeviceLock'
 import { createFakeFileServices } from './fakeFileServices'
 import { createFakeNotifications } from './fakeNotifications'
+import { createFakeReminders } from './fakeReminders'
 import { createFakeStore } from './fakeStore'
 import { openSocket } from '@/services/socket'
 import type { DatePickerProps, KeyValueStorage, NetworkMonitor } from '@/services/types'
@@ -57,6 +58,7 @@ export function createFakeServices() {
     deviceLock: createFakeDeviceLock(),
     openSocket,
     notifications: createFakeNotifications(),
+    reminders: createFakeReminders(),
     billing: createFakeStore(),
     DatePicker: FakeDatePicker,
     ...createFakeFileServices(),

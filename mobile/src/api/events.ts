@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 
 import { useCachedCalendar } from './calendar'
+import { hasErrorCode } from './errors'
 import { defineQuery } from './queries'
 import type { EventCreate, EventRead } from './schema'
 import { useToday } from '@/hooks/useToday'
@@ -54,6 +55,7 @@ export function useOccurrence(locator: OccurrenceLocator): Loadable<Occurrence |
   const event = useQuery({ ...defineQuery<EventRead>('calendar', `/events/${locator.eventId}`), enabled: needsEvent })
   const writes = useWrites(eventResource.recordType)
 
+  if (hasErrorCode(event.error, 'not_found') && needsEvent) return { ...cached, data: null }
   if (!needsEvent) return { ...cached, data: cachedOccurrence ?? (cached.isLoaded ? null : undefined) }
   const occurrences = event.data && applyEventWrites([toFirstOccurrence(event.data)], writes, date)
   const data = occurrences && (findOccurrence(occurrences, locator, date) ?? null)
@@ -61,8 +63,8 @@ export function useOccurrence(locator: OccurrenceLocator): Loadable<Occurrence |
 }
 
 /** The timing counts as one field, so a change to any part of it includes all of it. */
-export function pickEventChanges(occurrence: Occurrence, values: EventValues): Partial<EventValues> {
-  const changes = pickChangedValues(occurrence, values)
+export function pickEventChanges(previousValues: EventValues, values: EventValues): Partial<EventValues> {
+  const changes = pickChangedValues(previousValues, values)
   if (!TIMING_FIELDS.some((field) => field in changes)) return changes
   return { ...changes, ...Object.fromEntries(TIMING_FIELDS.map((field) => [field, values[field]])) }
 }

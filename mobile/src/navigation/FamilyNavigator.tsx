@@ -3,14 +3,17 @@ import { MainTabs } from './MainTabs'
 import { StackNavigator } from './StackNavigator'
 import { usePermissions } from '@/hooks/usePermissions'
 import { PurchaseCompletion } from '@/screens/billing/PurchaseCompletion'
+import { ReminderEffects } from '@/screens/calendar/reminders/ReminderEffects'
 import { NotificationEffects } from '@/screens/notifications/NotificationEffects'
 
 export function FamilyNavigator() {
-  const screens = listPermittedScreens(usePermissions())
+  const permissions = usePermissions()
+  const screens = listPermittedScreens(permissions)
   return (
     <StackNavigator screens={[{ name: 'Tabs', component: MainTabs }, ...screens]}>
       <PurchaseCompletion />
       <NotificationEffects />
+      {permissions.canView('calendar') && <ReminderEffects />}
     </StackNavigator>
   )
 }

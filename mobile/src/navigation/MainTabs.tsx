@@ -10,6 +10,7 @@ import { Icon, type IconName } from '@/components/Icon'
 import { fonts } from '@/constants/typography'
 import { useColors } from '@/hooks/useColors'
 import { usePermissions } from '@/hooks/usePermissions'
+import { CalendarScreen } from '@/screens/calendar/CalendarScreen'
 import { FamilyScreen } from '@/screens/family/FamilyScreen'
 import { InboxScreen } from '@/screens/messages/InboxScreen'
 import { TodayScreen } from '@/screens/today/TodayScreen'
@@ -54,6 +55,13 @@ export function MainTabs() {
       }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} options={buildTabOptions(t('modules.today'), 'sun')} />
+      {canView('calendar') && (
+        <Tabs.Screen
+          name="Calendar"
+          component={CalendarScreen}
+          options={buildTabOptions(t('modules.calendar'), 'calendar')}
+        />
+      )}
       {canView('messages') && (
         <Tabs.Screen
           name="Messages"

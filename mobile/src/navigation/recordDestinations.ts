@@ -20,6 +20,10 @@ export const destinationsByRecordType: Record<string, RecordDestinations | undef
     getDetail: (contactId) => ({ name: 'Contact', params: { contactId } }),
     getForm: (contactId) => ({ name: 'ContactForm', params: { contactId } }),
   },
+  event: {
+    getDetail: (eventId) => ({ name: 'EventDetail', params: { eventId } }),
+    getForm: (eventId) => ({ name: 'EventForm', params: { eventId } }),
+  },
   child: {
     getDetail: (childId) => ({ name: 'ChildProfile', params: { childId } }),
     getForm: (childId) => ({ name: 'ChildForm', params: { childId } }),

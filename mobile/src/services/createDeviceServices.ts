@@ -9,6 +9,7 @@ import { fileStore } from './fileStore'
 import { network } from './network'
 import { notifications } from './notifications'
 import { PdfViewer } from './PdfViewer'
+import { reminders } from './reminders'
 import { secureStorage } from './secureStorage'
 import { sharing } from './sharing'
 import { openSocket } from './socket'
@@ -25,6 +26,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     deviceLock,
     openSocket,
     notifications,
+    reminders,
     billing: storeBilling,
     DatePicker,
     fileStore,

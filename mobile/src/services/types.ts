@@ -141,6 +141,22 @@ export interface DeviceLock {
   setPreviewHidden(isHidden: boolean): Promise<void>
 }
 
+export interface Reminder {
+  /** Milliseconds since the epoch. */
+  triggerTime: number
+  title: string
+  body: string
+  /** What a tap opens. */
+  target?: NotificationTarget
+}
+
+export interface ReminderScheduler {
+  /** Makes `reminders` the only ones that are scheduled. */
+  replaceReminders(reminders: Reminder[]): Promise<void>
+  /** Also removes those that are on the lock screen. */
+  clearReminders(): Promise<void>
+}
+
 /** Everything that touches the device. An entry point passes the implementations to `<App>`. */
 export interface Services {
   apiBaseUrl: string
@@ -154,6 +170,7 @@ export interface Services {
   deviceLock: DeviceLock
   openSocket: OpenSocket
   notifications: NotificationService
+  reminders: ReminderScheduler
   billing: StoreBilling
   DatePicker: ComponentType<DatePickerProps>
   fileStore: FileStore

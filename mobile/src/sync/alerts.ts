@@ -1,4 +1,5 @@
 /** Shows each alert once, whether it arrives over the socket or a background task collects it. */
+import { refreshReminders } from './reminders/scheduleReminders'
 import { createApiClient } from '@/api/client'
 import { UNSEEN_SUMMARY_PATH } from '@/api/notifications'
 import type { Alert, UnseenSummary } from '@/api/schema'
@@ -37,11 +38,12 @@ export async function applySummary({ notifications }: Services, { alerts, badgeC
 export async function collectAlerts(services: Services): Promise<void> {
   const sessionJson = await services.secureStorage.getItem(SESSION_STORAGE_KEY)
   if (!sessionJson) return
-  const { token } = JSON.parse(sessionJson) as Session
+  const { token, userId } = JSON.parse(sessionJson) as Session
   const api = createApiClient({ baseUrl: services.apiBaseUrl, connectivity: createConnectivityStore(), token })
   const { data: summary } = await api.get<UnseenSummary>(UNSEEN_SUMMARY_PATH)
 
   const lastAlertTime = await readLastAlertTime(services)
   await showAlerts(services, summary.alerts.filter((alert) => Date.parse(alert.createdAt) > lastAlertTime).reverse())
   await services.notifications.setBadgeCount(summary.badgeCount)
+  await refreshReminders(services, api, userId)
 }

@@ -36,6 +36,7 @@ export async function deleteAccountData(
   userId: string,
   { keepsQueue }: { keepsQueue: boolean }
 ): Promise<void> {
+  await services.reminders.clearReminders().catch(console.warn)
   await services.cacheStorage.removeItem(getCacheKey(userId))
   await deleteAccountKeys(services, userId, (key) => !(keepsQueue && key.includes('/queue/')))
 }
@@ -46,6 +47,7 @@ export async function deleteFormerMembershipData(
   userId: string,
   activeMembershipId: string | undefined
 ): Promise<void> {
+  await services.reminders.clearReminders().catch(console.warn)
   const activePrefix = activeMembershipId && getMembershipKeyPrefix(userId, activeMembershipId)
   await deleteAccountKeys(services, userId, (key) => !activePrefix || !key.startsWith(activePrefix))
 }
@@ -56,5 +58,6 @@ export async function deleteAreaData(
   membershipId: string,
   area: Area
 ): Promise<void> {
+  if (area === 'calendar') await services.reminders.clearReminders().catch(console.warn)
   await deleteAccountKeys(services, userId, (key) => key.startsWith(getAreaKeyPrefix(userId, membershipId, area)))
 }

@@ -11,14 +11,15 @@ import { useChildNames } from '@/hooks/useChildNames'
 import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useToday } from '@/hooks/useToday'
+import { NextDaysSection } from '@/screens/calendar/NextDaysSection'
 import { GuardianReviewCard } from '@/screens/familySettings/GuardianReviewCard'
 import { UnreadTile } from '@/screens/messages/UnreadTile'
 import { NotificationBell } from '@/screens/notifications/NotificationBell'
+import { PendingRequestsCard } from '@/screens/requests/PendingRequestsCard'
+import { HandoverCard } from '@/screens/schedule/HandoverCard'
 import { LatestUpdates } from '@/screens/timeline/LatestUpdates'
 import { useMembership } from '@/sync/contexts'
 import { formatDate } from '@/utils/formatDates'
-import { PendingRequestsCard } from '@/screens/requests/PendingRequestsCard'
-import { HandoverCard } from '@/screens/schedule/HandoverCard'
 
 export function TodayScreen() {
   const { t } = useTranslation()
@@ -40,6 +41,7 @@ export function TodayScreen() {
         {isFirstRun && <WelcomeCard />}
         {isParent && <SetupSteps />}
         {isParent && <PendingRequestsCard />}
+        {!isFirstRun && canView('calendar') && <NextDaysSection />}
         {!isFirstRun && canView('messages') && (
           <TileGrid>
             <UnreadTile />

@@ -1,0 +1,78 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { getDefaultDate } from './month/monthLayout'
+import { Button } from '@/components/Button'
+import { IconButton } from '@/components/IconButton'
+import { Sheet } from '@/components/Sheet'
+import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
+import { useToday } from '@/hooks/useToday'
+import type { DateString } from '@/utils/dates'
+import { formatDate } from '@/utils/formatDates'
+import { getMonthIndex, getMonthStart, getMonthYear } from '@/utils/months'
+
+interface MonthSheetProps {
+  isVisible: boolean
+  selectedDate: DateString
+  onSelectDate(date: DateString): void
+  onClose(): void
+}
+
+export function MonthSheet({ isVisible, selectedDate, onSelectDate, onClose }: MonthSheetProps) {
+  const { t } = useTranslation()
+  const today = useToday()
+  const [browsedYear, setBrowsedYear] = useState<number>()
+  const selectedMonth = getMonthIndex(selectedDate)
+  const year = browsedYear ?? getMonthYear(selectedMonth)
+
+  function selectDate(date: DateString): void {
+    onClose()
+    onSelectDate(date)
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('calendar.goToMonth')}
+      onClose={onClose}
+      onHidden={() => setBrowsedYear(undefined)}
+    >
+      <View style={styles.yearRow}>
+        <IconButton
+          icon="chevron-left"
+          variant="tinted"
+          label={t('calendar.previousYear')}
+          onPress={() => setBrowsedYear(year - 1)}
+        />
+        <Text variant="heading">{year}</Text>
+        <IconButton
+          icon="chevron-right"
+          variant="tinted"
+          label={t('calendar.nextYear')}
+          onPress={() => setBrowsedYear(year + 1)}
+        />
+      </View>
+      <View style={styles.months}>
+        {Array.from({ length: 12 }, (_, index) => year * 12 + index).map((month) => (
+          <Button
+            key={month}
+            label={formatDate(getMonthStart(month), 'month')}
+            variant={month === selectedMonth ? 'primary' : 'plain'}
+            isCompact
+            onPress={() => selectDate(getDefaultDate(month, today))}
+            style={styles.month}
+          />
+        ))}
+      </View>
+      <Button label={t('calendar.goToToday')} variant="secondary" onPress={() => selectDate(today)} />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  yearRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  month: { minWidth: '33%', paddingHorizontal: spacing.xs },
+})

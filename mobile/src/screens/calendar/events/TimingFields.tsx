@@ -1,0 +1,76 @@
+import type { PropsWithChildren } from 'react'
+import { useWatch, type UseFormReturn } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { combineDateAndTime, splitDateAndTime, type EventFormInput, type EventFormValues } from './eventForm'
+import { DateField } from '@/components/form/DateField'
+import { SwitchField } from '@/components/form/SwitchField'
+import { TimeField } from '@/components/form/TimeField'
+import { spacing } from '@/constants/layout'
+import { addDaysToDate, countDaysBetween, type DateString, type TimeString } from '@/utils/dates'
+
+/** The end follows a change of the start, so the event keeps its length. */
+export function TimingFields({ form }: { form: UseFormReturn<EventFormInput, unknown, EventFormValues> }) {
+  const { t } = useTranslation()
+  const { control, getValues, setValue } = form
+  const allDay = useWatch({ control, name: 'allDay' })
+  const options = { shouldDirty: true, shouldValidate: true }
+
+  function moveEndDate(date: DateString, previousDate: DateString | null): void {
+    setValue('endDate', addDaysToDate(getValues('endDate'), countDaysBetween(previousDate ?? date, date)), options)
+  }
+
+  function moveEndTime(time: TimeString, previousTime: TimeString): void {
+    const { startDate, endDate, endTime } = getValues()
+    const duration =
+      combineDateAndTime(endDate, endTime).getTime() - combineDateAndTime(startDate, previousTime).getTime()
+    const [newDate, newTime] = splitDateAndTime(new Date(combineDateAndTime(startDate, time).getTime() + duration))
+    setValue('endDate', newDate, options)
+    setValue('endTime', newTime, options)
+  }
+
+  return (
+    <>
+      <SwitchField control={control} name="allDay" label={t('fields.allDay')} />
+      <View style={styles.row}>
+        <Column isWide>
+          <DateField
+            control={control}
+            name="startDate"
+            label={t(allDay ? 'fields.startDate' : 'fields.startAt')}
+            onPick={moveEndDate}
+          />
+        </Column>
+        {!allDay && (
+          <Column>
+            <TimeField control={control} name="startTime" label={t('events.startTime')} onPick={moveEndTime} />
+          </Column>
+        )}
+      </View>
+      <View style={styles.row}>
+        <Column isWide>
+          <DateField
+            control={control}
+            name="endDate"
+            label={t(allDay ? 'fields.endDate' : 'fields.endAt')}
+            onPick={() => void form.trigger('endTime')}
+          />
+        </Column>
+        {!allDay && (
+          <Column>
+            <TimeField control={control} name="endTime" label={t('events.endTime')} />
+          </Column>
+        )}
+      </View>
+    </>
+  )
+}
+
+function Column({ isWide, children }: PropsWithChildren<{ isWide?: boolean }>) {
+  return <View style={{ flex: isWide ? 4 : 3 }}>{children}</View>
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+})

@@ -1,0 +1,71 @@
+import { isSameDay, setHours, subDays, subMinutes } from 'date-fns'
+import { t } from 'i18next'
+
+import type { ReminderSettings } from './reminderSettings'
+import type { Calendar } from '@/api/calendar'
+import type { FamilyRead, HandoverRead, OccurrenceRead } from '@/api/schema'
+import type { Reminder } from '@/services/types'
+import { getStartTime } from '@/utils/eventTiming'
+import { formatTime } from '@/utils/formatDates'
+import { joinDetails, joinNames } from '@/utils/text'
+
+/** iOS keeps 64 pending notifications. The remainder is for alerts, which pass through the same queue. */
+const MAX_REMINDER_COUNT = 60
+const ALL_DAY_REMINDER_HOUR = 18
+
+export interface ReminderSource {
+  calendar: Pick<Calendar, 'occurrences' | 'handovers'>
+  family: Pick<FamilyRead, 'children' | 'homeALabel' | 'homeBLabel'>
+}
+
+function formatChildNames({ children }: ReminderSource['family'], childIds: string[]): string {
+  return joinNames(children.filter((child) => childIds.includes(child.id)).map((child) => child.name))
+}
+
+/** The day is relative to the moment at which the reminder appears. */
+function formatStart(start: Date, trigger: Date): string {
+  return t(isSameDay(start, trigger) ? 'reminders.todayAt' : 'reminders.tomorrowAt', { time: formatTime(start) })
+}
+
+function planHandoverReminder(handover: HandoverRead, family: ReminderSource['family'], leadMinutes: number): Reminder {
+  const start = new Date(handover.handoverAt)
+  const trigger = subMinutes(start, leadMinutes)
+  return {
+    triggerTime: trigger.getTime(),
+    title: t('calendar.handoverTo', { home: family[`home${handover.toHome}Label`] }),
+    body: joinDetails(formatStart(start, trigger), formatChildNames(family, handover.childIds), handover.location),
+  }
+}
+
+function planEventReminder(
+  occurrence: OccurrenceRead,
+  family: ReminderSource['family'],
+  leadMinutes: number
+): Reminder {
+  const start = new Date(getStartTime(occurrence))
+  const trigger = occurrence.allDay
+    ? setHours(subDays(start, 1), ALL_DAY_REMINDER_HOUR)
+    : subMinutes(start, leadMinutes)
+  const startText = occurrence.allDay ? t('dates.tomorrow') : formatStart(start, trigger)
+  return {
+    triggerTime: trigger.getTime(),
+    title: occurrence.title,
+    body: joinDetails(startText, formatChildNames(family, occurrence.childIds)),
+    target: { recordType: 'event', recordId: occurrence.eventId, action: 'created' },
+  }
+}
+
+/** Returns the earliest reminders after `now`, in order. */
+export function planReminders(
+  { calendar, family }: ReminderSource,
+  { handovers, events }: ReminderSettings,
+  now: number
+): Reminder[] {
+  return [
+    ...(handovers === null ? [] : calendar.handovers.map((item) => planHandoverReminder(item, family, handovers))),
+    ...(events === null ? [] : calendar.occurrences.map((item) => planEventReminder(item, family, events))),
+  ]
+    .filter((reminder) => reminder.triggerTime > now)
+    .sort((first, second) => first.triggerTime - second.triggerTime)
+    .slice(0, MAX_REMINDER_COUNT)
+}
