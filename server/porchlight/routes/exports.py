@@ -30,7 +30,7 @@ async def download_export(caller: CurrentCaller, database: AppDatabase, gateways
     download = await downloads.prepare_download(database, gateways.file_storage, caller)
     if isinstance(download, Path):
         return send_stored_export(download)
-    return ZipResponse(download.iterate_chunks(), headers=ZIP_HEADERS)
+    return ZipResponse(download, headers=ZIP_HEADERS)
 
 
 @router.get("/export/files")

@@ -2,11 +2,14 @@ import datetime as dt
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from porchlight.permissions import Area
 from porchlight.schemas.base import Schema
 from porchlight.schemas.fields import constrain_text
+
+EXCERPT_LENGTH = 160
+EXCERPT_LEAD_LENGTH = 30
 
 SearchQuery = Annotated[str, constrain_text(min_length=1, max_length=100)]
 
@@ -16,9 +19,21 @@ class SearchResultRead(Schema):
     record_type: str
     area: Area
     title: str | None = Field(description="Null for a message and a timeline entry.")
-    excerpt: str = Field(description="The part of the text or notes around the match.")
+    text: str = Field(description="The message, the update, or the notes.")
+    match_index: int = Field(exclude=True)
     author_id: UUID
     thread_id: UUID | None
     child_id: UUID | None
     date: dt.date | None = Field(description="The date of an expense, or the first date of an event.")
     created_at: dt.datetime
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def excerpt(self) -> str:
+        """The part of `text` from a word shortly before the match. An ellipsis marks each cut."""
+        start = max(self.match_index - EXCERPT_LEAD_LENGTH, 0)
+        if start > 0:
+            start = max(self.text.find(" ", start, self.match_index), start)
+        end = start + EXCERPT_LENGTH
+        words = self.text[start:end].split()
+        return ("…" if start > 0 else "") + " ".join(words) + ("…" if end < len(self.text) else "")

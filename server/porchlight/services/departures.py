@@ -14,7 +14,8 @@ from porchlight.models.family import Membership, MembershipStatus
 from porchlight.permissions import Member, Role
 from porchlight.services.audit import append_audit_entry
 from porchlight.services.expenses.series import stop_family_series
-from porchlight.services.export.builder import build_archive
+from porchlight.services.export.archive import Archive
+from porchlight.services.export.builder import fill_archive
 from porchlight.services.export.stored import store_export
 from porchlight.services.family_deletion import erase_family
 from porchlight.services.members import lock_family
@@ -32,7 +33,8 @@ async def remove_member(
         case Role.GUARDIAN:
             await end_membership(session, member, actor_id=actor.user_id)
         case Role.COPARENT:
-            archive = await build_archive(session, storage, user_id=user_id, member=member)
+            archive = Archive()
+            await fill_archive(archive, session, storage, user_id=user_id, member=member)
             await end_membership(session, member, actor_id=actor.user_id)
             await store_export(session, storage, member, archive, is_removed=user_id != actor.user_id)
         case Role.OWNER:

@@ -1,14 +1,14 @@
 """Writes a ZIP as a stream of chunks."""
 
 from collections.abc import AsyncIterable, Iterator
-from datetime import datetime
-from io import BytesIO
+from io import BytesIO, TextIOWrapper
 from pathlib import Path
 from typing import NamedTuple
 from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 import structlog
 
+from porchlight.clock import get_current_time
 from porchlight.gateways.file_storage import CHUNK_BYTES
 
 MISSING_FILES_NAME = "missing-files.txt"
@@ -35,13 +35,13 @@ class ChunkBuffer(BytesIO):
 
 
 class Archive:
-    """Documents are compressed into memory first, so that no database connection is held during the download.
+    """Documents are compressed into memory, so that a slow download never holds a database connection.
 
     Files are read while the archive is streamed, one chunk at a time.
     """
 
-    def __init__(self, *, created_at: datetime) -> None:
-        self._date_time = created_at.timetuple()[:6]
+    def __init__(self) -> None:
+        self._date_time = get_current_time().timetuple()[:6]
         self._buffer = ChunkBuffer()
         self._zip_file = ZipFile(self._buffer, "w")
         self._files: list[PendingFile] = []
@@ -49,12 +49,16 @@ class Archive:
     async def write_document(self, name: str, parts: AsyncIterable[str]) -> None:
         info = ZipInfo(name, self._date_time)
         info.compress_type = ZIP_DEFLATED
-        with self._zip_file.open(info, "w") as document:
+        with TextIOWrapper(self._zip_file.open(info, "w"), encoding="utf-8", newline="") as document:
             async for part in parts:
-                document.write(part.encode())
+                document.write(part)
 
     def add_file(self, name: str, path: Path) -> None:
         self._files.append(PendingFile(name, path))
+
+    def drain_documents(self) -> bytes:
+        """Return what `write_document` has produced since the last call. `iterate_chunks` continues from there."""
+        return self._buffer.drain()
 
     def iterate_chunks(self) -> Iterator[bytes]:
         """Blocks on disk reads, so iterate it in a thread. Images and PDFs are stored without compression."""

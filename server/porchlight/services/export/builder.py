@@ -9,7 +9,6 @@ from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from porchlight.clock import get_current_time
 from porchlight.gateways.file_storage import FileStorage
 from porchlight.models.files import FILE_EXTENSIONS, FILE_URL_PREFIX, File
 from porchlight.permissions import Member
@@ -22,11 +21,10 @@ from porchlight.services.file_access import build_readable_file_condition
 from porchlight.services.records import RowQuery
 
 
-async def build_archive(
-    session: AsyncSession, storage: FileStorage, *, user_id: UUID, member: Member | None
-) -> Archive:
+async def fill_archive(
+    archive: Archive, session: AsyncSession, storage: FileStorage, *, user_id: UUID, member: Member | None
+) -> None:
     """Without `member`, the archive holds the account alone."""
-    archive = Archive(created_at=get_current_time())
     await archive.write_document("data/account.json", serialize_object(await get_user(session, user_id=user_id)))
     queries = build_account_queries(user_id)
     if member is not None:
@@ -37,7 +35,6 @@ async def build_archive(
         queries |= build_family_queries(member)
     for table_name, query in queries.items():
         await archive.write_document(f"data/{table_name}.json", serialize_rows(session, query))
-    return archive
 
 
 async def add_files(archive: Archive, session: AsyncSession, storage: FileStorage, member: Member) -> dict[str, str]:
