@@ -11,6 +11,7 @@ import { fonts } from '@/constants/typography'
 import { useColors } from '@/hooks/useColors'
 import { usePermissions } from '@/hooks/usePermissions'
 import { CalendarScreen } from '@/screens/calendar/CalendarScreen'
+import { ExpensesScreen } from '@/screens/expenses/ExpensesScreen'
 import { FamilyScreen } from '@/screens/family/FamilyScreen'
 import { InboxScreen } from '@/screens/messages/InboxScreen'
 import { TodayScreen } from '@/screens/today/TodayScreen'
@@ -67,6 +68,13 @@ export function MainTabs() {
           name="Messages"
           component={InboxScreen}
           options={{ ...buildTabOptions(t('modules.messages'), 'message-circle'), ...unreadOptions }}
+        />
+      )}
+      {canView('expenses') && (
+        <Tabs.Screen
+          name="Expenses"
+          component={ExpensesScreen}
+          options={buildTabOptions(t('modules.expenses'), 'credit-card')}
         />
       )}
       <Tabs.Screen name="Family" component={FamilyScreen} options={buildTabOptions(t('modules.family'), 'users')} />

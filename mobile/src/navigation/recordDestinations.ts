@@ -33,4 +33,13 @@ export const destinationsByRecordType: Record<string, RecordDestinations | undef
     getForm: (itemId) => ({ name: 'PackingItemForm', params: { itemId } }),
   },
   request: { getDetail: (requestId) => ({ name: 'RequestDetail', params: { requestId } }) },
+  expense: {
+    getDetail: (expenseId) => ({ name: 'ExpenseDetail', params: { expenseId } }),
+    getForm: (expenseId) => ({ name: 'ExpenseForm', params: { expenseId } }),
+  },
+  settlement: { getDetail: () => ({ name: 'Settlements', params: undefined }) },
+  wishlist_item: {
+    getDetail: (itemId) => ({ name: 'WishlistItem', params: { itemId } }),
+    getForm: (itemId) => ({ name: 'WishlistForm', params: { itemId } }),
+  },
 }

@@ -12,6 +12,7 @@ import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useToday } from '@/hooks/useToday'
 import { NextDaysSection } from '@/screens/calendar/NextDaysSection'
+import { BalanceTiles } from '@/screens/expenses/BalanceTiles'
 import { GuardianReviewCard } from '@/screens/familySettings/GuardianReviewCard'
 import { UnreadTile } from '@/screens/messages/UnreadTile'
 import { NotificationBell } from '@/screens/notifications/NotificationBell'
@@ -42,11 +43,10 @@ export function TodayScreen() {
         {isParent && <SetupSteps />}
         {isParent && <PendingRequestsCard />}
         {!isFirstRun && canView('calendar') && <NextDaysSection />}
-        {!isFirstRun && canView('messages') && (
-          <TileGrid>
-            <UnreadTile />
-          </TileGrid>
-        )}
+        <TileGrid>
+          {!isFirstRun && canView('messages') && <UnreadTile />}
+          {canView('expenses') && <BalanceTiles isHiddenWhenSquare={isFirstRun} />}
+        </TileGrid>
         {children.length > 0 && canView('timeline') && <LatestUpdates />}
         <ModuleTiles />
       </ScreenScrollView>
