@@ -1,4 +1,4 @@
-import type { FileStore } from '@/services/types'
+import type { DownloadOptions, FileStore } from '@/services/types'
 
 const ORIGIN = 'https://files.invalid/'
 
@@ -23,10 +23,22 @@ async function writeBlob(path: string, blob: Blob): Promise<number> {
   return blob.size
 }
 
-async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
-  const response = await fetch(url, { headers })
+async function fetchBlob(
+  url: string,
+  headers?: Record<string, string>,
+  { signal, onProgress }: DownloadOptions = {}
+): Promise<Blob> {
+  const response = await fetch(url, { headers, signal })
   if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`)
-  return response.blob()
+  let receivedBytes = 0
+  const counter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      receivedBytes += chunk.length
+      onProgress?.(receivedBytes)
+      controller.enqueue(chunk)
+    },
+  })
+  return new Response(response.body?.pipeThrough(counter), response).blob()
 }
 
 /** Keeps files in the Cache API, which survives a reload. A URI carries the file name as its fragment. */
@@ -40,7 +52,7 @@ export const browserFileStore: FileStore = {
     return objectUrls.get(path)
   },
   importFile: async (uri, path) => writeBlob(path, await fetchBlob(uri)),
-  downloadFile: async (url, path, headers) => writeBlob(path, await fetchBlob(url, headers)),
+  downloadFile: async (url, path, headers, options) => writeBlob(path, await fetchBlob(url, headers, options)),
   writeText: async (path, text) => void (await writeBlob(path, new Blob([text]))),
   copyFile: async (sourcePath, destinationPath) => void (await writeBlob(destinationPath, await readBlob(sourcePath))),
   deleteFile: async (path) => void (await (await openCache()).delete(toUrl(path))),

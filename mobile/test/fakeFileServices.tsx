@@ -22,9 +22,9 @@ function createFakeFileStore(pickedContents: Map<string, Buffer>) {
   const store: FileStore = {
     findUri: async (path) => (entries.has(path) ? URI_PREFIX + path : undefined),
     importFile: async (uri, path) => writeContent(path, pickedContents.get(uri)!),
-    async downloadFile(url, path, headers) {
+    async downloadFile(url, path, headers, { signal } = {}) {
       downloadedUrls.push(url)
-      return writeContent(path, (await createApi().get(url, { headers, responseType: 'arraybuffer' })).data)
+      return writeContent(path, (await createApi().get(url, { headers, signal, responseType: 'arraybuffer' })).data)
     },
     writeText: async (path, text) => void writeContent(path, Buffer.from(text)),
     copyFile: async (sourcePath, destinationPath) =>

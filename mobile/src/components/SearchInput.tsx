@@ -7,9 +7,11 @@ interface SearchInputProps {
   label: string
   value: string
   onChange(text: string): void
+  maxLength?: number
+  autoFocus?: boolean
 }
 
-export function SearchInput({ label, value, onChange }: SearchInputProps) {
+export function SearchInput({ label, value, onChange, ...inputProps }: SearchInputProps) {
   const { t } = useTranslation()
   const clearButton = (
     <IconButton icon="x" variant="plain" label={t('common.clearField', { label })} onPress={() => onChange('')} />
@@ -25,6 +27,7 @@ export function SearchInput({ label, value, onChange }: SearchInputProps) {
       autoCapitalize="none"
       returnKeyType="search"
       trailing={value ? clearButton : undefined}
+      {...inputProps}
     />
   )
 }

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import { useDialogs } from '@/components/Dialog'
 import { showErrorToast, showToast } from '@/components/Toast'
+import { useMembership } from '@/sync/contexts'
+import { findQueuedDelete, queueRestore } from '@/sync/restore'
 
 interface DeleteRequest {
   recordId: string
@@ -12,12 +14,19 @@ interface DeleteRequest {
   deleteRecord(): Promise<void>
 }
 
-/** Returns the function that asks, deletes and reports. It resolves to whether the record was deleted. */
+/** Returns the function that asks, deletes and offers Undo. It resolves to whether the record was deleted. */
 export function useConfirmedDelete(): (request: DeleteRequest) => Promise<boolean> {
   const { t } = useTranslation()
   const { confirmAction } = useDialogs()
+  const { queue } = useMembership()
 
-  return async ({ label, message, deleteRecord }) => {
+  function createUndoAction(recordId: string) {
+    // A record that the server refused is discarded without a delete, and cannot be restored.
+    const write = findQueuedDelete(queue, recordId)
+    return write && { label: t('history.undo'), onPress: () => void queueRestore(queue, write).catch(showErrorToast) }
+  }
+
+  return async ({ recordId, label, message, deleteRecord }) => {
     const isConfirmed = await confirmAction({
       title: t('common.deleteTitle', { label }),
       message,
@@ -31,7 +40,7 @@ export function useConfirmedDelete(): (request: DeleteRequest) => Promise<boolea
       showErrorToast(error)
       return false
     }
-    showToast(t('common.deleted', { label }))
+    showToast(t('common.deleted', { label }), createUndoAction(recordId))
     return true
   }
 }

@@ -39,8 +39,15 @@ export const fileStore: FileStore = {
 
   importFile: (uri, path) => moveFile(new File(uri), path),
 
-  downloadFile: (url, path, headers) =>
-    writeAtomically(path, (partialFile) => File.downloadFileAsync(url, partialFile, { headers, idempotent: true })),
+  downloadFile: (url, path, headers, { signal, onProgress } = {}) =>
+    writeAtomically(path, (partialFile) =>
+      File.downloadFileAsync(url, partialFile, {
+        headers,
+        idempotent: true,
+        signal,
+        onProgress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)),
+      })
+    ),
 
   async writeText(path, text) {
     prepareDestination(path).write(text)

@@ -54,6 +54,12 @@ export interface StoredFile {
   modifiedAt: number
 }
 
+export interface DownloadOptions {
+  /** Aborting it rejects the download. */
+  signal?: AbortSignal
+  onProgress?(receivedBytes: number): void
+}
+
 /** Private files at relative paths. Paths with account data start with `getAccountKeyPrefix`. Writes overwrite. */
 export interface FileStore {
   /** A URI that images, viewers and `Sharing` can open. Undefined if there is no file at `path`. */
@@ -61,7 +67,7 @@ export interface FileStore {
   /** Moves a file that `FilePicker` returned to `path`. Returns its size in bytes. */
   importFile(uri: string, path: string): Promise<number>
   /** Stores the whole response or nothing. Returns its size in bytes. */
-  downloadFile(url: string, path: string, headers: Record<string, string>): Promise<number>
+  downloadFile(url: string, path: string, headers: Record<string, string>, options?: DownloadOptions): Promise<number>
   writeText(path: string, text: string): Promise<void>
   copyFile(sourcePath: string, destinationPath: string): Promise<void>
   /** Succeeds also if there is no file at `path`. */

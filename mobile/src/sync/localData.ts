@@ -17,6 +17,10 @@ export function getQueueKeyPrefix(userId: string, membershipId: string): string 
   return `${getMembershipKeyPrefix(userId, membershipId)}queue/`
 }
 
+export function getExportKeyPrefix(userId: string): string {
+  return `${getAccountKeyPrefix(userId)}exports/`
+}
+
 export function getCacheKey(userId: string): string {
   return `queries-${userId}`
 }

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query'
 
+import { activityQuery } from '@/api/activity'
 import { fetchOfflineCalendar } from '@/api/calendar'
 import { childrenQuery } from '@/api/children'
 import { contactsQuery } from '@/api/contacts'
@@ -18,6 +19,7 @@ type FetchOfflineQueries = (queryClient: QueryClient, family: FamilyRead) => Pro
 /** The queries that are kept current even while no screen shows them, so that every module opens offline. */
 export const offlineQueriesByScope: Partial<Record<Scope, FetchOfflineQueries>> = {
   account: (queryClient) => queryClient.fetchQuery(profileQuery),
+  activity: (queryClient) => queryClient.fetchInfiniteQuery(activityQuery),
   calendar: (queryClient, family) =>
     Promise.all([fetchOfflineCalendar(queryClient), fetchScheduleQueries(queryClient, family)]),
   children: (queryClient) => queryClient.fetchQuery(childrenQuery),

@@ -5,7 +5,7 @@ const CONFLICT_CODES = ['stale_write', 'status_changed', 'already_bought', 'ques
 export interface OverlayRules<Item> {
   /** Returns the record that a queued `create` will produce. */
   buildRecord(write: QueuedWrite): Item
-  /** Applies an action other than `create` and `delete`. By default the body's fields replace the record's. */
+  /** Applies an action other than `create`, `delete` and `restore`. By default the body's fields replace the record's. */
   applyAction?(record: Item, write: QueuedWrite): Item
 }
 
@@ -58,6 +58,6 @@ function applyWrite<Item>(
   if (write.action === 'create') return markRecord(record ?? rules.buildRecord(write))
   if (!record) return undefined
   if (write.action === 'delete') return write.status === 'failed' ? markRecord(record) : undefined
-  if (hasConflict(write)) return markRecord(record)
+  if (write.action === 'restore' || hasConflict(write)) return markRecord(record)
   return markRecord(rules.applyAction ? rules.applyAction(record, write) : { ...record, ...write.body })
 }

@@ -52,7 +52,7 @@ export function describeFile({ mimeType, sizeBytes }: { mimeType: MimeType; size
   return `${FILE_TYPES[mimeType].extension.toUpperCase()}, ${formatFileSize(sizeBytes)}`
 }
 
-function formatFileSize(sizeBytes: number): string {
+export function formatFileSize(sizeBytes: number): string {
   if (sizeBytes < MEBIBYTE) return t('files.kilobytes', { size: Math.ceil(sizeBytes / KIBIBYTE) })
   const size = (sizeBytes / MEBIBYTE).toLocaleString(deviceLocale, { maximumFractionDigits: 1 })
   return t('files.megabytes', { size })

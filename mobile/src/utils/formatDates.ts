@@ -51,6 +51,11 @@ export function formatDate(date: DateString, style: DateStyle): string {
   )
 }
 
+/** Formats the date on the device's clock at `instant`. */
+export function formatDateOfInstant(instant: string, style: DateStyle): string {
+  return formatDate(toDateString(new Date(instant)), style)
+}
+
 export function formatDateRange(startDate: DateString, endDate: DateString, style: DateStyle): string {
   if (startDate === endDate) return formatDate(startDate, style)
   return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`

@@ -2,7 +2,7 @@ export function compareNewestFirst(first: { createdAt: string }, second: { creat
   return Date.parse(second.createdAt) - Date.parse(first.createdAt)
 }
 
-function normalizeForSearch(text: string): string {
+export function normalizeForSearch(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

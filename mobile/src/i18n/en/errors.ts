@@ -48,4 +48,7 @@ export const errors = {
   question_exists: 'This expense already has a question waiting for an answer.',
   already_bought: 'Someone else marked this as bought first. The wishlist shows who.',
   settlement_changed: 'The expenses have changed since you confirmed. Please check the new amount.',
+
+  child_deleted: 'Restore the child first, then try again.',
+  export_failed: "We couldn't download your copy. Check your connection and your phone's free space, and try again.",
 } as const

@@ -1,1 +1,13 @@
-export const search = {} as const
+export const search = {
+  title: 'Search',
+  fieldLabel: 'Search your family',
+  allAreas: 'All',
+  promptTitle: 'Find anything',
+  promptMessage: 'Type a word or two to search {{areas}}.',
+  emptyTitle: 'Nothing found',
+  emptyMessage: 'Nothing matches “{{query}}”. Try fewer words or another spelling.',
+  searchEverywhere: 'Search everything',
+  offline: "You're offline. Search needs a connection.",
+  messageFrom: 'Message from {{name}}',
+  openConversation: 'Open conversation',
+} as const

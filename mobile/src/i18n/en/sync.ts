@@ -6,7 +6,7 @@ export const sync = {
   title: 'Not sent',
   emptyTitle: 'Nothing needs your attention',
   emptyMessage: "If a change can't be sent, it waits here for you.",
-  actions: { create: 'Added', update: 'Edited', delete: 'Deleted', other: 'Changed' },
+  actions: { create: 'Added', update: 'Edited', delete: 'Deleted', restore: 'Restored', other: 'Changed' },
   yourVersion: 'Yours',
   currentVersion: 'Saved now',
   dependents_one: '1 later change is waiting for this.',

@@ -1,8 +1,14 @@
+import { ActivityScreen } from './ActivityScreen'
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen'
 import type { ScreenDefinition } from '@/navigation/screenDefinition'
 
 export type HistoryRoutes = {
-  Activity: undefined
+  /** With `recordId`, the whole history of that record. */
+  Activity: { recordId: string } | undefined
   RecentlyDeleted: undefined
 }
 
-export const historyScreens: ScreenDefinition[] = []
+export const historyScreens: ScreenDefinition[] = [
+  { name: 'Activity', component: ActivityScreen },
+  { name: 'RecentlyDeleted', component: RecentlyDeletedScreen },
+]

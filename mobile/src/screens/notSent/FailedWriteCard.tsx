@@ -13,7 +13,7 @@ import type { QueuedWrite } from '@/sync/types'
 import { formatElapsedTime } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
 
-const NAMED_ACTIONS = ['create', 'update', 'delete'] as const
+const NAMED_ACTIONS = ['create', 'update', 'delete', 'restore'] as const
 
 export function FailedWriteCard({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation()

@@ -1,3 +1,6 @@
+import { DeleteAccountScreen } from './DeleteAccountScreen'
+import { DeleteFamilyScreen } from './DeleteFamilyScreen'
+import { ExportScreen } from './ExportScreen'
 import type { ScreenDefinition } from '@/navigation/screenDefinition'
 
 export type PrivacyRoutes = {
@@ -6,4 +9,9 @@ export type PrivacyRoutes = {
   DeleteFamily: undefined
 }
 
-export const privacyScreens: ScreenDefinition[] = []
+/** Those without `requires` also work without a family. */
+export const privacyScreens: ScreenDefinition[] = [
+  { name: 'ExportData', component: ExportScreen },
+  { name: 'DeleteAccount', component: DeleteAccountScreen },
+  { name: 'DeleteFamily', component: DeleteFamilyScreen, requires: 'owner' },
+]

@@ -12,6 +12,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import type { ScreenProps } from '@/navigation/routes'
+import { StoredExports } from '@/screens/privacy/StoredExports'
 
 export function StartScreen({ navigation }: ScreenProps<'Start'>) {
   const { t } = useTranslation()
@@ -27,6 +28,7 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>) {
   return (
     <Screen header={header}>
       <ScreenScrollView>
+        <StoredExports />
         <Card style={styles.introduction}>
           <Mark width={260} />
           <Text variant="heading" isCentered>

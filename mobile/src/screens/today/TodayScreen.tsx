@@ -21,6 +21,8 @@ import { HandoverCard } from '@/screens/schedule/HandoverCard'
 import { LatestUpdates } from '@/screens/timeline/LatestUpdates'
 import { useMembership } from '@/sync/contexts'
 import { formatDate } from '@/utils/formatDates'
+import { FamilyDeletionNotice } from '@/screens/privacy/FamilyDeletionNotice'
+import { SearchButton } from '@/screens/search/SearchButton'
 
 export function TodayScreen() {
   const { t } = useTranslation()
@@ -34,9 +36,21 @@ export function TodayScreen() {
 
   return (
     <Screen
-      header={<TabHeader caption={formatDate(today, 'weekdayLong')} title={title} actions={<NotificationBell />} />}
+      header={
+        <TabHeader
+          caption={formatDate(today, 'weekdayLong')}
+          title={title}
+          actions={
+            <>
+              <SearchButton />
+              <NotificationBell />
+            </>
+          }
+        />
+      }
     >
       <ScreenScrollView onRefresh={() => refresher.refreshAll()}>
+        <FamilyDeletionNotice />
         <GuardianReviewCard />
         {canView('calendar') && <HandoverCard />}
         {isFirstRun && <WelcomeCard />}

@@ -1,0 +1,97 @@
+import { t } from 'i18next'
+
+import { describeChanges, quoteText, type Wording } from './describeChanges'
+import { describeMove } from './describeMove'
+import type { ActivityEntryRead } from '@/api/schema'
+import { history } from '@/i18n/en/history'
+import { formatDate, formatDateOfInstant } from '@/utils/formatDates'
+
+export interface EntryDescription {
+  sentence: string
+  details: string[]
+}
+
+interface Phrase {
+  key: keyof typeof history.sentences
+  values?: Record<string, string>
+  /** By default an update lists its changes. */
+  details?: string[]
+}
+
+const PHRASES_BY_ACTION: Partial<Record<string, Phrase['key']>> = {
+  'event.created': 'eventAdded',
+  'family.created': 'familyCreated',
+  'invite.created': 'invited',
+  'invite.withdrawn': 'inviteCancelled',
+  'profile.updated': 'profileChanged',
+  'request.created': 'requestSent',
+  'timeline_entry.created': 'updateShared',
+}
+
+/** Puts an entry of the change history into one plain sentence, with a line for each further change. */
+export function describeEntry(entry: ActivityEntryRead, wording: Wording): EntryDescription {
+  const { action, actorId, recordType, changes } = entry
+  const { key, values, details } = findSpecificPhrase(entry, wording) ?? {
+    key: PHRASES_BY_ACTION[`${recordType}.${action}`] ?? action,
+  }
+  const actor = actorId ? wording.getActorName(actorId) : t('common.appName')
+  const slots = { actor, subject: describeSubject(entry), from: '', to: '', member: '', date: '', ...values }
+  return {
+    sentence: t(`history.sentences.${key}`, slots),
+    details: details ?? (action === 'updated' ? describeChanges(changes, wording) : []),
+  }
+}
+
+function describeSubject({ recordType, label, changes }: ActivityEntryRead): string {
+  if (!(recordType in history.named)) return t('history.unnamed.other')
+  const type = recordType as keyof typeof history.named
+  if (!label) return t(`history.unnamed.${type}`)
+  const occurrenceDate = changes.occurrenceDate?.to as string | undefined
+  if (occurrenceDate) return t('history.occurrence', { label, date: formatDate(occurrenceDate, 'short') })
+  return t(`history.named.${type}`, { label: label.replace(/\s+/g, ' ') })
+}
+
+function findSpecificPhrase(entry: ActivityEntryRead, wording: Wording): Phrase | undefined {
+  const { action, recordType, recordId, changes } = entry
+  if (recordType === 'settlement') {
+    const balances = (changes.balances?.to ?? []) as { amount: string; currency: string }[]
+    return { key: action === 'created' ? 'settled' : 'reopened', details: balances.map(wording.formatBalance) }
+  }
+  if (changes.responseNote) return { key: action, details: [quoteText(changes.responseNote.to)] }
+  if (action !== 'updated') return undefined
+
+  switch (recordType) {
+    case 'event':
+      return findEventPhrase(entry, wording)
+    case 'expense':
+      return findExpensePhrase(entry)
+    case 'family':
+      return findFamilyPhrase(entry)
+    case 'membership':
+      return { key: 'levelsChanged', values: { member: wording.getObjectName(recordId) } }
+    case 'packing_item':
+      return changes.packedAt && { key: changes.packedAt.to ? 'packed' : 'unpacked' }
+    case 'wishlist_item':
+      return changes.status && { key: changes.status.to === 'bought' ? 'bought' : 'wanted' }
+  }
+}
+
+function findEventPhrase({ changes }: ActivityEntryRead, wording: Wording): Phrase | undefined {
+  if (changes.isDeleted) return { key: changes.isDeleted.to ? 'deleted' : 'restored' }
+  const move = describeMove(changes)
+  return move && { key: 'moved', values: move.values, details: describeChanges(move.otherChanges, wording) }
+}
+
+function findExpensePhrase({ changes: { question, answer, repeat } }: ActivityEntryRead): Phrase | undefined {
+  if (question) return question.to ? { key: 'asked', details: [quoteText(question.to)] } : { key: 'questionWithdrawn' }
+  if (answer) return { key: 'answered', details: [quoteText(answer.to)] }
+  return repeat && { key: 'repeatStopped', details: [] }
+}
+
+function findFamilyPhrase({ changes: { deletionDueAt, unlocked } }: ActivityEntryRead): Phrase {
+  if (deletionDueAt?.to)
+    return { key: 'deletionScheduled', values: { date: formatDateOfInstant(deletionDueAt.to as string, 'medium') } }
+  if (deletionDueAt) return { key: 'deletionCancelled' }
+  if (unlocked) return { key: unlocked.to ? 'familyUnlocked' : 'familyLocked' }
+  return { key: 'familyChanged' }
+}
