@@ -18,6 +18,7 @@ import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
 import { ChildContacts } from '@/screens/contacts/ChildContacts'
 import { selectRecord } from '@/sync/useOverlaidList'
+import { HistorySection } from '@/screens/history/HistorySection'
 
 export function ChildProfileScreen({ route, navigation }: ScreenProps<'ChildProfile'>) {
   const { childId } = route.params
@@ -40,6 +41,7 @@ export function ChildProfileScreen({ route, navigation }: ScreenProps<'ChildProf
               <ChildLinks childId={childId} />
               {canView('contacts') && <ChildContacts childId={childId} />}
               <EmergencyNumbers />
+              <HistorySection recordId={childId} />
               {isParent && <DeleteChildButton child={child} />}
             </>
           )}

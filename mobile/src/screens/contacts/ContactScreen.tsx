@@ -24,6 +24,7 @@ import { useRecordMenu } from '@/hooks/useRecordMenu'
 import type { ScreenProps } from '@/navigation/routes'
 import type { Synced } from '@/sync/types'
 import { selectRecord } from '@/sync/useOverlaidList'
+import { HistorySection } from '@/screens/history/HistorySection'
 
 export function ContactScreen({ route }: ScreenProps<'Contact'>) {
   const { canEditRecord } = usePermissions()
@@ -64,6 +65,7 @@ function ContactDetails({ contact }: { contact: Synced<ContactRead> }) {
         </Card>
       ) : null}
       <LinkedChildren childIds={contact.childIds} />
+      <HistorySection recordId={contact.id} />
     </>
   )
 }

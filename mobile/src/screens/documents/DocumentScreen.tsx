@@ -25,6 +25,7 @@ import { toDateString } from '@/utils/dates'
 import { buildFilename } from '@/utils/files'
 import { formatDate } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
+import { HistoryButton } from '@/screens/history/HistoryButton'
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>) {
   const { t } = useTranslation()
@@ -79,6 +80,7 @@ function DocumentFooter({ document }: { document: Synced<DocumentRead> }) {
       </Text>
       <SyncChip status={document.syncStatus} />
       <UploadBadge fileUrl={document.fileUrl} />
+      <HistoryButton recordId={document.id} />
     </View>
   )
 }

@@ -26,6 +26,7 @@ import type { ScreenProps } from '@/navigation/routes'
 import { formatDate } from '@/utils/formatDates'
 import { formatMoney } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
+import { HistorySection } from '@/screens/history/HistorySection'
 
 export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>) {
   const { t } = useTranslation()
@@ -45,6 +46,7 @@ export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>) {
                   <PhotoTile area="expenses" fileUrl={expense.receiptUrl} style={styles.receipt} />
                 </Section>
               )}
+              <HistorySection recordId={expense.id} />
               <DeleteButton expense={expense} />
             </>
           )}

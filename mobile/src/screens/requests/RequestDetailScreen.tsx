@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
 import type { ScreenProps } from '@/navigation/routes'
 import { selectRecord } from '@/sync/useOverlaidList'
+import { HistorySection } from '@/screens/history/HistorySection'
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   const { t } = useTranslation()
@@ -25,7 +26,12 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
     <Screen header={<ScreenHeader title={t('requests.detailTitle')} />}>
       <ScreenScrollView onRefresh={requests.refetch}>
         <QueryContent query={isOnLaterPage ? { ...query, data: undefined } : query}>
-          {(request) => <RequestCard request={request} />}
+          {(request) => (
+            <>
+              <RequestCard request={request} />
+              <HistorySection recordId={request.id} />
+            </>
+          )}
         </QueryContent>
       </ScreenScrollView>
     </Screen>

@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { useChildNames } from '@/hooks/useChildNames'
 import type { ScreenProps } from '@/navigation/routes'
+import { HistorySection } from '@/screens/history/HistorySection'
 
 export function TimelineEntryScreen({ route, navigation }: ScreenProps<'TimelineEntry'>) {
   const { t } = useTranslation()
@@ -27,6 +28,7 @@ export function TimelineEntryScreen({ route, navigation }: ScreenProps<'Timeline
                 variant="secondary"
                 onPress={() => navigation.replace('Timeline', { childId: entry.childId })}
               />
+              <HistorySection recordId={entry.id} />
             </>
           )}
         </QueryContent>

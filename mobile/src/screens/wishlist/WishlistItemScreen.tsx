@@ -30,6 +30,7 @@ import type { ScreenProps } from '@/navigation/routes'
 import { useAccount } from '@/sync/contexts'
 import { selectRecord } from '@/sync/useOverlaidList'
 import { formatMoney } from '@/utils/money'
+import { HistorySection } from '@/screens/history/HistorySection'
 
 export function WishlistItemScreen({ route, navigation }: ScreenProps<'WishlistItem'>) {
   const { itemId } = route.params
@@ -61,6 +62,7 @@ export function WishlistItemScreen({ route, navigation }: ScreenProps<'WishlistI
               </View>
               <ItemDetails item={item} />
               <PurchaseButtons item={item} />
+              <HistorySection recordId={item.id} />
               {canChange && <DeleteButton item={item} />}
             </>
           )}

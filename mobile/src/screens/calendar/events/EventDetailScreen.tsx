@@ -14,6 +14,7 @@ import { showErrorToast } from '@/components/Toast'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
 import type { Occurrence } from '@/sync/occurrenceOverlay'
+import { HistorySection } from '@/screens/history/HistorySection'
 
 export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetail'>) {
   const { t } = useTranslation()
@@ -47,6 +48,7 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
         ) : (
           <QueryContent query={query}>{() => null}</QueryContent>
         )}
+        {occurrence && <HistorySection recordId={occurrence.eventId} />}
         {isEditable && (
           <Button label={t('events.deleteEvent')} variant="plainDanger" onPress={() => startDeletion(occurrence)} />
         )}
