@@ -22,6 +22,7 @@ class DatabaseUnavailableError(ServiceUnavailableError):
 def handle_outages(engine: AsyncEngine) -> None:
     event.listen(engine.sync_engine, "do_connect", open_connection)
     event.listen(engine.sync_engine.pool, "checkout", discard_closed_connection)
+    event.listen(engine.sync_engine.pool, "invalidate", abort_connection)
     event.listen(engine.sync_engine, "handle_error", translate_outage)
 
 
@@ -40,6 +41,12 @@ def discard_closed_connection(
     """The pool replaces the connection. Unlike `pool_pre_ping`, this check costs no round trip."""
     if proxy.driver_connection is not None and proxy.driver_connection.is_closed():
         raise DisconnectionError
+
+
+def abort_connection(_connection: DBAPIConnection, entry: ConnectionPoolEntry, _error: BaseException | None) -> None:
+    """After a timeout or a task's cancellation, asyncpg's graceful close can wait for the server indefinitely."""
+    if entry.driver_connection is not None:
+        entry.driver_connection.terminate()
 
 
 def translate_outage(context: ExceptionContext) -> None:

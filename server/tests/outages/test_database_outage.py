@@ -4,9 +4,9 @@ import pytest
 from sqlalchemy import func, make_url, select, text
 
 from porchlight.application import create_app
-from porchlight.database import Database
+from porchlight.database import CONNECTION_TIMEOUTS, Database
 from porchlight.models.children import Child
-from tests.support.polling import wait_until
+from tests.support.polling import TIMEOUT_SECONDS, wait_until
 from tests.support.records import generate_id, get_error, list_items
 from tests.support.tcp_proxy import TcpProxy
 from tests.support.users import ApiClient
@@ -26,8 +26,12 @@ async def proxy(settings):
 
 
 @pytest.fixture
-async def client(settings, gateways, proxy, owner_client):
-    """The owner's client, on an application whose two pools are connected through `proxy`."""
+async def client(settings, gateways, proxy, owner_client, monkeypatch, request):
+    """The owner's client, on an application whose two pools are connected through `proxy`.
+
+    The optional parameter is the statement timeout in seconds.
+    """
+    monkeypatch.setitem(CONNECTION_TIMEOUTS, "command_timeout", getattr(request, "param", TIMEOUT_SECONDS))
     url = make_url(settings.database_url).set(host="127.0.0.1", port=proxy.port)
     database = Database(url.render_as_string(hide_password=False))
     client = ApiClient(create_app(settings, database, gateways))
@@ -78,6 +82,15 @@ async def test_write_is_retryable_when_the_database_terminates_its_backend(block
         await connection.execute(select(func.pg_terminate_backend(backend_id)))
 
     assert get_error(await request) == (503, "database_unavailable")
+
+
+@pytest.mark.parametrize("client", [2], indirect=True)
+async def test_request_is_retryable_when_its_connection_stalls(client, proxy):
+    proxy.stall_connections()
+
+    completed_requests, _ = await asyncio.wait([asyncio.create_task(client.get("/children"))], timeout=TIMEOUT_SECONDS)
+
+    assert [get_error(request.result()) for request in completed_requests] == [(503, "database_unavailable")]
 
 
 async def test_both_pools_recover_after_a_restart(client, proxy):

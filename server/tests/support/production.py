@@ -24,7 +24,11 @@ async def run_process(*arguments, **options):
     finally:
         with suppress(ProcessLookupError):
             process.terminate()
-        await process.wait()
+        try:
+            await asyncio.wait_for(process.wait(), TIMEOUT_SECONDS)
+        except TimeoutError:
+            process.kill()
+            raise
 
 
 @dataclass(frozen=True)

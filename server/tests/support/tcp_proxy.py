@@ -22,6 +22,11 @@ class TcpProxy:
         while self._writers:
             self._writers.pop().transport.abort()
 
+    def stall_connections(self):
+        """Keep the open connections but forward nothing more, as a network that drops packets would."""
+        for writer in self._writers:
+            writer.transport.pause_reading()
+
     async def _forward_connection(self, client_reader, client_writer):
         self._writers.add(client_writer)
         target_reader, target_writer = await asyncio.open_connection(*self._target)
