@@ -44,7 +44,7 @@ def discard_closed_connection(
 
 
 def abort_connection(_connection: DBAPIConnection, entry: ConnectionPoolEntry, _error: BaseException | None) -> None:
-    """After a timeout or a task's cancellation, asyncpg's graceful close can wait for the server indefinitely."""
+    """After a statement timeout, asyncpg's graceful close waits for the unresponsive server indefinitely."""
     if entry.driver_connection is not None:
         entry.driver_connection.terminate()
 

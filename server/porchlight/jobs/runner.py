@@ -57,10 +57,12 @@ async def repeat_job(job: Job, context: JobContext, semaphore: asyncio.Semaphore
 @asynccontextmanager
 async def schedule_jobs(jobs: Iterable[Job], context: JobContext) -> AsyncIterator[None]:
     semaphore = asyncio.Semaphore(MAX_CONCURRENT_JOBS)
-    tasks = [asyncio.create_task(repeat_job(job, context, semaphore)) for job in jobs]
+    tasks = {asyncio.create_task(repeat_job(job, context, semaphore)) for job in jobs}
     try:
         yield
     finally:
-        for task in tasks:
-            task.cancel()
-        await asyncio.gather(*tasks, return_exceptions=True)
+        # asyncpg discards a cancellation that arrives while executemany is sending rows, so it is repeated.
+        while tasks:
+            for task in tasks:
+                task.cancel()
+            _, tasks = await asyncio.wait(tasks, timeout=1)
