@@ -40,7 +40,14 @@ module.exports = defineConfig([
           patterns: [
             { group: ['**/dev/*', '**/test/*', '@test/*'], message: 'The release must build without dev/ and test/.' },
           ],
-          paths: [{ name: 'react-native', importNames: ['Alert'], message: 'Use useDialogs.' }],
+          paths: [
+            { name: 'react-native', importNames: ['Alert'], message: 'Use useDialogs.' },
+            {
+              name: 'date-fns',
+              allowTypeImports: true,
+              message: 'Import from date-fns/<function>: Metro bundles all that the index exports.',
+            },
+          ],
         },
       ],
     },

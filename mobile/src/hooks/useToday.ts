@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns'
+import { startOfMinute } from 'date-fns/startOfMinute'
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 

@@ -1,4 +1,8 @@
-import { addDays, differenceInCalendarDays, differenceInCalendarMonths, format, parseISO } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
 
 /** A calendar date, `YYYY-MM-DD`. It is never converted through UTC, and it sorts as a string. */
 export type DateString = string

@@ -1,4 +1,4 @@
-import { addWeeks } from 'date-fns'
+import { addWeeks } from 'date-fns/addWeeks'
 
 import { addDaysToDate, parseDate, toDateString, type DateString } from './dates'
 import type { EventRead } from '@/api/schema'

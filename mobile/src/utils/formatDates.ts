@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns'
+import { differenceInMinutes } from 'date-fns/differenceInMinutes'
 import { t } from 'i18next'
 
 import { countDaysBetween, getToday, toDateString, type DateString } from './dates'

@@ -1,4 +1,7 @@
-import { addDays, eachDayOfInterval, eachWeekOfInterval, type Day } from 'date-fns'
+import type { Day } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval'
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval'
 
 import { addDaysToDate, parseDate, toDateString, type DateString } from './dates'
 import { deviceCalendar } from './locale'

@@ -1,4 +1,4 @@
-import { endOfDay } from 'date-fns'
+import { endOfDay } from 'date-fns/endOfDay'
 import { useState } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 

@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns'
+import { addMonths } from 'date-fns/addMonths'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 

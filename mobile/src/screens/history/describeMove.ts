@@ -1,4 +1,4 @@
-import { differenceInMilliseconds } from 'date-fns'
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds'
 
 import type { Changes } from './describeChanges'
 import type { FieldChange } from '@/api/schema'

@@ -1,5 +1,5 @@
 /** A home sequence has one letter per night, in whole weeks that start on Monday. */
-import { startOfISOWeek } from 'date-fns'
+import { startOfISOWeek } from 'date-fns/startOfISOWeek'
 import { t } from 'i18next'
 
 import type { Home, NightCount } from '@/api/schema'

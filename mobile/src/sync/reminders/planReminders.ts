@@ -1,4 +1,7 @@
-import { isSameDay, setHours, subDays, subMinutes } from 'date-fns'
+import { isSameDay } from 'date-fns/isSameDay'
+import { setHours } from 'date-fns/setHours'
+import { subDays } from 'date-fns/subDays'
+import { subMinutes } from 'date-fns/subMinutes'
 import { t } from 'i18next'
 
 import type { ReminderSettings } from './reminderSettings'

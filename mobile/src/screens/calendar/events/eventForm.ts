@@ -1,4 +1,7 @@
-import { addHours, format, parseISO, startOfHour } from 'date-fns'
+import { addHours } from 'date-fns/addHours'
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
+import { startOfHour } from 'date-fns/startOfHour'
 import { t } from 'i18next'
 import { z } from 'zod'
 
