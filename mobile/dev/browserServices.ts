@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { BrowserDatePicker } from './BrowserDatePicker'
+import { browserDeviceLock } from './browserDeviceLock'
 import { browserFileServices } from './browserFileServices'
 import { browserNotifications } from './browserNotifications'
 import { browserReminders } from './browserReminders'
@@ -27,6 +28,7 @@ export function createBrowserServices(apiPort: number): Services {
     cacheStorage: AsyncStorage,
     keyValueStorage: AsyncStorage,
     network: browserNetwork,
+    deviceLock: browserDeviceLock,
     openSocket,
     notifications: browserNotifications,
     reminders: browserReminders,

@@ -24,6 +24,8 @@ export const destinationsByRecordType: Record<string, RecordDestinations | undef
     getDetail: (eventId) => ({ name: 'EventDetail', params: { eventId } }),
     getForm: (eventId) => ({ name: 'EventForm', params: { eventId } }),
   },
+  membership: { getDetail: (userId) => ({ name: 'Member', params: { userId } }) },
+  family: { getDetail: () => ({ name: 'FamilySettings', params: undefined }) },
   child: {
     getDetail: (childId) => ({ name: 'ChildProfile', params: { childId } }),
     getForm: (childId) => ({ name: 'ChildForm', params: { childId } }),
