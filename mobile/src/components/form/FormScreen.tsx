@@ -18,6 +18,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   title: string
   form: UseFormReturn<Input, unknown, Output>
   submitLabel?: string
+  /** Replaces the offline banner's text, for a form whose write is not queued. */
+  offlineMessage?: string
   /** If it throws, the form stays open and shows the error. If it returns false, the form stays open silently. */
   onSubmit(values: Output): Promise<unknown>
   /** Navigates after a successful submit. By default the form closes. */
@@ -28,7 +30,7 @@ interface FormScreenProps<Input extends FieldValues, Output> {
 export function FormScreen<Input extends FieldValues, Output>(
   props: PropsWithChildren<FormScreenProps<Input, Output>>
 ) {
-  const { title, form, submitLabel, onSubmit, onDone, children } = props
+  const { title, form, submitLabel, offlineMessage, onSubmit, onDone, children } = props
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { confirmAction } = useDialogs()
@@ -92,7 +94,7 @@ export function FormScreen<Input extends FieldValues, Output>(
   )
 
   return (
-    <Screen header={header}>
+    <Screen header={header} offlineMessage={offlineMessage}>
       <ScreenScrollView>
         <View style={styles.fields}>{children}</View>
       </ScreenScrollView>
