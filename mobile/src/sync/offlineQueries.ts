@@ -8,6 +8,7 @@ import { documentsQuery } from '@/api/documents'
 import { fetchOfflineExpenses } from '@/api/expenseOfflineQueries'
 import { profileQuery } from '@/api/family'
 import { fetchOfflineMessages } from '@/api/messages'
+import { notificationsQuery } from '@/api/notifications'
 import type { Scope } from '@/api/queries'
 import { fetchScheduleQueries } from '@/api/schedule'
 import type { FamilyRead } from '@/api/schema'
@@ -27,6 +28,7 @@ export const offlineQueriesByScope: Partial<Record<Scope, FetchOfflineQueries>> 
   documents: (queryClient) => queryClient.fetchQuery(documentsQuery),
   timeline: (queryClient) => queryClient.fetchInfiniteQuery(timelineQuery),
   messages: fetchOfflineMessages,
+  notifications: (queryClient) => queryClient.fetchInfiniteQuery(notificationsQuery),
   expenses: fetchOfflineExpenses,
   wishlist: (queryClient) => queryClient.fetchQuery(wishlistQuery),
 }

@@ -24,8 +24,7 @@ import { formatElapsedTime } from '@/utils/formatDates'
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useTranslation()
-  // Every visit fetches, because the bell's count can be newer than the cached list.
-  const query = useInfiniteQuery({ ...notificationsQuery, refetchOnMount: 'always' })
+  const query = useInfiniteQuery(notificationsQuery)
   const notifications = query.data?.pages.flatMap((page) => page.items) ?? []
   const newIds = useMarkSeen(notifications)
   const settingsButton = (

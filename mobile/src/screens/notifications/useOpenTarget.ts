@@ -6,9 +6,7 @@ import { destinationsByRecordType } from '@/navigation/recordDestinations'
 import type { Destination } from '@/navigation/routes'
 import { useOpenDestination } from '@/navigation/useOpenDestination'
 
-const ACTIVITY: Destination = { name: 'Activity', params: undefined }
-
-/** Opens the record. If it was deleted or has no screen that the member may open, Activity says what happened. */
+/** Opens the record. If it was deleted or has no screen that the member may open, its history says what happened. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
   const openDestination = useOpenDestination()
   const navigationContainer = use(NavigationContainerRefContext)
@@ -18,6 +16,6 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
 
   return ({ recordType, recordId, action }) => {
     const detail = action === 'deleted' ? undefined : destinationsByRecordType[recordType]?.getDetail(recordId)
-    openDestination(detail && isPermitted(detail) ? detail : ACTIVITY)
+    openDestination(detail && isPermitted(detail) ? detail : { name: 'Activity', params: { recordId } })
   }
 }
