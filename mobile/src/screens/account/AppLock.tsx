@@ -17,6 +17,8 @@ type LockStatus = 'loading' | 'disabled' | 'unlocked' | 'covered' | 'locked'
 
 interface AppLockSetting {
   isEnabled: boolean
+  /** Whether the lock covers the app now. */
+  isHidden: boolean
   /** Asks the user to authenticate first, and changes nothing if they cancel. */
   setEnabled(isEnabled: boolean): Promise<void>
 }
@@ -84,7 +86,7 @@ export function AppLock({ userId, children }: PropsWithChildren<{ userId: string
   if (status === 'loading') return null
 
   return (
-    <AppLockContext value={{ isEnabled, setEnabled }}>
+    <AppLockContext value={{ isEnabled, isHidden, setEnabled }}>
       <View aria-hidden={isHidden} collapsable={false} style={[styles.content, isHidden && styles.hidden]}>
         {children}
       </View>

@@ -11,8 +11,7 @@ import { Sheet } from '@/components/Sheet'
 import { showErrorToast, showToast } from '@/components/Toast'
 import { useMembers } from '@/hooks/useMembers'
 import type { Synced } from '@/sync/types'
-import { toDateString } from '@/utils/dates'
-import { formatDate, formatTime } from '@/utils/formatDates'
+import { formatDateOfInstant, formatTime } from '@/utils/formatDates'
 
 interface MessageDetailsSheetProps {
   message: Synced<MessageRead>
@@ -20,8 +19,7 @@ interface MessageDetailsSheetProps {
   onHidden(): void
 }
 
-const formatInstant = (instant: string) =>
-  `${formatDate(toDateString(new Date(instant)), 'weekdayShort')}, ${formatTime(instant)}`
+const formatInstant = (instant: string) => `${formatDateOfInstant(instant, 'weekdayShort')}, ${formatTime(instant)}`
 
 /** Who has read the message and when. */
 export function MessageDetailsSheet({ message, thread, onHidden }: MessageDetailsSheetProps) {

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { toApiError } from '@/api/errors'
 import type { MessageRead } from '@/api/schema'
-import { useIsAppActive } from '@/hooks/useIsAppActive'
+import { useIsInView } from '@/hooks/useIsInView'
 import { useIsOnline } from '@/stores/SessionProvider'
 import { useMembership } from '@/sync/contexts'
 
@@ -13,7 +12,7 @@ const RETRY_COUNT = 3
 /** Marks the thread as read while its latest message is in front of the user. Offline, that waits for the network. */
 export function useReadReceipt(messages: MessageRead[], { isLatestVisible }: { isLatestVisible: boolean }): void {
   const { account, socket, refresher } = useMembership()
-  const canMarkRead = [isLatestVisible, useIsFocused(), useIsAppActive(), useIsOnline()].every(Boolean)
+  const canMarkRead = [isLatestVisible, useIsInView(), useIsOnline()].every(Boolean)
   const latestReceived = messages.findLast((message) => message.senderId !== account.userId)
   const unreadMessageId = latestReceived?.readBy.includes(account.userId) ? undefined : latestReceived?.id
 

@@ -19,13 +19,14 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenList } from '@/components/ScreenList'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
+import { usePagedList } from '@/hooks/usePagedList'
 import type { ScreenProps } from '@/navigation/routes'
 import { formatElapsedTime } from '@/utils/formatDates'
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useTranslation()
-  const query = useInfiniteQuery(notificationsQuery)
-  const notifications = query.data?.pages.flatMap((page) => page.items) ?? []
+  const query = usePagedList(useInfiniteQuery(notificationsQuery))
+  const notifications = query.data ?? []
   const newIds = useMarkSeen(notifications)
   const settingsButton = (
     <IconButton
@@ -57,7 +58,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             <PermissionCard />
           </View>
         }
-        onEndReached={() => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }))}
+        onEndReached={query.loadMore}
         onRefresh={query.refetch}
       />
     </Screen>

@@ -1,15 +1,14 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 
 import type { NotificationRead } from '@/api/schema'
-import { useIsAppActive } from '@/hooks/useIsAppActive'
+import { useIsInView } from '@/hooks/useIsInView'
 import { useIsOnline } from '@/stores/SessionProvider'
 import { useMembership } from '@/sync/contexts'
 
 /** Marks the listed notifications as seen. Returns the ids that were new during this visit, to keep their marker. */
 export function useMarkSeen(notifications: NotificationRead[]): string[] {
   const { account, refresher } = useMembership()
-  const canMarkSeen = [useIsFocused(), useIsAppActive(), useIsOnline()].every(Boolean)
+  const canMarkSeen = [useIsInView(), useIsOnline()].every(Boolean)
   const unseenNotifications = notifications.filter((notification) => !notification.isSeen)
   const latestUnseenTime = unseenNotifications[0]?.createdAt
 

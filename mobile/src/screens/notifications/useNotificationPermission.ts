@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 
-import { useIsAppActive } from '@/hooks/useIsAppActive'
+import { useIsInView } from '@/hooks/useIsInView'
 import type { NotificationPermission } from '@/services/types'
 import { useAccount } from '@/sync/contexts'
 
@@ -16,7 +15,7 @@ export function useNotificationPermission(): PermissionState {
   const { notifications } = services
   const [permission, setPermission] = useState<NotificationPermission>()
   // The user may have answered on another screen or in the system's settings.
-  const isInView = [useIsFocused(), useIsAppActive()].every(Boolean)
+  const isInView = useIsInView()
 
   useEffect(() => {
     if (isInView) notifications.getPermission().then(setPermission, console.warn)
