@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { addCoparent, addGuardian, createOwner, createRecord, signInDemoUser } from '../../mobile/test/testApi'
-import { fillField, findText, openTab, pressButton } from '../support/actions'
+import { fillField, findButton, findText, openTab, pressButton } from '../support/actions'
 import { test } from '../support/fixtures'
 import { captureScreen } from '../support/screenshots'
 
@@ -50,4 +50,17 @@ test('wishlist that is empty, view only, and marked by two members', async ({ op
   await page.context().setOffline(false)
   await findText(page, 'Bought by Sam').waitFor()
   await captureScreen(page, 'wishlist-already-bought', { isMainScreen: true })
+})
+
+test('wishlist that is loading, then fails to load', async ({ openApp }) => {
+  const owner = await createOwner()
+  const guardian = await addGuardian(owner)
+  const page = await openApp(guardian)
+  await openTab(page, 'Family')
+  await page.route(/\/wishlist-items/, () => {})
+  await owner.api.patch(`/members/${guardian.userId}/permissions`, { wishlist: 'view' })
+  await openWishlist(page)
+  await captureScreen(page, 'wishlist-loading')
+  await findButton(page, 'Try again').waitFor()
+  await captureScreen(page, 'wishlist-error')
 })

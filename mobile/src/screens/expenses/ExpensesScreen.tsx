@@ -77,7 +77,7 @@ export function ExpensesScreen() {
         emptyState={emptyState}
         hasFloatingButton={canAdd}
       />
-      {canAdd && (hasExpenses || !query.data) && <FloatingButton {...addAction} />}
+      {canAdd && <FloatingButton {...addAction} />}
       <ExpenseFilterSheet
         isVisible={isFilterSheetOpen}
         filter={filter}

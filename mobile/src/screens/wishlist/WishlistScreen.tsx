@@ -70,7 +70,7 @@ export function WishlistScreen({ route, navigation }: ScreenProps<'Wishlist'>) {
         onRefresh={query.refetch}
         hasFloatingButton={canAdd}
       />
-      {canAdd && (rows.length > 0 || !query.data) && <FloatingButton {...addAction} />}
+      {canAdd && <FloatingButton {...addAction} />}
     </Screen>
   )
 }
