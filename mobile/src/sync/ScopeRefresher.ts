@@ -27,7 +27,7 @@ export class ScopeRefresher {
     const acknowledgedWrites = this.queue
       .getWrites()
       .filter((write) => write.scope === scope && write.status === 'acknowledged')
-    const scopes = [scope, ...(RELATED_SCOPES[scope] ?? []), 'activity' as const]
+    const scopes: Scope[] = [scope, ...(RELATED_SCOPES[scope] ?? []), 'activity', 'search']
     const results = await Promise.all(scopes.map((relatedScope) => this.scheduleFetch(relatedScope)))
     if (acknowledgedWrites.length > 0 && results.every(Boolean)) {
       await this.account.cache.save()

@@ -17,6 +17,7 @@ import { useChildNames } from '@/hooks/useChildNames'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useAccount } from '@/sync/contexts'
 import type { Synced } from '@/sync/types'
+import { HistoryButton } from '@/screens/history/HistoryButton'
 
 interface EntryCardProps {
   entry: Synced<TimelineEntryRead>
@@ -43,6 +44,11 @@ export const EntryCard = memo(function EntryCard({ entry, onDeleted }: EntryCard
             <Chip label={t(`fieldValues.${entry.category}`)} {...CATEGORY_APPEARANCES[entry.category]} />
           )}
         </View>
+        {entry.editedAt && (
+          <View style={styles.menu}>
+            <HistoryButton recordId={entry.id} />
+          </View>
+        )}
         {isEditable && (
           <View style={styles.menu}>
             <EntryMenuButton entry={entry} onDeleted={onDeleted} />
