@@ -56,6 +56,8 @@ test('documents', async ({ openApp }) => {
   await pressButton(page, 'Close')
   await pressButton(page, 'Add a PDF or photo')
   await chooseFiles(page, 'Choose a file', { 'School_trip.pdf': createPdfContent(240_000) })
+  await findButton(page, 'Remove file').waitFor()
+  await findButton(page, 'Save').scrollIntoViewIfNeeded()
   await captureScreen(page, 'document-form', { isMainScreen: true })
   await pressButton(page, 'Save')
   await captureScreen(page, 'documents-pending')

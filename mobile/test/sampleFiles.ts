@@ -15,5 +15,8 @@ export function createPdfContent(sizeBytes = 64): Buffer {
 
 /** Returns the file's URL. */
 export async function uploadFile(user: TestUser, content: Buffer = JPEG_CONTENT): Promise<string> {
-  return (await user.api.postForm('/files', { id: randomUUID(), file: new File([content], 'upload') })).data.url
+  const form = new FormData()
+  form.append('id', randomUUID())
+  form.append('file', new File([content], 'upload'))
+  return (await user.api.post('/files', form)).data.url
 }

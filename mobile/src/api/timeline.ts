@@ -1,6 +1,6 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query'
+import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query'
 import { t } from 'i18next'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 
 import { definePagedQuery } from './queries'
 import type { TimelineCategory, TimelineEntryCreate, TimelineEntryRead } from './schema'
@@ -27,6 +27,7 @@ interface TimelineResult extends ListResult<TimelineEntryRead> {
 }
 
 const PATH = '/timeline-entries'
+const RETAINED_PAGE_COUNT = 5
 
 const defineTimelineQuery = (filter: TimelineFilter) =>
   definePagedQuery<TimelineEntryRead>('timeline', PATH, { ...filter })
@@ -79,6 +80,22 @@ export function useTimeline({ childId, category }: TimelineFilter): TimelineResu
     // By default, fetching a page cancels a running refresh.
     loadMore: () => void (isComplete || query.fetchNextPage({ cancelRefetch: false })),
   }
+}
+
+/** A refresh fetches every loaded page again, so the pages of a long scroll are dropped when the caller unmounts. */
+export function useTimelinePageTrimming(): void {
+  const queryClient = useQueryClient()
+  useEffect(
+    () => () =>
+      void queryClient.setQueriesData<InfiniteData<unknown>>(
+        { queryKey: timelineQuery.queryKey },
+        (data) =>
+          data && data.pages.length > RETAINED_PAGE_COUNT
+            ? { pages: data.pages.slice(0, RETAINED_PAGE_COUNT), pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT) }
+            : undefined
+      ),
+    [queryClient]
+  )
 }
 
 export function useTimelineEntry(entryId: string): Loadable<Synced<TimelineEntryRead> | null> {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { DocumentPreview } from './DocumentPreview'
+import { CATEGORY_APPEARANCES } from './categories'
 import type { DocumentRead } from '@/api/schema'
 import { UploadBadge } from '@/components/files/UploadBadge'
 import { ListRow } from '@/components/ListRow'
@@ -18,7 +18,7 @@ export function DocumentRow({ document }: { document: Synced<DocumentRead> }) {
 
   return (
     <ListRow
-      leading={<DocumentPreview file={document} category={document.category} />}
+      {...CATEGORY_APPEARANCES[document.category]}
       title={document.title}
       subtitle={joinDetails(childName, t(`fieldValues.${document.category}`), describeFile(document))}
       footer={<SyncChip status={document.syncStatus} />}

@@ -1,10 +1,11 @@
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import type { DocumentFormValues } from './documentForm'
-import { DocumentPreview } from './DocumentPreview'
 import { Button } from '@/components/Button'
 import { RowCard } from '@/components/Card'
+import { PhotoTile } from '@/components/files/PhotoTile'
 import { Field } from '@/components/form/Field'
 import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
@@ -34,7 +35,8 @@ export function FileField({ control, onPicked }: FileFieldProps) {
       {file ? (
         <RowCard>
           <ListRow
-            leading={<DocumentPreview file={file} category="other" />}
+            icon="file-text"
+            leading={file.mimeType === 'application/pdf' ? undefined : <PhotoTile area="documents" fileUrl={file.fileUrl} style={styles.preview} />}
             title={file.name ?? t('files.photo')}
             subtitle={describeFile(file)}
             trailing={
@@ -53,3 +55,7 @@ export function FileField({ control, onPicked }: FileFieldProps) {
     </Field>
   )
 }
+
+const styles = StyleSheet.create({
+  preview: { width: 64, height: 64 },
+})

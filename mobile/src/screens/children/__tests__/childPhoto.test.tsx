@@ -10,7 +10,7 @@ it('uploads the photo that is added to a profile', async () => {
   await createRecord(owner, '/children', { name: 'Mia' })
   const services = await renderApp({ signedInAs: owner })
   await openTab('Family')
-  await pressButton(/^Mia/)
+  await pressButton(/Mia/)
 
   await pressButton('Edit profile')
   await pressButton('Add a photo')

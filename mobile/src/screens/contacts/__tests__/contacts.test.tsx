@@ -93,7 +93,7 @@ it.each([
 ])('%s opens %s', async (label, url) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
   await openFamilyRow(/^Contacts/)
-  await pressButton(/^Riverside Surgery/)
+  await pressButton(/Riverside Surgery.*Doctor/)
 
   await pressButton(label)
 
@@ -111,7 +111,7 @@ it('searches by role', async () => {
 })
 
 it("links a contact that is added from a child's profile", async () => {
-  const services = await openFamilyRow(/^Mia/)
+  const services = await openFamilyRow(/Mia/)
   await screen.findByRole('button', { name: 'Call Riverside Surgery' })
 
   await pressButton('Add a contact')
@@ -122,7 +122,7 @@ it("links a contact that is added from a child's profile", async () => {
 
 it('gives a view-only guardian no edit control', async () => {
   await openFamilyRow(/^Contacts/, await addGuardian(owner, { contacts: 'view' }))
-  await pressButton(/^Riverside Surgery/)
+  await pressButton(/Riverside Surgery.*Doctor/)
 
   await screen.findByText('desk@example.com')
 
