@@ -147,12 +147,24 @@ test('loading and error', async ({ openApp }) => {
 test('extremes, view only', async ({ openApp }) => {
   const photos = await downloadDemoPhotos()
   const owner = await createOwner()
-  const children = [await createRecord(owner, '/children', { name: LONG_NAME, photoUrl: await uploadFile(owner, photos[1]) })]
-  for (const name of ['Ben', 'Cleo', 'Dev', 'Eve', 'Finn']) children.push(await createRecord(owner, '/children', { name }))
+  const children = [
+    await createRecord(owner, '/children', { name: LONG_NAME, photoUrl: await uploadFile(owner, photos[1]) }),
+  ]
+  for (const name of ['Ben', 'Cleo', 'Dev', 'Eve', 'Finn'])
+    children.push(await createRecord(owner, '/children', { name }))
   const childId = children[0].id
   const photoUrls = await Promise.all(photos.slice(0, 4).map((photo) => uploadFile(owner, photo)))
-  await createRecord(owner, '/timeline-entries', { childId, category: 'milestone', body: LONG_NAME.repeat(2), photoUrls })
-  await createRecord(owner, '/documents', { childId, title: LONG_NAME, fileUrl: await uploadFile(owner, createPdfContent()) })
+  await createRecord(owner, '/timeline-entries', {
+    childId,
+    category: 'milestone',
+    body: LONG_NAME.repeat(2),
+    photoUrls,
+  })
+  await createRecord(owner, '/documents', {
+    childId,
+    title: LONG_NAME,
+    fileUrl: await uploadFile(owner, createPdfContent()),
+  })
   const childIds = children.map((child) => child.id)
   await createRecord(owner, '/contacts', { name: LONG_NAME, role: LONG_NAME, phone: '020 7946 0321', childIds })
 

@@ -87,12 +87,13 @@ export function useTimelinePageTrimming(): void {
   const queryClient = useQueryClient()
   useEffect(
     () => () =>
-      void queryClient.setQueriesData<InfiniteData<unknown>>(
-        { queryKey: timelineQuery.queryKey },
-        (data) =>
-          data && data.pages.length > RETAINED_PAGE_COUNT
-            ? { pages: data.pages.slice(0, RETAINED_PAGE_COUNT), pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT) }
-            : undefined
+      void queryClient.setQueriesData<InfiniteData<unknown>>({ queryKey: timelineQuery.queryKey }, (data) =>
+        data && data.pages.length > RETAINED_PAGE_COUNT
+          ? {
+              pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
+              pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
+            }
+          : undefined
       ),
     [queryClient]
   )

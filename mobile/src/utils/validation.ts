@@ -4,6 +4,8 @@ import { z } from 'zod'
 /** The lengths of the server's text types. A test compares them with openapi.json. */
 export const TEXT_LIMITS = { name: 80, title: 200, shortText: 500, longText: 5000 }
 
+export const MAX_PHONE_LENGTH = 40
+
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native'
 
 import type { ChildRead } from '@/api/schema'
 import { Button } from '@/components/Button'
-import { Card, RowCard } from '@/components/Card'
+import { RowCard } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { ListRow } from '@/components/ListRow'
+import { NotesCard } from '@/components/NotesCard'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
@@ -29,12 +30,7 @@ export function ChildDetails({ child, onAddDetails }: { child: ChildRead; onAddD
         {school ? <ListRow icon="book-open" title={school} subtitle={t('fields.school')} /> : null}
         {clothingSizes ? <ListRow icon="tag" title={clothingSizes} subtitle={t('fields.clothingSizes')} /> : null}
       </RowCard>
-      {notes ? (
-        <Card style={styles.notes}>
-          <Text variant="caption">{t('fields.notes')}</Text>
-          <Text selectable>{notes}</Text>
-        </Card>
-      ) : null}
+      <NotesCard notes={notes} />
     </>
   )
 }
@@ -55,7 +51,6 @@ function AllergyCard({ allergies }: { allergies: string }) {
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.xs },
   allergies: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,10 +6,11 @@ import { ContactActions } from './ContactActions'
 import { useContacts, useContactWriter } from '@/api/contacts'
 import type { ContactRead } from '@/api/schema'
 import { Avatar } from '@/components/Avatar'
-import { Card, RowCard } from '@/components/Card'
+import { RowCard } from '@/components/Card'
 import { ChildAvatar } from '@/components/ChildAvatar'
 import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
+import { NotesCard } from '@/components/NotesCard'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -58,12 +59,7 @@ function ContactDetails({ contact }: { contact: Synced<ContactRead> }) {
         {phone ? <ListRow icon="phone" title={phone} subtitle={t('fields.phone')} /> : null}
         {email ? <ListRow icon="at-sign" title={email} subtitle={t('fields.email')} /> : null}
       </RowCard>
-      {notes ? (
-        <Card style={styles.notes}>
-          <Text variant="caption">{t('fields.notes')}</Text>
-          <Text selectable>{notes}</Text>
-        </Card>
-      ) : null}
+      <NotesCard notes={notes} />
       <LinkedChildren childIds={contact.childIds} />
       <HistorySection recordId={contact.id} />
     </>
@@ -111,5 +107,4 @@ function ContactMenuButton({ contact }: { contact: ContactRead }) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs },
-  notes: { gap: spacing.xs },
 })

@@ -36,7 +36,11 @@ export function FileField({ control, onPicked }: FileFieldProps) {
         <RowCard>
           <ListRow
             icon="file-text"
-            leading={file.mimeType === 'application/pdf' ? undefined : <PhotoTile area="documents" fileUrl={file.fileUrl} style={styles.preview} />}
+            leading={
+              file.mimeType === 'application/pdf' ? undefined : (
+                <PhotoTile area="documents" fileUrl={file.fileUrl} style={styles.preview} />
+              )
+            }
             title={file.name ?? t('files.photo')}
             subtitle={describeFile(file)}
             trailing={

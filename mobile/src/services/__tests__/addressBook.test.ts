@@ -16,7 +16,12 @@ function mockPickedDetails(details: object, granted = true) {
 
 it('returns the name, the numbers and the first email address', async () => {
   const phones = [{ label: 'mobile', number: '07700 900215' }]
-  mockPickedDetails({ givenName: 'Tom', familyName: 'Cole', phones: [...phones, {}], emails: [{ address: 'a@example.com' }] })
+  mockPickedDetails({
+    givenName: 'Tom',
+    familyName: 'Cole',
+    phones: [...phones, {}],
+    emails: [{ address: 'a@example.com' }],
+  })
 
   expect(await addressBook.pickEntry()).toEqual({ name: 'Tom Cole', phones, email: 'a@example.com' })
 })

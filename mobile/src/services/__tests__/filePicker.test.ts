@@ -51,7 +51,11 @@ it('returns at most maxCount photos', async () => {
 it('describes a document by its size on disk and its first bytes', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: 'file:///cache/a', name: 'SCAN.PDF' }] } as never)
 
-  expect(await filePicker.pickDocument()).toMatchObject({ name: 'SCAN.PDF', sizeBytes: 1234, signature: new Uint8Array(12) })
+  expect(await filePicker.pickDocument()).toMatchObject({
+    name: 'SCAN.PDF',
+    sizeBytes: 1234,
+    signature: new Uint8Array(12),
+  })
 })
 
 it.each([

@@ -17,7 +17,9 @@ function setUpPhone(downloadBytes = 1) {
   const services = createFakeServices()
   const session = { userId: 'user', token: 'token' }
   const account = createAccount({ services, session, connectivity: createConnectivityStore(), onUnauthenticated() {} })
-  account.queryClient.setQueryData(familyQuery.queryKey, { permissions: { timeline: 'edit', documents: 'edit' } } as FamilyRead)
+  account.queryClient.setQueryData(familyQuery.queryKey, {
+    permissions: { timeline: 'edit', documents: 'edit' },
+  } as FamilyRead)
   const { entries } = services.fileStore
   const downloadFile = jest.spyOn(services.fileStore, 'downloadFile').mockImplementation(async (_url, path) => {
     entries.set(path, { content: { length: downloadBytes } as Buffer, modifiedAt: downloadFile.mock.calls.length })

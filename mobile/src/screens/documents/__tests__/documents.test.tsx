@@ -80,7 +80,11 @@ describe('with documents', () => {
   beforeEach(async () => {
     const fileUrl = await uploadFile(owner, createPdfContent())
     await createRecord(owner, '/documents', { title: 'Allergy plan 1/2', category: 'medical', fileUrl })
-    await createRecord(owner, '/documents', { title: "Zoë's passport", category: 'id', fileUrl: await uploadFile(owner) })
+    await createRecord(owner, '/documents', {
+      title: "Zoë's passport",
+      category: 'id',
+      fileUrl: await uploadFile(owner),
+    })
   })
 
   it('searches without regard to case and accents', async () => {
@@ -124,7 +128,10 @@ describe('with documents', () => {
     await pressButton('Share')
 
     await waitFor(() =>
-      expect(sharing.shareFile).toHaveBeenCalledWith(expect.stringMatching(/\/Allergy plan 1 2\.pdf$/), 'application/pdf')
+      expect(sharing.shareFile).toHaveBeenCalledWith(
+        expect.stringMatching(/\/Allergy plan 1 2\.pdf$/),
+        'application/pdf'
+      )
     )
   })
 

@@ -21,7 +21,11 @@ const createEntry = (fields: object) => createRecord(owner, '/timeline-entries',
 const findList = async () => within(await screen.findByTestId('timeline-list'))
 const scrollTo = async (y: number, contentHeight: number) =>
   fireEvent.scroll(screen.getByTestId('timeline-list'), {
-    nativeEvent: { contentOffset: { x: 0, y }, contentSize: { height: contentHeight }, layoutMeasurement: { height: 844 } },
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { height: contentHeight },
+      layoutMeasurement: { height: 844 },
+    },
   })
 
 async function openTimeline(user = owner) {
@@ -249,7 +253,12 @@ describe('photos', () => {
     await pressButton('Photo 2 of 2')
     await within(await screen.findByTestId('photo-pager')).findByLabelText('Photo 2 of 2')
 
-    fireGestureHandler(getByGestureTestId('pinch'), [{ state: State.BEGAN }, { scale: 1 }, { scale: 2 }, { state: State.END }])
+    fireGestureHandler(getByGestureTestId('pinch'), [
+      { state: State.BEGAN },
+      { scale: 1 },
+      { scale: 2 },
+      { state: State.END },
+    ])
 
     await waitFor(() => expect(screen.getByTestId('photo-pager')).toHaveProp('scrollEnabled', false))
   })
