@@ -39,7 +39,7 @@ export const account = {
   },
   appLock: {
     title: 'App lock',
-    detail: 'Open with your face, fingerprint or passcode',
+    detail: 'Face, fingerprint or passcode',
     prompt: 'Unlock Porchlight',
     lockedTitle: 'Porchlight is locked',
     unlock: 'Unlock',

@@ -13,7 +13,7 @@ export const start = {
   codeInvalid: 'An invite code has 8 letters and numbers.',
   joinSubmit: 'Join family',
   joined: 'Welcome to {{name}}',
-  replaceTitle: 'Delete {{name}} and join?',
+  replaceTitle: 'Delete your family and join?',
   replaceMessage:
     "Your code works, but you can only be in one family. You're the only member of {{name}}. Everything in it will be deleted for good.",
   replaceConfirm: 'Delete and join',

@@ -27,7 +27,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const hasFamily = use(FamilyContext) !== null
 
   return (
-    <Screen header={<ScreenHeader title={t('modules.account')} />}>
+    <Screen offlineMessage={t('sync.offlineWithoutQueue')} header={<ScreenHeader title={t('modules.account')} />}>
       <ScreenScrollView>
         <QueryContent query={profile}>
           {({ id, displayName, email }) => (

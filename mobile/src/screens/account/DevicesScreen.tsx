@@ -18,11 +18,7 @@ import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useAction } from '@/hooks/useAction'
 import { useAccount } from '@/sync/contexts'
-import { toDateString } from '@/utils/dates'
-import { formatDate } from '@/utils/formatDates'
-import { joinDetails } from '@/utils/text'
-
-const formatDay = (instant: string) => formatDate(toDateString(new Date(instant)), 'short')
+import { formatDateOfInstant } from '@/utils/formatDates'
 
 export function DevicesScreen() {
   const { t } = useTranslation()
@@ -33,7 +29,7 @@ export function DevicesScreen() {
   )
 
   return (
-    <Screen header={<ScreenHeader title={t('account.devices.title')} />}>
+    <Screen offlineMessage={t('sync.offlineWithoutQueue')} header={<ScreenHeader title={t('account.devices.title')} />}>
       <ScreenScrollView onRefresh={query.refetch}>
         <ErrorNotice error={signOut.error} />
         <QueryContent query={query}>
@@ -73,10 +69,14 @@ function DeviceRow({ device, onSignOut }: { device: AuthSessionRead; onSignOut()
       icon="smartphone"
       tone={device.isCurrent ? 'primary' : 'neutral'}
       title={name}
-      subtitle={joinDetails(
-        t('account.devices.signedIn', { date: formatDay(device.createdAt) }),
-        !device.isCurrent && t('account.devices.lastUsed', { date: formatDay(device.lastUsedAt) })
-      )}
+      subtitle={t('account.devices.signedIn', { date: formatDateOfInstant(device.createdAt, 'short') })}
+      footer={
+        !device.isCurrent && (
+          <Text variant="caption">
+            {t('account.devices.lastUsed', { date: formatDateOfInstant(device.lastUsedAt, 'short') })}
+          </Text>
+        )
+      }
       trailing={
         device.isCurrent ? (
           <Chip tone="primary" label={t('account.devices.current')} />

@@ -31,6 +31,7 @@ function PasswordForm({ profile }: { profile: UserRead }) {
   return (
     <FormScreen
       title={profile.hasPassword ? t('account.changePassword') : t('account.setPassword')}
+      offlineMessage={t('sync.offlineWithoutQueue')}
       form={form}
       onSubmit={({ proof, password }) => savePassword({ ...proof, password })}
     >

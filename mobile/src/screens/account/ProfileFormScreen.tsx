@@ -24,7 +24,12 @@ function ProfileForm({ profile }: { profile: UserRead }) {
   }
 
   return (
-    <FormScreen title={t('account.profileTitle')} form={form} onSubmit={saveProfile}>
+    <FormScreen
+      title={t('account.profileTitle')}
+      offlineMessage={t('sync.offlineWithoutQueue')}
+      form={form}
+      onSubmit={saveProfile}
+    >
       <TextField
         control={form.control}
         name="displayName"

@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { useRequestCode } from '@/api/signIn'
 import { Button } from '@/components/Button'
 import { ErrorNotice } from '@/components/Notice'
+import { Text } from '@/components/Text'
 import { showToast } from '@/components/Toast'
+import { spacing } from '@/constants/layout'
 import { useAction } from '@/hooks/useAction'
 
 const RESEND_DELAY_MS = 30_000
@@ -30,17 +33,21 @@ export function ResendCodeButton({ email }: { email: string }) {
     showToast(t('auth.resent'))
   })
 
+  if (isWaiting) {
+    return (
+      <Text variant="caption" isCentered style={styles.countdown}>
+        {t('auth.resendIn', { count: remainingSeconds })}
+      </Text>
+    )
+  }
   return (
     <>
-      <Button
-        label={isWaiting ? t('auth.resendIn', { count: remainingSeconds }) : t('auth.resend')}
-        variant="plain"
-        isCompact
-        isDisabled={isWaiting}
-        isBusy={resend.isRunning}
-        onPress={resend.run}
-      />
+      <Button label={t('auth.resend')} variant="plain" isCompact isBusy={resend.isRunning} onPress={resend.run} />
       <ErrorNotice error={resend.error} />
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md },
+})

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Screen } from '@/components/Screen'
@@ -9,8 +10,9 @@ import { spacing } from '@/constants/layout'
 
 /** One step of signing in or joining: a title, one sentence, then the step's fields and buttons. */
 export function StepScreen({ title, message, children }: PropsWithChildren<{ title: string; message: string }>) {
+  const { t } = useTranslation()
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen offlineMessage={t('sync.offlineWithoutQueue')} header={<ScreenHeader />}>
       <ScreenScrollView>
         <View style={styles.introduction}>
           <Text variant="title" role="heading">

@@ -19,7 +19,12 @@ export function FamilyFormScreen() {
   }
 
   return (
-    <FormScreen title={t('familySettings.detailsTitle')} form={form} onSubmit={updateFamily}>
+    <FormScreen
+      title={t('familySettings.detailsTitle')}
+      offlineMessage={t('sync.offlineWithoutQueue')}
+      form={form}
+      onSubmit={updateFamily}
+    >
       <FamilyFields form={form} />
     </FormScreen>
   )

@@ -23,7 +23,10 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
   const { refresher } = useMembership()
 
   return (
-    <Screen header={<ScreenHeader title={t('modules.familySettings')} />}>
+    <Screen
+      offlineMessage={t('sync.offlineWithoutQueue')}
+      header={<ScreenHeader title={t('modules.familySettings')} />}
+    >
       <ScreenScrollView onRefresh={() => refresher.refreshScope('family')}>
         <FamilyDetailsCard />
         <MembersSection />

@@ -17,15 +17,17 @@ import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAccount } from '@/sync/contexts'
-import { toDateString } from '@/utils/dates'
-import { formatDate } from '@/utils/formatDates'
+import { formatDateOfInstant } from '@/utils/formatDates'
 
 export function MemberScreen({ route }: ScreenProps<'Member'>) {
   const { t } = useTranslation()
   const member = useMembers().activeMembers.find(({ userId }) => userId === route.params.userId)
 
   return (
-    <Screen header={<ScreenHeader title={member && t(`familySettings.roles.${member.role}`)} />}>
+    <Screen
+      offlineMessage={t('sync.offlineWithoutQueue')}
+      header={<ScreenHeader title={member && t(`familySettings.roles.${member.role}`)} />}
+    >
       <ScreenScrollView>
         {member ? (
           <MemberDetails member={member} />
@@ -52,7 +54,7 @@ function MemberDetails({ member }: { member: MemberRead }) {
           leading={<MemberAvatar userId={member.userId} size={52} />}
           title={name}
           subtitle={t('familySettings.joinedOn', {
-            date: formatDate(toDateString(new Date(member.joinedAt)), 'medium'),
+            date: formatDateOfInstant(member.joinedAt, 'medium'),
           })}
         />
         {member.phone ? (

@@ -31,7 +31,7 @@ export function MembersSection() {
               leading={<MemberAvatar userId={userId} />}
               title={userId === account.userId ? t('familySettings.ownName', { name }) : name}
               subtitle={joinDetails(t(`familySettings.roles.${role}`), home && homes[home].label)}
-              trailing={isOwner && needsPermissionReview && <Chip tone="warning" label={t('familySettings.review')} />}
+              footer={isOwner && needsPermissionReview && <Chip tone="warning" label={t('familySettings.review')} />}
               onPress={() => navigation.navigate('Member', { userId })}
             />
           )

@@ -12,8 +12,7 @@ import { spacing } from '@/constants/layout'
 import { useFamily } from '@/hooks/useFamily'
 import { useServices } from '@/services/context'
 import { useMembership } from '@/sync/contexts'
-import { toDateString } from '@/utils/dates'
-import { formatDate, formatTime } from '@/utils/formatDates'
+import { formatDateOfInstant, formatTime } from '@/utils/formatDates'
 import { buildInviteLink, formatInviteCode } from '@/utils/inviteCodes'
 
 export function OpenInviteCard({ invite }: { invite: InviteRead }) {
@@ -22,7 +21,7 @@ export function OpenInviteCard({ invite }: { invite: InviteRead }) {
   const { apiBaseUrl, sharing } = useServices()
   const { account, refresher } = useMembership()
   const code = formatInviteCode(invite.code)
-  const date = formatDate(toDateString(new Date(invite.expiresAt)), 'weekdayShort')
+  const date = formatDateOfInstant(invite.expiresAt, 'weekdayShort')
 
   function shareInvite(): void {
     const link = buildInviteLink(apiBaseUrl, invite.code)

@@ -32,7 +32,7 @@ export function useJoinFamily(): (code: string) => Promise<void> {
       throw new ApiError(409, { code: 'own_invite', detail: "code belongs to the caller's own family" })
     }
     const isConfirmed = await confirmAction({
-      title: t('start.replaceTitle', { name }),
+      title: t('start.replaceTitle'),
       message: t('start.replaceMessage', { name }),
       confirmLabel: t('start.replaceConfirm'),
       isDestructive: true,

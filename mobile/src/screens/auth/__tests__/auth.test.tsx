@@ -73,7 +73,7 @@ describe('an emailed code', () => {
   it('can be sent again after the countdown', async () => {
     await renderApp()
     await requestCode(generateEmail())
-    expect(screen.getByRole('button', { name: /Send a new code in \d+ s/ })).toBeDisabled()
+    expect(screen.getByText(/Send a new code in \d+ s/)).toBeOnTheScreen()
 
     jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + 30_000)
     await pressButton('Send a new code')
