@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native'
 import { selectionAsync } from 'expo-haptics'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { usePackingItemWriter } from '@/api/packingItems'
 import type { PackingItemRead } from '@/api/schema'
-import { useDialogs } from '@/components/Dialog'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { SyncChip } from '@/components/SyncChip'
@@ -13,35 +11,26 @@ import { Text } from '@/components/Text'
 import { showErrorToast } from '@/components/Toast'
 import { Touchable } from '@/components/Touchable'
 import { spacing } from '@/constants/layout'
-import { useConfirmedDelete } from '@/hooks/useConfirmedDelete'
 import { usePermissions } from '@/hooks/usePermissions'
+import { useRecordMenu } from '@/hooks/useRecordMenu'
 import type { Synced } from '@/sync/types'
 
 export function PackingItemRow({ item }: { item: Synced<PackingItemRead> }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const { canEdit, canEditRecord } = usePermissions()
   const { updateRecord, deleteRecord } = usePackingItemWriter()
-  const { chooseOption } = useDialogs()
-  const confirmDelete = useConfirmedDelete()
+  const openMenu = useRecordMenu({
+    recordId: item.id,
+    label: item.name,
+    editLabel: t('common.edit'),
+    deleteLabel: t('packing.deleteItem'),
+    form: { name: 'PackingItemForm', params: { itemId: item.id } },
+    deleteRecord: () => deleteRecord(item),
+  })
 
   function togglePacked(): void {
     void selectionAsync()
     updateRecord(item, { isPacked: !item.isPacked }).catch(showErrorToast)
-  }
-
-  async function openMenu(): Promise<void> {
-    const action = await chooseOption({
-      title: item.name,
-      options: [
-        { value: 'edit', label: t('common.edit'), icon: 'edit-2' },
-        { value: 'delete', label: t('packing.deleteItem'), icon: 'trash-2', isDestructive: true },
-      ],
-    })
-    if (action === 'edit') navigation.navigate('PackingItemForm', { itemId: item.id })
-    if (action === 'delete') {
-      await confirmDelete({ recordId: item.id, label: item.name, deleteRecord: () => deleteRecord(item) })
-    }
   }
 
   return (
