@@ -23,7 +23,7 @@ from porchlight.services import holiday_requests, packing_items, schedule_reques
 # (name, is_regular, is_packed)
 PACKING_ITEMS = (
     ("School bags", True, True),
-    ("Leo’s inhaler", True, True),  # noqa: RUF001
+    ("Leo's inhaler", True, True),
     ("Reading books", True, False),
     ("Rabbit", True, True),
     ("Signed trip form", False, False),

@@ -55,7 +55,7 @@ export const requests = {
   holiday: {
     title: 'Holiday request',
     destination: 'Destination (optional)',
-    destinationPlaceholder: 'Lake District',
+    destinationPlaceholder: "Where you're going",
     endBeforeStart: 'The last day must be on or after the first day.',
     tooLong: 'A holiday can be up to {{count}} days long.',
     nights_zero: 'A day out. No nights change.',

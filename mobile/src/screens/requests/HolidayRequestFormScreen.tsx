@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { ChildGuard } from './ChildGuard'
 import { findFirstOverlapDate, holidayFormSchema } from './requestForms'
-import { ChildGuard, RequestFormScreen } from './RequestFormScreen'
+import { RequestFormScreen } from './RequestFormScreen'
 import { useDefaultChildIds } from './useDefaultChildIds'
 import { useRequests } from '@/api/requests'
 import { ChildrenField } from '@/components/form/ChildrenField'

@@ -1,17 +1,11 @@
-import { useNavigation } from '@react-navigation/native'
 import type { PropsWithChildren } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useRequestWriter, type RequestValues } from '@/api/requests'
-import { EmptyState } from '@/components/EmptyState'
 import { FormScreen } from '@/components/form/FormScreen'
-import { Screen } from '@/components/Screen'
-import { ScreenHeader } from '@/components/ScreenHeader'
-import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { Text } from '@/components/Text'
 import { showToast } from '@/components/Toast'
-import { useChildNames } from '@/hooks/useChildNames'
 import { useMembers } from '@/hooks/useMembers'
 
 interface RequestFormScreenProps<Input extends FieldValues, Output> {
@@ -43,24 +37,5 @@ export function RequestFormScreen<Input extends FieldValues, Output>(
         {explanation}
       </Text>
     </FormScreen>
-  )
-}
-
-/** Renders the form in `children` only once the family has a child, since every request names one. */
-export function ChildGuard({ children }: PropsWithChildren) {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  if (useChildNames().children.length > 0) return children
-  return (
-    <Screen header={<ScreenHeader />}>
-      <ScreenScrollView>
-        <EmptyState
-          icon="smile"
-          title={t('requests.needsChildTitle')}
-          message={t('requests.needsChildMessage')}
-          action={{ label: t('children.add'), icon: 'plus', onPress: () => navigation.navigate('ChildForm') }}
-        />
-      </ScreenScrollView>
-    </Screen>
   )
 }

@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
   summary: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
     gap: spacing.sm,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

@@ -12,7 +12,8 @@ import {
   type PatternDraft,
 } from './patternFormValues'
 import { SequenceEditor } from './SequenceEditor'
-import { ChildGuard, RequestFormScreen } from '../requests/RequestFormScreen'
+import { ChildGuard } from '../requests/ChildGuard'
+import { RequestFormScreen } from '../requests/RequestFormScreen'
 import { useDefaultChildIds } from '../requests/useDefaultChildIds'
 import { activePatternsQuery } from '@/api/schedule'
 import { ChildrenField } from '@/components/form/ChildrenField'

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
+import { PackingLink } from '../packing/PackingLink'
 import { ActivePatterns } from './ActivePatterns'
 import { NightCountsSection } from './NightCountsSection'
+import { RowCard } from '@/components/Card'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
@@ -16,6 +18,9 @@ export function ScheduleScreen() {
     <Screen header={<ScreenHeader title={t('schedule.title')} />}>
       <ScreenScrollView onRefresh={() => refresher.refreshScope('calendar')}>
         {isParent && <ActivePatterns />}
+        <RowCard>
+          <PackingLink />
+        </RowCard>
         <NightCountsSection />
       </ScreenScrollView>
     </Screen>
