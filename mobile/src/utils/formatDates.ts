@@ -45,10 +45,12 @@ function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
 export function formatDate(date: DateString, style: DateStyle): string {
   const options: Intl.DateTimeFormatOptions = DATE_STYLES[style]
   const needsYear = options.day !== undefined && date.slice(0, 4) !== getToday().slice(0, 4)
+  return formatWithOptions(date, { ...options, year: needsYear ? 'numeric' : options.year })
+}
+
+function formatWithOptions(date: DateString, options: Intl.DateTimeFormatOptions): string {
   // A formatter keeps the time zone in which it was created, so both sides use UTC and travel cannot shift the day.
-  return getFormatter({ ...options, year: needsYear ? 'numeric' : options.year, timeZone: 'UTC' }).format(
-    new Date(`${date}T12:00:00Z`)
-  )
+  return getFormatter({ ...options, timeZone: 'UTC' }).format(new Date(`${date}T12:00:00Z`))
 }
 
 /** Formats the date on the device's clock at `instant`. */
@@ -56,9 +58,14 @@ export function formatDateOfInstant(instant: string, style: DateStyle): string {
   return formatDate(toDateString(new Date(instant)), style)
 }
 
+/** A range within one year names that year only at its end. */
 export function formatDateRange(startDate: DateString, endDate: DateString, style: DateStyle): string {
   if (startDate === endDate) return formatDate(startDate, style)
-  return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`
+  const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4)
+  const start = isWithinOneYear
+    ? formatWithOptions(startDate, { ...DATE_STYLES[style], year: undefined })
+    : formatDate(startDate, style)
+  return `${start} – ${formatDate(endDate, style)}`
 }
 
 /** Formats the time on the device's clock at `instant`. */
