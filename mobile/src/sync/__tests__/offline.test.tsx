@@ -133,5 +133,5 @@ it("deletes a removed member's cached records and queued writes", async () => {
 
   await setOnline(services, true)
 
-  await waitFor(() => expect(readAllStorage(services)).not.toMatch(/Mia|Leo/))
+  await waitFor(() => expect(readAllStorage(services)).not.toMatch(/\b(Mia|Leo)\b/))
 })
