@@ -2,8 +2,8 @@ import type { Buffer } from 'node:buffer'
 
 import type { Page } from '@playwright/test'
 
-import { signInDemoUser, listItems } from '../../mobile/test/testApi'
 import { pressButton } from './actions'
+import { signInDemoUser, listItems } from '../../mobile/test/testApi'
 
 /** Presses the button of `source` in the open sheet, and answers the picker with `files`, keyed by name. */
 export async function chooseFiles(page: Page, source: string, files: Record<string, Buffer>) {

@@ -23,9 +23,9 @@ import { useChildNames } from '@/hooks/useChildNames'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useRecordMenu } from '@/hooks/useRecordMenu'
 import type { ScreenProps } from '@/navigation/routes'
+import { HistorySection } from '@/screens/history/HistorySection'
 import type { Synced } from '@/sync/types'
 import { selectRecord } from '@/sync/useOverlaidList'
-import { HistorySection } from '@/screens/history/HistorySection'
 
 export function ContactScreen({ route }: ScreenProps<'Contact'>) {
   const { canEditRecord } = usePermissions()
