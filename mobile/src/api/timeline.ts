@@ -1,10 +1,11 @@
-import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query'
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query'
 import { t } from 'i18next'
 import { useEffect, useMemo } from 'react'
 
 import { definePagedQuery } from './queries'
 import type { TimelineCategory, TimelineEntryCreate, TimelineEntryRead } from './schema'
 import { useChildNames } from '@/hooks/useChildNames'
+import { limitPages } from '@/sync/cachePersistence'
 import { buildQueuedRecord, type OverlayRules } from '@/sync/overlay'
 import type { RecordResource, RecordWriter } from '@/sync/recordWriter'
 import type { Synced } from '@/sync/types'
@@ -27,7 +28,6 @@ interface TimelineResult extends ListResult<TimelineEntryRead> {
 }
 
 const PATH = '/timeline-entries'
-const RETAINED_PAGE_COUNT = 5
 
 const defineTimelineQuery = (filter: TimelineFilter) =>
   definePagedQuery<TimelineEntryRead>('timeline', PATH, { ...filter })
@@ -86,15 +86,12 @@ export function useTimeline({ childId, category }: TimelineFilter): TimelineResu
 export function useTimelinePageTrimming(): void {
   const queryClient = useQueryClient()
   useEffect(
-    () => () =>
-      void queryClient.setQueriesData<InfiniteData<unknown>>({ queryKey: timelineQuery.queryKey }, (data) =>
-        data && data.pages.length > RETAINED_PAGE_COUNT
-          ? {
-              pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
-              pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
-            }
-          : undefined
-      ),
+    () => () => {
+      for (const query of queryClient.getQueryCache().findAll({ queryKey: timelineQuery.queryKey })) {
+        // Unlike setQueryData, this leaves a stale list stale.
+        query.setState({ data: limitPages(query.state.data) })
+      }
+    },
     [queryClient]
   )
 }

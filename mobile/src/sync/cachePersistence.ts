@@ -17,7 +17,8 @@ export interface CachePersistence {
   start(): () => void
 }
 
-function limitPages(data: unknown): unknown {
+/** Keeps the first pages of a paged list. Any other data is returned as it is. */
+export function limitPages(data: unknown): unknown {
   if (!data || typeof data !== 'object' || !('pageParams' in data)) return data
   const { pages, pageParams } = data as InfiniteData<unknown>
   return { pages: pages.slice(0, MAX_STORED_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT) }

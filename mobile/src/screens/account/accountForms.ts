@@ -3,9 +3,7 @@ import { z } from 'zod'
 
 import type { IdentityProof } from './IdentityProofField'
 import { codeSchema, displayNameSchema, enteredPasswordSchema, newPasswordSchema } from '@/screens/auth/authForms'
-import { createOptionalTextSchema } from '@/utils/validation'
-
-const MAX_PHONE_LENGTH = 40
+import { createOptionalTextSchema, MAX_PHONE_LENGTH } from '@/utils/validation'
 
 /** The value of an IdentityProofField. Its output is the `code` or `currentPassword` of a request body. */
 export const identityProofSchema = z.custom<IdentityProof>().transform(({ method, text }, context) => {

@@ -3,9 +3,8 @@ import { z } from 'zod'
 
 import type { ContactRead } from '@/api/schema'
 import { toDialableNumber } from '@/utils/phone'
-import { createOptionalTextSchema, createRequiredTextSchema, TEXT_LIMITS } from '@/utils/validation'
+import { createOptionalTextSchema, createRequiredTextSchema, MAX_PHONE_LENGTH, TEXT_LIMITS } from '@/utils/validation'
 
-const MAX_PHONE_LENGTH = 40
 const MAX_EMAIL_LENGTH = 254
 /** Enough to tell numbers apart, and few enough to ignore a country code or trunk prefix. */
 const COMPARED_DIGIT_COUNT = 9

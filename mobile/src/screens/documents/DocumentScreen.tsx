@@ -21,9 +21,8 @@ import type { ScreenProps } from '@/navigation/routes'
 import { useServices } from '@/services/context'
 import type { Synced } from '@/sync/types'
 import { selectRecord } from '@/sync/useOverlaidList'
-import { toDateString } from '@/utils/dates'
 import { buildFilename } from '@/utils/files'
-import { formatDate } from '@/utils/formatDates'
+import { formatDateOfInstant } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
 import { HistoryButton } from '@/screens/history/HistoryButton'
 
@@ -72,7 +71,7 @@ function PdfContent({ document: { fileUrl, title, mimeType } }: { document: Docu
 function DocumentFooter({ document }: { document: Synced<DocumentRead> }) {
   const { t } = useTranslation()
   const name = useMembers().getMemberName(document.createdBy)
-  const date = formatDate(toDateString(new Date(document.createdAt)), 'medium')
+  const date = formatDateOfInstant(document.createdAt, 'medium')
   return (
     <View style={[styles.footer, { paddingBottom: useBottomInset() + spacing.md }]}>
       <Text variant="caption" isCentered>
