@@ -11,6 +11,7 @@ import { ErrorNotice } from '../Notice'
 import { Screen } from '../Screen'
 import { ScreenScrollView } from '../ScreenScrollView'
 import { Text } from '../Text'
+import { SubmitBlockContext } from './useSubmitBlock'
 import { spacing } from '@/constants/layout'
 import { useAction } from '@/hooks/useAction'
 
@@ -35,6 +36,7 @@ export function FormScreen<Input extends FieldValues, Output>(
   const navigation = useNavigation()
   const { confirmAction } = useDialogs()
   const { isDirty } = useFormState({ control: form.control })
+  const [isSubmitBlocked, setIsSubmitBlocked] = useState(false)
   const [isSaved, setIsSaved] = useState(false)
 
   const submission = useAction(() =>
@@ -85,6 +87,7 @@ export function FormScreen<Input extends FieldValues, Output>(
         <Button
           label={submitLabel ?? t('common.save')}
           isCompact
+          isDisabled={isSubmitBlocked}
           isBusy={submission.isRunning || isSaved}
           onPress={submission.run}
         />
@@ -96,7 +99,9 @@ export function FormScreen<Input extends FieldValues, Output>(
   return (
     <Screen header={header} offlineMessage={offlineMessage}>
       <ScreenScrollView>
-        <View style={styles.fields}>{children}</View>
+        <View style={styles.fields}>
+          <SubmitBlockContext value={setIsSubmitBlocked}>{children}</SubmitBlockContext>
+        </View>
       </ScreenScrollView>
     </Screen>
   )

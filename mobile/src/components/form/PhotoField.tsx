@@ -6,6 +6,7 @@ import { PhotoTile } from '../files/PhotoTile'
 import { Icon } from '../Icon'
 import { Touchable } from '../Touchable'
 import { Field, type FieldProps } from './Field'
+import { useSubmitBlock } from './useSubmitBlock'
 import type { Area } from '@/api/areas'
 import { elevation, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
@@ -24,6 +25,7 @@ export function PhotoField<Values extends FieldValues>(props: PhotoFieldProps<Va
   const { t } = useTranslation()
   const colors = useColors()
   const { pickPhotos, isPicking } = useFilePicker()
+  useSubmitBlock(isPicking)
   const { field, fieldState } = useController({ control, name })
   const photoUrls: string[] = [field.value ?? []].flat()
   const remainingCount = (maxCount ?? 1) - photoUrls.length

@@ -87,6 +87,17 @@ describe('adding an update', () => {
     expect(await downloadFirstPhoto(owner)).toBe('image/jpeg')
   })
 
+  it('cannot be saved while a photo is still being compressed', async () => {
+    const services = await openTimeline()
+    services.filePicker.compressImage.mockReturnValue(new Promise(() => {}))
+    await pressButton('Add an update')
+
+    await pressButton('Add a photo')
+    await pressButton('Take a photo')
+
+    expect(await screen.findByRole('button', { name: 'Save', disabled: true })).toBeOnTheScreen()
+  })
+
   it('needs text or a photo', async () => {
     await openTimeline()
 
