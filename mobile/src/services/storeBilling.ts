@@ -1,7 +1,7 @@
 import { Platform } from 'react-native'
 
-import { loadStoreBillingModule, type NativeTransaction } from '../../modules/store-billing'
 import type { StoreBilling, StoreTransaction } from './types'
+import { loadStoreBillingModule, type NativeTransaction } from '../../modules/store-billing'
 
 /** The same in both stores and in the server's STORE_PRODUCT_ID. */
 const PRODUCT_ID = 'family_setup_unlock'
