@@ -8,8 +8,8 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
 import type { ScreenProps } from '@/navigation/routes'
-import { selectRecord } from '@/sync/useOverlaidList'
 import { HistorySection } from '@/screens/history/HistorySection'
+import { selectRecord } from '@/sync/useOverlaidList'
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   const { t } = useTranslation()

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
-import { PackingLink } from '../packing/PackingLink'
 import { ActivePatterns } from './ActivePatterns'
 import { NightCountsSection } from './NightCountsSection'
+import { PackingLink } from '../packing/PackingLink'
 import { RowCard } from '@/components/Card'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
