@@ -26,16 +26,17 @@ async def prepare_database(database_url: str) -> None:
     await asyncio.to_thread(command.upgrade, config, "head")
 
 
-async def recreate_test_database(database_url: str, *, suffix: str) -> str:
-    """Return the address of an empty, migrated database named `<database>_test_<suffix>`.
-
-    The name always differs from the one in `database_url`, so tests cannot drop development data.
-    """
+def build_test_database_url(database_url: str, *, suffix: str) -> str:
+    """The name always differs from the one in `database_url`, so tests cannot drop development data."""
     url = make_url(database_url)
-    name = f"{url.database}_test_{suffix}"
+    return url.set(database=f"{url.database}_test_{suffix}").render_as_string(hide_password=False)
+
+
+async def recreate_test_database(database_url: str, *, suffix: str) -> str:
+    """Return the address of an empty, migrated database named `<database>_test_<suffix>`."""
+    test_database_url = build_test_database_url(database_url, suffix=suffix)
     async with connect_to_maintenance_database(database_url) as connection:
-        quoted_name = connection.dialect.identifier_preparer.quote(name)
+        quoted_name = connection.dialect.identifier_preparer.quote(make_url(test_database_url).database or "")
         await connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name}")
-    test_database_url = url.set(database=name).render_as_string(hide_password=False)
     await prepare_database(test_database_url)
     return test_database_url

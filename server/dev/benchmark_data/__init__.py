@@ -39,8 +39,15 @@ class BenchmarkFamilies:
 
 
 async def seed_benchmark_families(database: Database, settings: Settings, *, seed: int) -> BenchmarkFamilies:
+    sizes = [ONE_YEAR, TEN_YEARS, *[SMALL] * SMALL_FAMILY_COUNT]
+    one_year, ten_years, *small = await seed_families(database, settings, sizes=sizes, seed=seed)
+    return BenchmarkFamilies(one_year, ten_years, small)
+
+
+async def seed_families(
+    database: Database, settings: Settings, *, sizes: list[FamilySize], seed: int
+) -> list[BenchmarkFamily]:
     random, password_hash = Random(seed), await hash_password(DEMO_PASSWORD)
-    sizes = (ONE_YEAR, TEN_YEARS, *[SMALL] * SMALL_FAMILY_COUNT)
     generated_families = [FamilyRows(random, size, password_hash=password_hash) for size in sizes]
 
     rows_by_table: defaultdict[str, list[dict[str, Any]]] = defaultdict(list)
@@ -69,4 +76,4 @@ async def seed_benchmark_families(database: Database, settings: Settings, *, see
             )
     async with database.connect() as connection:
         await connection.execute(text("VACUUM ANALYZE"))
-    return BenchmarkFamilies(one_year=families[0], ten_years=families[1], small=families[2:])
+    return families

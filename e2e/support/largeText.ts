@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test'
+
+/**
+ * Imitates the system's text size, which react-native-web ignores. It reads each text's own limit from its React
+ * props. Returns the function that restores the sizes.
+ */
+export async function scaleText(page: Page, fontScale: number): Promise<() => Promise<void>> {
+  const restoreHandle = await page.evaluateHandle((fontScale) => {
+    function findScale(element: Element) {
+      let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1]
+      for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {}
+        if (allowFontScaling === false) return 1
+        if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier)
+      }
+      return fontScale
+    }
+
+    const changes = [...document.querySelectorAll<HTMLElement>('div[dir], h1, input, textarea')].map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element)
+      const scale = findScale(element)
+      const scaledStyle = { fontSize: `${parseFloat(fontSize) * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` }
+      return { element, scaledStyle, originalStyle: element.style.cssText }
+    })
+    changes.forEach(({ element, scaledStyle }) => Object.assign(element.style, scaledStyle))
+    return () => changes.forEach(({ element, originalStyle }) => (element.style.cssText = originalStyle))
+  }, fontScale)
+
+  return () => restoreHandle.evaluate((restore) => restore())
+}
