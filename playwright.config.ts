@@ -20,6 +20,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1 },
   ],
   use: {
     baseURL: `http://127.0.0.1:${previewPort}`,

@@ -19,7 +19,10 @@ export async function scaleText(page: Page, fontScale: number): Promise<() => Pr
     const changes = [...document.querySelectorAll<HTMLElement>('div[dir], h1, input, textarea')].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element)
       const scale = findScale(element)
-      const scaledStyle = { fontSize: `${parseFloat(fontSize) * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` }
+      const scaledStyle = {
+        fontSize: `${parseFloat(fontSize) * scale}px`,
+        lineHeight: `${parseFloat(lineHeight) * scale}px`,
+      }
       return { element, scaledStyle, originalStyle: element.style.cssText }
     })
     changes.forEach(({ element, scaledStyle }) => Object.assign(element.style, scaledStyle))

@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
 
+import { scaleText } from './largeText'
+
 const SETTLE_TIME_MS = 400
 const SMALL_VIEWPORT = { width: 320, height: 568 }
 
@@ -20,7 +22,7 @@ async function checkAccessibility(page: Page, name: string) {
   expect.soft(seriousViolations, `axe on ${name}`).toEqual([])
 }
 
-/** Saves the screen in both themes, and checks it with axe. A main screen is also saved on a small phone. */
+/** Saves the screen in both themes, and checks it with axe. A main screen is also saved on a small phone and at 200% text. */
 export async function captureScreen(page: Page, name: string, { isMainScreen = false } = {}) {
   await page.emulateMedia({ colorScheme: 'dark' })
   await saveScreenshot(page, `${name}.dark`)
@@ -33,5 +35,9 @@ export async function captureScreen(page: Page, name: string, { isMainScreen = f
     await page.setViewportSize(SMALL_VIEWPORT)
     await saveScreenshot(page, `${name}.small`)
     await page.setViewportSize(viewport)
+    await page.waitForTimeout(SETTLE_TIME_MS)
+    const restoreText = await scaleText(page, 2)
+    await saveScreenshot(page, `${name}.large-text`)
+    await restoreText()
   }
 }
