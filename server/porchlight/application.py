@@ -14,7 +14,7 @@ from porchlight.routes.error_handlers import EXCEPTION_HANDLERS
 from porchlight.routes.routers import ROUTERS
 from porchlight.schemas.errors import ErrorRead
 from porchlight.services.mail_queue import send_committed_mails
-from porchlight.services.notification_delivery import send_pending_pushes
+from porchlight.services.notifications.delivery import send_pending_pushes
 from porchlight.settings import Settings
 
 

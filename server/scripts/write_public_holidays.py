@@ -8,7 +8,7 @@ from typing import Any
 import holidays
 
 from porchlight.models.public_holidays import NO_REGION
-from porchlight.services.public_holiday_files import DATA_DIRECTORY
+from porchlight.services.calendar.public_holiday_files import DATA_DIRECTORY
 
 YEARS = range(2026, 2036)
 COUNTRY_CODES = """

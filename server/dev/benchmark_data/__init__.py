@@ -11,8 +11,8 @@ from dev.benchmark_data.family_rows import FamilyRows, FamilySize
 from dev.demo.family import DEMO_PASSWORD
 from porchlight.database import Database
 from porchlight.models.base import Base
-from porchlight.services.auth_sessions import issue_token
-from porchlight.services.passwords import hash_password
+from porchlight.services.accounts.auth_sessions import issue_token
+from porchlight.services.accounts.passwords import hash_password
 from porchlight.settings import Settings
 
 SMALL_FAMILY_COUNT = 2000

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.demo.family import DEMO_TIME_ZONE, DemoFamily
 from porchlight.models.events import EventHome, Repeat
 from porchlight.schemas.events import EventCreate
-from porchlight.services.events import create_event
+from porchlight.services.calendar.events import create_event
 
 TUESDAY, SATURDAY = 1, 5
 

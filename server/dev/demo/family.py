@@ -12,9 +12,9 @@ from porchlight.models.accounts import User
 from porchlight.models.family import Family, Membership
 from porchlight.permissions import Member, Role
 from porchlight.schemas.children import ChildCreate
+from porchlight.services.accounts.passwords import hash_password
 from porchlight.services.children import create_child
-from porchlight.services.members import list_active_members
-from porchlight.services.passwords import hash_password
+from porchlight.services.family.members import list_active_members
 
 DEMO_PASSWORD = "porchlight-demo"
 DEMO_TIME_ZONE = "Europe/London"

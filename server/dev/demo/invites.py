@@ -4,8 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.family import DemoFamily
 from porchlight.permissions import Role
-from porchlight.services.guardian_permissions import update_permissions
-from porchlight.services.invites import create_invite
+from porchlight.services.family.guardian_permissions import update_permissions
+from porchlight.services.family.invites import create_invite
 
 
 async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:

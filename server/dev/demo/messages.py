@@ -8,9 +8,9 @@ from dev.demo.pictures import MEADOW, draw_landscape, upload_picture
 from porchlight.clock import get_current_time
 from porchlight.permissions import Member
 from porchlight.schemas.messages import MessageCreate
-from porchlight.services.message_sending import store_message
-from porchlight.services.messages import mark_read
-from porchlight.services.threads import list_threads
+from porchlight.services.messaging.message_sending import store_message
+from porchlight.services.messaging.messages import mark_read
+from porchlight.services.messaging.threads import list_threads
 
 READ_DELAY = timedelta(minutes=2)
 

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.family import DemoFamily
 from porchlight.permissions import Member
-from porchlight.services.uploads import insert_file, store_content
+from porchlight.services.files.uploads import insert_file, store_content
 
 PHOTO_SIZE = (1200, 900)
 PAPER_SIZE = (827, 1169)

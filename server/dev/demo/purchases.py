@@ -6,7 +6,7 @@ from dev.demo.family import DemoFamily
 from dev.fakes import FAKE_PRICE
 from porchlight.gateways.receipts import PurchaseStatus, StorePlatform
 from porchlight.models.purchases import Purchase
-from porchlight.services.purchases import lock_store_transaction
+from porchlight.services.billing.purchases import lock_store_transaction
 
 
 async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:

@@ -18,7 +18,7 @@ from porchlight.schemas.schedule_requests import (
     SwapNight,
     SwapRequestCreate,
 )
-from porchlight.services import holiday_requests, packing_items, schedule_requests
+from porchlight.services.schedule import holiday_requests, packing_items, schedule_requests
 
 # (name, is_regular, is_packed)
 PACKING_ITEMS = (

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from porchlight.jobs.runner import Job, JobContext
-from porchlight.services.refunds import apply_refund_event
+from porchlight.services.billing.refunds import apply_refund_event
 
 
 async def run_refund_import(context: JobContext) -> None:

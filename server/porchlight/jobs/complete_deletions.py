@@ -9,9 +9,9 @@ from porchlight.clock import get_current_time
 from porchlight.jobs.runner import Job, JobContext
 from porchlight.models.family import Family
 from porchlight.models.privacy import DeletionRequest
-from porchlight.services.account_deletion import IS_RECEIVED, complete_request
-from porchlight.services.directory_deletions import retry_directory_deletions
-from porchlight.services.family_deletion import erase_family_if_due
+from porchlight.services.files.directory_deletions import retry_directory_deletions
+from porchlight.services.privacy.account_deletion import IS_RECEIVED, complete_request
+from porchlight.services.privacy.family_deletion import erase_family_if_due
 
 logger = structlog.get_logger()
 

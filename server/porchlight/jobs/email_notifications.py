@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from porchlight.jobs.runner import Job, JobContext
-from porchlight.services.notification_emails import email_unseen_notifications
+from porchlight.services.notifications.emails import email_unseen_notifications
 
 
 async def send_emails(context: JobContext) -> None:

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from porchlight.jobs.runner import Job, JobContext
-from porchlight.services.public_holidays import replace_cached_holidays
+from porchlight.services.calendar.public_holidays import replace_cached_holidays
 
 
 async def run_load(context: JobContext) -> None:

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 from porchlight.jobs.runner import Job, JobContext
-from porchlight.services.devices import purge_expired_tokens
-from porchlight.services.email_codes import purge_expired_codes
-from porchlight.services.rate_limits import purge_expired_counters
+from porchlight.services.accounts.devices import purge_expired_tokens
+from porchlight.services.accounts.email_codes import purge_expired_codes
+from porchlight.services.accounts.rate_limits import purge_expired_counters
 
 
 async def run_purge(context: JobContext) -> None:

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from porchlight.clock import get_current_time
 from porchlight.jobs.runner import Job, JobContext
 from porchlight.models.files import File
-from porchlight.services.uploads import delete_content
+from porchlight.services.files.uploads import delete_content
 
 BATCH_SIZE = 200
 PARTIAL_FILE_LIFETIME = timedelta(days=1)

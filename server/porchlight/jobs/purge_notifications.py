@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from porchlight.jobs.runner import Job, JobContext
-from porchlight.services.notifications import delete_expired_notifications
+from porchlight.services.notifications.inbox import delete_expired_notifications
 
 
 async def purge_notifications(context: JobContext) -> None:

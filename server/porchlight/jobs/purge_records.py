@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from porchlight.jobs.runner import Job, JobContext
-from porchlight.services.purge import purge_expired_records
+from porchlight.services.history.purge import purge_expired_records
 
 
 async def run_purge(context: JobContext) -> None:

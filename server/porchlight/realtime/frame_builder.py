@@ -2,7 +2,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from porchlight.permissions import Member
 from porchlight.schemas.frames import ChangeFrame, MessageFrame, ReadFrame, ServerFrame
-from porchlight.services.message_access import find_readable_message
+from porchlight.services.messaging.message_access import find_readable_message
 from porchlight.services.realtime_notices import ChangeNotice, FamilyNotice, MessageNotice
 
 

@@ -13,8 +13,8 @@ from porchlight.errors import MembershipRequiredError, UnauthenticatedError
 from porchlight.realtime.client import CloseCode, SocketClient
 from porchlight.realtime.frame_builder import build_frame
 from porchlight.schemas.frames import NotificationFrame
-from porchlight.services.auth_sessions import resolve_caller
-from porchlight.services.members import list_active_members
+from porchlight.services.accounts.auth_sessions import resolve_caller
+from porchlight.services.family.members import list_active_members
 from porchlight.services.realtime_notices import AlertNotice, FamilyNotice, Notice, RevocationNotice
 
 logger = structlog.get_logger()

@@ -27,10 +27,10 @@ from porchlight.schemas.frames import (
     PongFrame,
     ReadyFrame,
 )
-from porchlight.services.auth_sessions import decode_auth_session_id, resolve_caller
-from porchlight.services.message_access import require_readable_thread
-from porchlight.services.message_sending import send_message
-from porchlight.services.messages import mark_read
+from porchlight.services.accounts.auth_sessions import decode_auth_session_id, resolve_caller
+from porchlight.services.messaging.message_access import require_readable_thread
+from porchlight.services.messaging.message_sending import send_message
+from porchlight.services.messaging.messages import mark_read
 from porchlight.settings import Settings
 
 FrameT = TypeVar("FrameT")

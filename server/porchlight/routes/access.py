@@ -9,7 +9,7 @@ from fastapi.security.utils import get_authorization_scheme_param
 
 from porchlight.errors import InvalidInputError, MembershipRequiredError
 from porchlight.permissions import Area, Audience, Caller, Level, Member
-from porchlight.services.auth_sessions import decode_auth_session_id, resolve_caller
+from porchlight.services.accounts.auth_sessions import decode_auth_session_id, resolve_caller
 
 MAX_IDEMPOTENCY_KEY_LENGTH = 200
 

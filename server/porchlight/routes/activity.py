@@ -7,7 +7,7 @@ from porchlight.routes.access import CurrentMember
 from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
 from porchlight.schemas.activity import ActivityEntryRead, DeletedRecordRead, RestorableType
 from porchlight.schemas.base import Page
-from porchlight.services import activity, deleted_records
+from porchlight.services.history import activity, deleted_records
 
 router = APIRouter(tags=["activity"])
 

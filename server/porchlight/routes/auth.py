@@ -11,7 +11,7 @@ from porchlight.schemas.sign_in import (
     SignInRead,
     SignUp,
 )
-from porchlight.services import devices, email_codes, sign_in
+from porchlight.services.accounts import devices, email_codes, sign_in
 
 router = APIRouter(prefix="/auth", tags=["accounts"])
 

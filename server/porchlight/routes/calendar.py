@@ -6,7 +6,7 @@ from porchlight.routes.calendar_access import CalendarViewer
 from porchlight.routes.dependencies import ReadConnection
 from porchlight.schemas.calendar import CalendarRead
 from porchlight.schemas.fields import CalendarDate
-from porchlight.services import calendar
+from porchlight.services.calendar import date_range
 
 router = APIRouter(prefix="/calendar", tags=["calendar"])
 
@@ -18,4 +18,4 @@ async def get_calendar(
     member: CalendarViewer,
     connection: ReadConnection,
 ) -> CalendarRead:
-    return await calendar.get_calendar(connection, member, start_date=start_date, end_date=end_date)
+    return await date_range.get_calendar(connection, member, start_date=start_date, end_date=end_date)

@@ -7,7 +7,7 @@ from porchlight.routes.access import CurrentMember
 from porchlight.routes.calendar_access import CalendarViewer
 from porchlight.routes.dependencies import ReadConnection, WriteSession
 from porchlight.schemas.calendar import CalendarFeedCreated, CalendarFeedStatus
-from porchlight.services import calendar_feed_content, calendar_feeds
+from porchlight.services.calendar import feed_content, feeds
 
 router = APIRouter(prefix="/calendar-feed", tags=["calendar"])
 
@@ -34,21 +34,21 @@ logging.getLogger("uvicorn.access").addFilter(redact_feed_token)
 
 @router.get("")
 async def get_calendar_feed_status(member: CalendarViewer, connection: ReadConnection) -> CalendarFeedStatus:
-    return await calendar_feeds.get_feed_status(connection, member)
+    return await feeds.get_feed_status(connection, member)
 
 
 @router.post("", status_code=201)
 async def create_calendar_feed(member: CalendarViewer, session: WriteSession, request: Request) -> CalendarFeedCreated:
-    token = await calendar_feeds.issue_feed_token(session, member)
+    token = await feeds.issue_feed_token(session, member)
     return CalendarFeedCreated(url=str(request.url_for("render_calendar_feed", token=token)))
 
 
 @router.delete("", status_code=204)
 async def revoke_calendar_feed(member: CurrentMember, session: WriteSession) -> None:
-    await calendar_feeds.revoke_feed_token(session, member)
+    await feeds.revoke_feed_token(session, member)
 
 
 @router.get("/{token}.ics", response_class=IcsResponse)
 async def render_calendar_feed(token: str, connection: ReadConnection) -> IcsResponse:
-    content = await calendar_feed_content.render_feed(connection, token=token)
+    content = await feed_content.render_feed(connection, token=token)
     return IcsResponse(content, headers={"Cache-Control": "no-store", "X-Robots-Tag": "noindex"})

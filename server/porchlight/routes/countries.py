@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from porchlight.routes.access import CurrentCaller
 from porchlight.schemas.base import Page
 from porchlight.schemas.countries import CountryRead
-from porchlight.services import countries
+from porchlight.services.family import countries
 
 router = APIRouter(prefix="/countries", tags=["countries"])
 

@@ -4,7 +4,7 @@ from porchlight.routes.access import CurrentCaller
 from porchlight.routes.dependencies import AppDatabase, AppSettings, ReadConnection, WriteSession
 from porchlight.schemas.accounts import IdentityProof
 from porchlight.schemas.privacy import DeletionRequestRead
-from porchlight.services import account_deletion
+from porchlight.services.privacy import account_deletion
 
 router = APIRouter(prefix="/me/deletion-request", tags=["privacy"])
 

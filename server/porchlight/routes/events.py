@@ -8,7 +8,7 @@ from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
 from porchlight.schemas.events import EventCreate, EventPatch, EventRead, OccurrencePatch, OccurrenceRead
 from porchlight.schemas.fields import CalendarDate
-from porchlight.services import events, occurrence_exceptions
+from porchlight.services.calendar import events, occurrence_exceptions
 
 router = APIRouter(prefix="/events", tags=["events"])
 

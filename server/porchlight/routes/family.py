@@ -4,24 +4,25 @@ from porchlight.routes.access import CurrentCaller, CurrentMember, CurrentOwner
 from porchlight.routes.dependencies import AppDatabase, AppGateways, ReadConnection, WriteSession
 from porchlight.schemas.family import FamilyCreate, FamilyPatch, FamilyRead
 from porchlight.schemas.invites import JoinRequest
-from porchlight.services import departures, family, family_deletion, joining
+from porchlight.services.family import departures, details, joining
+from porchlight.services.privacy import family_deletion
 
 router = APIRouter(prefix="/family", tags=["family"])
 
 
 @router.post("", status_code=201)
 async def create_family(body: FamilyCreate, caller: CurrentCaller, session: WriteSession) -> FamilyRead:
-    return await family.create_family(session, user_id=caller.user_id, body=body)
+    return await details.create_family(session, user_id=caller.user_id, body=body)
 
 
 @router.get("")
 async def get_family(member: CurrentMember, connection: ReadConnection) -> FamilyRead:
-    return await family.get_family(connection, member)
+    return await details.get_family(connection, member)
 
 
 @router.patch("")
 async def update_family(body: FamilyPatch, member: CurrentOwner, session: WriteSession) -> FamilyRead:
-    return await family.update_family(session, member, body=body)
+    return await details.update_family(session, member, body=body)
 
 
 @router.delete("", status_code=204)

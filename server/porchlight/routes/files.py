@@ -8,7 +8,7 @@ from porchlight.routes.dependencies import AppDatabase, AppGateways, ReadConnect
 from porchlight.routes.responses import send_create_result
 from porchlight.routes.upload_form import UPLOAD_REQUEST_BODY, UploadForm
 from porchlight.schemas.files import FileRead, FileSize
-from porchlight.services import file_access, uploads
+from porchlight.services.files import file_access, uploads
 
 router = APIRouter(prefix="/files", tags=["files"])
 

@@ -9,7 +9,7 @@ from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
 from porchlight.schemas.holiday_requests import HolidayRequestCreate, HolidayRequestRead, SwapDraftList
 from porchlight.schemas.requests import WITHOUT_NOTE, RequestDecision
-from porchlight.services import holiday_requests
+from porchlight.services.schedule import holiday_requests
 
 router = APIRouter(prefix="/holiday-requests", tags=["requests"])
 

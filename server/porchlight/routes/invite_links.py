@@ -3,8 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Path
 from fastapi.responses import HTMLResponse
 
-from porchlight.services.invite_links import render_invite_page
-from porchlight.services.invites import CODE_ALPHABET, CODE_LENGTH
+from porchlight.services.family.invite_links import render_invite_page
+from porchlight.services.family.invites import CODE_ALPHABET, CODE_LENGTH
 
 PAGE_HEADERS = {
     "Cache-Control": "no-store",

@@ -6,7 +6,7 @@ from porchlight.routes.access import CurrentOwner
 from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
 from porchlight.schemas.base import Page
 from porchlight.schemas.invites import InviteCreate, InviteRead
-from porchlight.services import invites
+from porchlight.services.family import invites
 
 router = APIRouter(prefix="/invites", tags=["family"])
 

@@ -6,19 +6,19 @@ from porchlight.routes.access import CurrentCaller
 from porchlight.routes.dependencies import AppDatabase, AppSettings, PageParameters, ReadConnection, WriteSession
 from porchlight.schemas.accounts import AuthSessionRead, PasswordUpdate, UserPatch, UserRead
 from porchlight.schemas.base import Page
-from porchlight.services import accounts, credentials, devices
+from porchlight.services.accounts import credentials, devices, profile
 
 router = APIRouter(prefix="/me", tags=["accounts"])
 
 
 @router.get("")
 async def get_profile(caller: CurrentCaller, connection: ReadConnection) -> UserRead:
-    return await accounts.get_user(connection, user_id=caller.user_id)
+    return await profile.get_user(connection, user_id=caller.user_id)
 
 
 @router.patch("")
 async def update_profile(body: UserPatch, caller: CurrentCaller, session: WriteSession) -> UserRead:
-    return await accounts.update_user(session, caller, body=body)
+    return await profile.update_user(session, caller, body=body)
 
 
 @router.put("/password", status_code=204)

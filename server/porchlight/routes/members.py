@@ -6,7 +6,7 @@ from porchlight.permissions import Area, Level
 from porchlight.routes.access import CurrentOwner
 from porchlight.routes.dependencies import AppDatabase, AppGateways, WriteSession
 from porchlight.schemas.family import PermissionsRead
-from porchlight.services import departures, guardian_permissions
+from porchlight.services.family import departures, guardian_permissions
 
 router = APIRouter(prefix="/members", tags=["family"])
 

@@ -10,7 +10,7 @@ from porchlight.routes.dependencies import AppDatabase, AppGateways, PageParamet
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
 from porchlight.schemas.messages import MessageCreate, MessageRead, ThreadRead
-from porchlight.services import message_sending, messages, threads
+from porchlight.services.messaging import message_sending, messages, threads
 
 router = APIRouter(tags=["messages"])
 

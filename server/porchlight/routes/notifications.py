@@ -10,7 +10,7 @@ from porchlight.schemas.notifications import (
     PushTokenCreate,
     UnseenSummary,
 )
-from porchlight.services import notification_preferences, notifications
+from porchlight.services.notifications import inbox, preferences
 
 router = APIRouter(tags=["notifications"])
 
@@ -19,29 +19,29 @@ router = APIRouter(tags=["notifications"])
 async def list_notifications(
     member: CurrentMember, page: PageParameters, connection: ReadConnection
 ) -> Page[NotificationRead]:
-    return await notifications.list_notifications(connection, member, page=page)
+    return await inbox.list_notifications(connection, member, page=page)
 
 
 @router.get("/notifications/unseen")
 async def summarize_unseen_notifications(member: CurrentMember, connection: ReadConnection) -> UnseenSummary:
-    return await notifications.summarize_unseen(connection, member)
+    return await inbox.summarize_unseen(connection, member)
 
 
 @router.post("/notifications/mark-seen", status_code=204)
 async def mark_notifications_seen(body: NotificationsSeen, member: CurrentMember, session: WriteSession) -> None:
-    await notifications.mark_notifications_seen(session, member, body=body)
+    await inbox.mark_notifications_seen(session, member, body=body)
 
 
 @router.get("/me/notification-preferences")
 async def get_notification_preferences(caller: CurrentCaller, connection: ReadConnection) -> NotificationPreferences:
-    return await notification_preferences.get_preferences(connection, user_id=caller.user_id)
+    return await preferences.get_preferences(connection, user_id=caller.user_id)
 
 
 @router.put("/me/notification-preferences")
 async def replace_notification_preferences(
     body: NotificationPreferences, caller: CurrentCaller, session: WriteSession
 ) -> NotificationPreferences:
-    return await notification_preferences.replace_preferences(session, user_id=caller.user_id, preferences=body)
+    return await preferences.replace_preferences(session, user_id=caller.user_id, preferences=body)
 
 
 @router.post("/me/push-tokens", status_code=204)

@@ -7,7 +7,7 @@ from porchlight.routes.dependencies import PageParameters, ReadConnection, Write
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
 from porchlight.schemas.packing_items import PackingItemCreate, PackingItemPatch, PackingItemRead
-from porchlight.services import packing_items
+from porchlight.services.schedule import packing_items
 
 router = APIRouter(prefix="/packing-items", tags=["packing"])
 

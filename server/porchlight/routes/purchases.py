@@ -11,7 +11,7 @@ from porchlight.routes.dependencies import (
 )
 from porchlight.schemas.base import Page
 from porchlight.schemas.purchases import AppStoreNotification, PurchaseCreate, PurchaseRead
-from porchlight.services import purchases, refunds
+from porchlight.services.billing import purchases, refunds
 
 router = APIRouter(prefix="/purchases", tags=["purchases"])
 

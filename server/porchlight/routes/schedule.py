@@ -7,18 +7,18 @@ from porchlight.routes.dependencies import ReadConnection
 from porchlight.schemas.fields import MAX_DATE, MIN_DATE
 from porchlight.schemas.schedule import NightCountsList
 from porchlight.schemas.schedule_requests import ActivePatternList
-from porchlight.services import schedule_overview
+from porchlight.services.schedule import overview
 
 router = APIRouter(prefix="/schedule", tags=["schedule"])
 
 
 @router.get("/patterns")
 async def list_active_patterns(member: CalendarParent, connection: ReadConnection) -> ActivePatternList:
-    return await schedule_overview.list_active_patterns(connection, member)
+    return await overview.list_active_patterns(connection, member)
 
 
 @router.get("/night-counts")
 async def count_nights(
     year: Annotated[int, Query(ge=MIN_DATE.year, le=MAX_DATE.year)], member: CalendarViewer, connection: ReadConnection
 ) -> NightCountsList:
-    return await schedule_overview.count_nights(connection, member, year=year)
+    return await overview.count_nights(connection, member, year=year)

@@ -9,7 +9,7 @@ from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
 from porchlight.schemas.requests import WITHOUT_NOTE, RequestDecision
 from porchlight.schemas.schedule_requests import ScheduleRequestCreate, ScheduleRequestRead
-from porchlight.services import schedule_requests
+from porchlight.services.schedule import schedule_requests
 
 router = APIRouter(prefix="/schedule-requests", tags=["requests"])
 

@@ -12,7 +12,7 @@ from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect
 
 from porchlight.errors import FileTooLargeError, InvalidInputError
-from porchlight.services.uploads import MAX_FILE_BYTES, translate_storage_errors
+from porchlight.services.files.uploads import MAX_FILE_BYTES, translate_storage_errors
 
 MULTIPART_MEDIA_TYPE = "multipart/form-data"
 MAX_FIELD_COUNT = 8

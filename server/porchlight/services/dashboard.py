@@ -6,11 +6,11 @@ from porchlight.clock import get_current_date
 from porchlight.permissions import Area, Member
 from porchlight.schemas.dashboard import DashboardRead
 from porchlight.services import timeline
-from porchlight.services.calendar import get_calendar
+from porchlight.services.calendar.date_range import get_calendar
 from porchlight.services.expenses.balance import get_balance
+from porchlight.services.messaging.threads import count_unread_messages
 from porchlight.services.pagination import PageRequest
-from porchlight.services.pending_requests import list_pending_requests
-from porchlight.services.threads import count_unread_messages
+from porchlight.services.schedule.pending_requests import list_pending_requests
 
 UPCOMING_PERIOD = timedelta(days=7)
 LATEST_ENTRIES_PAGE = PageRequest(limit=3)

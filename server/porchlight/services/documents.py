@@ -10,7 +10,7 @@ from porchlight.schemas.base import Page
 from porchlight.schemas.documents import DocumentCreate, DocumentPatch, DocumentRead
 from porchlight.schemas.files import parse_file_id
 from porchlight.services import records
-from porchlight.services.file_attachments import UnknownFileError
+from porchlight.services.files.file_attachments import UnknownFileError
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import CreateResult
 

@@ -15,10 +15,10 @@ from porchlight.errors import ActionForbiddenError, ConflictError, NotFoundError
 from porchlight.models.audit import AuditAction
 from porchlight.models.record import Record
 from porchlight.permissions import Member
-from porchlight.services.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.child_references import require_added_children
 from porchlight.services.conflicts import expand_field_groups, reject_stale_write
-from porchlight.services.file_attachments import attach_files
+from porchlight.services.files.file_attachments import attach_files
+from porchlight.services.history.audit import append_audit_entry, compute_changes, describe_record
 
 RecordT = TypeVar("RecordT", bound=Record)
 SchemaT = TypeVar("SchemaT", bound=BaseModel)

@@ -39,7 +39,7 @@ from porchlight.permissions import Area, Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.search import SearchResultRead
 from porchlight.services.filters import VISIBLE_AREAS
-from porchlight.services.message_access import READABLE_MESSAGES_QUERY
+from porchlight.services.messaging.message_access import READABLE_MESSAGES_QUERY
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import RowQuery, select_records
 from porchlight.services.timeline import ENTRIES_QUERY

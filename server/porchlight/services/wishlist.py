@@ -13,8 +13,8 @@ from porchlight.permissions import Area, Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.wishlist import WishlistItemCreate, WishlistItemPatch, WishlistItemRead
 from porchlight.services import records
-from porchlight.services.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.filters import build_optional_condition
+from porchlight.services.history.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import CreateResult
 

@@ -9,7 +9,7 @@ from hypothesis import strategies as st
 from sqlalchemy import select
 
 from porchlight.models.calendar_feeds import CalendarFeed
-from porchlight.services.ics import fold_line
+from porchlight.services.calendar.ics import fold_line
 from tests.support.calendar import create_event
 from tests.support.records import create_record, get_error, patch_record
 

@@ -4,8 +4,8 @@ from uuid import uuid4
 import pytest
 
 from porchlight.models.family import Home
-from porchlight.services.holiday_events import create_holiday_event
-from porchlight.services.members import list_active_members
+from porchlight.services.calendar.holiday_events import create_holiday_event
+from porchlight.services.family.members import list_active_members
 from tests.support.calendar import SWIMMING, create_event, list_occurrence_values
 from tests.support.records import format_instant, generate_id, get_error, list_items, patch_record
 

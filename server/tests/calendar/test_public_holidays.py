@@ -2,7 +2,7 @@ import pytest
 
 from porchlight.jobs import load_public_holidays
 from porchlight.jobs.runner import run_job
-from porchlight.services.public_holiday_files import read_country_files
+from porchlight.services.calendar.public_holiday_files import read_country_files
 from tests.support.calendar import get_calendar
 from tests.support.records import list_items
 

@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 from hypothesis import example, given
 from hypothesis import strategies as st
 
-from porchlight.services.recurrence import DAY, WEEK, Timing, WeeklySeries
+from porchlight.services.calendar.recurrence import DAY, WEEK, Timing, WeeklySeries
 
 LONDON = ZoneInfo("Europe/London")
 

@@ -5,7 +5,7 @@ import pytest
 from porchlight.jobs import purge_notifications
 from porchlight.jobs.runner import run_job
 from porchlight.schemas.notifications import NotificationPreferences
-from porchlight.services.notification_preferences import is_in_quiet_hours
+from porchlight.services.notifications.preferences import is_in_quiet_hours
 from tests.support.clock import advance_clock
 from tests.support.expenses import create_expense
 from tests.support.messages import list_pushes, send_message

@@ -1,8 +1,8 @@
 import asyncio
 
 from porchlight.permissions import Role
-from porchlight.services.members import list_active_members
-from porchlight.services.message_access import select_readable_messages
+from porchlight.services.family.members import list_active_members
+from porchlight.services.messaging.message_access import select_readable_messages
 from tests.support.files import upload_file
 from tests.support.messages import (
     get_family_thread,

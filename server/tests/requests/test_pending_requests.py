@@ -2,8 +2,8 @@ from uuid import UUID
 
 import pytest
 
-from porchlight.services.members import list_active_members
-from porchlight.services.pending_requests import list_pending_requests
+from porchlight.services.family.members import list_active_members
+from porchlight.services.schedule.pending_requests import list_pending_requests
 from tests.support.requests import (
     agree_request,
     build_holiday_body,

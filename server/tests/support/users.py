@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from porchlight.models.accounts import User
 from porchlight.models.family import Family, GuardianPermission, Membership, MembershipStatus
 from porchlight.permissions import Role
-from porchlight.services.auth_sessions import issue_token
+from porchlight.services.accounts.auth_sessions import issue_token
 
 
 class ApiClient(AsyncClient):

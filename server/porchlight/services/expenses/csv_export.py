@@ -19,7 +19,7 @@ from porchlight.money import round_down
 from porchlight.permissions import Member
 from porchlight.services.expenses.balance import CHRONOLOGICAL_ORDER
 from porchlight.services.expenses.summary import IS_IN_DATE_RANGE
-from porchlight.services.members import IS_ACTIVE
+from porchlight.services.family.members import IS_ACTIVE
 
 COLUMN_TITLES = (
     "Date",

@@ -11,7 +11,7 @@ from porchlight.errors import ActionForbiddenError, InvalidInputError
 from porchlight.models.expenses import Expense
 from porchlight.models.family import Membership
 from porchlight.permissions import Member, Role
-from porchlight.services.members import list_active_members
+from porchlight.services.family.members import list_active_members
 
 
 def derive_party_values(members: Sequence[Member], *, payer_id: UUID) -> dict[str, Any] | None:

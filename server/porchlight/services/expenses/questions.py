@@ -11,8 +11,8 @@ from porchlight.models.expenses import Expense
 from porchlight.permissions import Member
 from porchlight.schemas.expenses import ExpenseRead, QuestionCreate, QuestionRead
 from porchlight.services import records
-from porchlight.services.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.expenses.queries import read_written_expense
+from porchlight.services.history.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.records import CreateResult
 
 

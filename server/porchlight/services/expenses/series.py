@@ -16,10 +16,10 @@ from porchlight.models.expenses import SPLIT_FIELDS, Expense, ExpenseSeries
 from porchlight.permissions import Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.expenses import ExpenseRead
-from porchlight.services.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.expenses.parties import derive_party_values
 from porchlight.services.expenses.queries import EXPENSES_QUERY
-from porchlight.services.members import list_active_members, lock_family
+from porchlight.services.family.members import list_active_members, lock_family
+from porchlight.services.history.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.pagination import PageRequest, Paginator
 
 # A series creates every month since its start, so the start's age bounds the size of that backlog.

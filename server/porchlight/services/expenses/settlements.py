@@ -16,7 +16,6 @@ from porchlight.schemas.base import Page
 from porchlight.schemas.expenses import ExpenseFilter, ExpenseStatus
 from porchlight.schemas.money import Balance
 from porchlight.schemas.settlements import MAX_SETTLEMENT_SIZE, SettlementCreate, SettlementPreview, SettlementRead
-from porchlight.services.audit import AuditSubject, append_audit_entry, compute_changes
 from porchlight.services.expenses.balance import (
     CHRONOLOGICAL_ORDER,
     EXPENSE_IDS,
@@ -24,7 +23,8 @@ from porchlight.services.expenses.balance import (
     compute_subset_balances,
 )
 from porchlight.services.expenses.queries import MATCHES_FILTER, build_filter_parameters
-from porchlight.services.members import lock_family
+from porchlight.services.family.members import lock_family
+from porchlight.services.history.audit import AuditSubject, append_audit_entry, compute_changes
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import CreateResult
 

@@ -16,7 +16,7 @@ from porchlight.services import records
 from porchlight.services.expenses.parties import resolve_party_values
 from porchlight.services.expenses.queries import read_written_expense
 from porchlight.services.expenses.series import start_series
-from porchlight.services.members import lock_family
+from porchlight.services.family.members import lock_family
 from porchlight.services.records import CreateResult
 
 

@@ -12,12 +12,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from porchlight.gateways.file_storage import FileStorage
 from porchlight.models.files import FILE_EXTENSIONS, FILE_URL_PREFIX, File
 from porchlight.permissions import Member
-from porchlight.services.accounts import get_user
+from porchlight.services.accounts.profile import get_user
 from porchlight.services.export.archive import Archive
 from porchlight.services.export.pages import write_pages
 from porchlight.services.export.tables import build_account_queries, build_family_queries, stream_rows
-from porchlight.services.family import get_family
-from porchlight.services.file_access import build_readable_file_condition
+from porchlight.services.family.details import get_family
+from porchlight.services.files.file_access import build_readable_file_condition
 from porchlight.services.records import RowQuery
 
 

@@ -14,11 +14,11 @@ from porchlight.permissions import Member
 from porchlight.schemas.events import OccurrenceRead
 from porchlight.schemas.family import FamilyRead
 from porchlight.schemas.schedule import HandoverRead
+from porchlight.services.calendar.occurrences import list_occurrences
+from porchlight.services.calendar.recurrence import DAY, Timing
 from porchlight.services.expenses.series import add_months
 from porchlight.services.export.tables import select_readable_records, stream_rows
-from porchlight.services.occurrences import list_occurrences
-from porchlight.services.recurrence import DAY, Timing
-from porchlight.services.schedule import resolve_schedule
+from porchlight.services.schedule.resolver import resolve_schedule
 
 
 class CalendarItem(NamedTuple):

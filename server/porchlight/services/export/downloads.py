@@ -10,11 +10,11 @@ from porchlight.gateways.file_storage import FileStorage
 from porchlight.models.files import File
 from porchlight.permissions import Caller, Member
 from porchlight.schemas.privacy import ExportFilesRead
+from porchlight.services.accounts.rate_limits import RateLimit, count_attempt
 from porchlight.services.export.archive import Archive
 from porchlight.services.export.builder import fill_archive
 from porchlight.services.export.stored import find_latest_storage_key
-from porchlight.services.file_access import build_readable_file_condition
-from porchlight.services.rate_limits import RateLimit, count_attempt
+from porchlight.services.files.file_access import build_readable_file_condition
 
 EXPORT_LIMIT = RateLimit("export", max_attempts=20)
 DRAIN_INTERVAL_SECONDS = 0.5

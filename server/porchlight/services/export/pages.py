@@ -23,7 +23,7 @@ from porchlight.services.expenses.balance import CHRONOLOGICAL_ORDER, get_balanc
 from porchlight.services.export.archive import Archive
 from porchlight.services.export.calendar_page import build_calendar_values
 from porchlight.services.export.tables import select_readable_records, stream_rows
-from porchlight.services.message_access import select_readable_messages
+from porchlight.services.messaging.message_access import select_readable_messages
 
 PAGE_TITLES = {
     Area.MESSAGES: "Messages",

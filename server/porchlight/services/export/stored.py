@@ -13,12 +13,12 @@ from porchlight.models.privacy import StoredExport
 from porchlight.permissions import Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.privacy import StoredExportRead
-from porchlight.services import privacy_mails
-from porchlight.services.accounts import get_user
+from porchlight.services.accounts.profile import get_user
 from porchlight.services.export.archive import Archive
+from porchlight.services.files.uploads import translate_storage_errors
 from porchlight.services.mail_queue import queue_mail
 from porchlight.services.pagination import PageRequest, Paginator
-from porchlight.services.uploads import translate_storage_errors
+from porchlight.services.privacy import mails
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -40,8 +40,8 @@ async def store_export(
     storage_key = f"{get_storage_prefix(member.user_id)}/{uuid4()}.zip"
     expires_at = get_current_time() + RETENTION_PERIOD
     email = (await get_user(session, user_id=member.user_id)).email
-    expiry_date = privacy_mails.format_date(expires_at, member.time_zone)
-    queue_mail(session, privacy_mails.build_departure_mail(email, is_removed=is_removed, expiry_date=expiry_date))
+    expiry_date = mails.format_date(expires_at, member.time_zone)
+    queue_mail(session, mails.build_departure_mail(email, is_removed=is_removed, expiry_date=expiry_date))
     await session.flush()
     with translate_storage_errors():
         size_bytes = await storage.save_chunks(storage_key, archive.iterate_chunks())

@@ -20,9 +20,10 @@ from porchlight.models.purchases import Purchase
 from porchlight.models.record import Record, get_record_models
 from porchlight.models.wishlist import WishlistItem
 from porchlight.permissions import Area, Audience, Member
-from porchlight.services import activity, notifications
-from porchlight.services.file_access import build_readable_file_condition
-from porchlight.services.message_access import select_readable_messages
+from porchlight.services.files.file_access import build_readable_file_condition
+from porchlight.services.history import activity
+from porchlight.services.messaging.message_access import select_readable_messages
+from porchlight.services.notifications import inbox
 from porchlight.services.records import RowQuery
 
 BATCH_SIZE = 200
@@ -54,9 +55,7 @@ def build_family_queries(member: Member) -> dict[str, RowQuery]:
     }
     entries = activity.ENTRIES_QUERY.params(activity.build_entry_parameters(member))
     queries[AuditEntry.__tablename__] = entries.order_by(AuditEntry.created_at)
-    queries[Notification.__tablename__] = notifications.NOTIFICATIONS_QUERY.params(
-        notifications.build_listing_parameters(member)
-    )
+    queries[Notification.__tablename__] = inbox.NOTIFICATIONS_QUERY.params(inbox.build_listing_parameters(member))
     queries[File.__tablename__] = select(
         File.id, File.uploaded_by, File.mime_type, File.size_bytes, File.width, File.height, File.created_at
     ).where(build_readable_file_condition(member))

@@ -1,0 +1,1 @@
+"""Signing in, credentials, devices and the profile."""

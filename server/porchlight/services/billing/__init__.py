@@ -1,0 +1,1 @@
+"""The unlock purchase and its refunds."""

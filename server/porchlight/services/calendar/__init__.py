@@ -1,0 +1,1 @@
+"""Events, their occurrences, public holidays and the ICS feed."""

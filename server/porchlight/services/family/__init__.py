@@ -1,0 +1,1 @@
+"""The family, its members, invites and departures."""

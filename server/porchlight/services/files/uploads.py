@@ -1,0 +1,133 @@
+"""Stores uploaded files."""
+
+import asyncio
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+import filetype
+import structlog
+from filetype.types.archive import Pdf
+from filetype.types.image import Heic, Jpeg, Png
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.clock import get_current_time
+from porchlight.database import Database
+from porchlight.errors import (
+    ApiError,
+    ConflictError,
+    FileTooLargeError,
+    MembershipRequiredError,
+    ServiceUnavailableError,
+    UnsupportedFileTypeError,
+)
+from porchlight.gateways.file_storage import FileStorage
+from porchlight.models.family import Membership
+from porchlight.models.files import File, MimeType
+from porchlight.permissions import Member
+from porchlight.schemas.files import FileRead
+from porchlight.services.family.members import IS_ACTIVE
+from porchlight.services.files.file_attachments import UNATTACHED_FILE_LIFETIME
+from porchlight.services.files.heic import erase_heic_metadata
+from porchlight.services.files.images import PILLOW_FORMATS, sanitize_image
+from porchlight.services.records import CreateResult
+
+MAX_FILE_BYTES = 20 * 1024 * 1024
+SIGNATURE_BYTES = 512
+SIGNATURE_MATCHERS = (Jpeg(), Png(), Heic(), Pdf())
+
+logger = structlog.get_logger()
+
+
+async def upload_file(
+    database: Database, storage: FileStorage, member: Member, *, file_id: UUID, content: BinaryIO
+) -> CreateResult[FileRead]:
+    """The content is durable before the transaction starts, so no connection is held for decoding or disk I/O."""
+    file = await store_content(storage, member, file_id=file_id, content=content)
+    try:
+        async with database.begin() as session:
+            stored_file = await insert_file(session, member, file)
+    except ApiError:
+        # After any other error the transaction may have committed, so the content must remain.
+        await delete_content(storage, file)
+        raise
+    is_created = stored_file.storage_key == file.storage_key
+    if not is_created:
+        await delete_content(storage, file)
+    return CreateResult(FileRead.model_validate(stored_file), is_created)
+
+
+async def store_content(storage: FileStorage, member: Member, *, file_id: UUID, content: BinaryIO) -> File:
+    """Return a row that is not yet inserted. Its keys are random, so a replay never overwrites stored content."""
+    if measure_size(content) > MAX_FILE_BYTES:
+        raise FileTooLargeError(f"file exceeds {MAX_FILE_BYTES} bytes.")
+    now = get_current_time()
+    file = File(
+        id=file_id,
+        family_id=member.family_id,
+        uploaded_by=member.user_id,
+        mime_type=detect_mime_type(content),
+        storage_key=f"{member.family_id}/{uuid4()}",
+        created_at=now,
+        expires_at=now + UNATTACHED_FILE_LIFETIME,
+    )
+    with translate_storage_errors():
+        try:
+            if file.mime_type in PILLOW_FORMATS:
+                image = await sanitize_image(content, file.mime_type)
+                content, file.width, file.height = image.content, image.width, image.height
+                file.thumbnail_key = f"{file.storage_key}.thumbnail"
+                await storage.save(file.thumbnail_key, image.thumbnail)
+            elif file.mime_type is MimeType.HEIC:
+                await asyncio.to_thread(erase_heic_metadata, content)
+            await storage.save(file.storage_key, content)
+        except OSError:
+            await delete_content(storage, file)
+            raise
+    file.size_bytes = measure_size(content)
+    return file
+
+
+async def insert_file(session: AsyncSession, member: Member, file: File) -> File:
+    """Return the stored row, which for the uploader's replay of an id is the earlier one."""
+    membership_query = select(Membership.id).where(Membership.id == member.membership_id, IS_ACTIVE)
+    if await session.scalar(membership_query.with_for_update(read=True, key_share=True)) is None:
+        raise MembershipRequiredError("The caller's membership ended during the upload.")
+    values = {column.key: getattr(file, column.key) for column in File.__table__.columns}
+    await session.execute(insert(File).values(values).on_conflict_do_nothing())
+    stored_file = await session.get_one(File, file.id)
+    if (stored_file.family_id, stored_file.uploaded_by) != (member.family_id, member.user_id):
+        raise ConflictError("id_in_use", f"id {file.id} belongs to another uploader's file.")
+    return stored_file
+
+
+async def delete_content(storage: FileStorage, file: File) -> None:
+    await storage.delete(file.storage_key)
+    if file.thumbnail_key is not None:
+        await storage.delete(file.thumbnail_key)
+
+
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
+    """A full or unwritable disk is a 503, which the app retries."""
+    try:
+        yield
+    except OSError as error:
+        logger.exception("file_storage_failed")
+        raise ServiceUnavailableError("storage_unavailable", "The server could not write the file.") from error
+
+
+def measure_size(content: BinaryIO) -> int:
+    return content.seek(0, os.SEEK_END)
+
+
+def detect_mime_type(content: BinaryIO) -> MimeType:
+    content.seek(0)
+    file_type = filetype.match(content.read(SIGNATURE_BYTES), SIGNATURE_MATCHERS)
+    if file_type is None:
+        raise UnsupportedFileTypeError("The content of file is not PDF, JPEG, PNG or HEIC.")
+    return MimeType(file_type.mime)

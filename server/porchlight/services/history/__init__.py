@@ -1,0 +1,1 @@
+"""The change history, restoring deleted records, and purging them."""

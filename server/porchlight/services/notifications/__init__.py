@@ -1,0 +1,1 @@
+"""Notifications, derived from audit entries and messages."""

@@ -1,0 +1,1 @@
+"""Deletion of accounts and families."""
