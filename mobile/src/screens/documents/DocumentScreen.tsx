@@ -18,13 +18,13 @@ import { useChildNames } from '@/hooks/useChildNames'
 import { useLocalFile } from '@/hooks/useLocalFile'
 import { useMembers } from '@/hooks/useMembers'
 import type { ScreenProps } from '@/navigation/routes'
+import { HistoryButton } from '@/screens/history/HistoryButton'
 import { useServices } from '@/services/context'
 import type { Synced } from '@/sync/types'
 import { selectRecord } from '@/sync/useOverlaidList'
 import { buildFilename } from '@/utils/files'
 import { formatDateOfInstant } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
-import { HistoryButton } from '@/screens/history/HistoryButton'
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>) {
   const { t } = useTranslation()
