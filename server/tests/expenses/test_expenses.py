@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.expenses import create_expense, post_expense, settle_up
 from tests.support.files import upload_file
-from tests.support.records import format_instant, generate_id, get_error, list_items, patch_record
+from tests.support.records import UNKNOWN_ID, format_instant, generate_id, get_error, list_items, patch_record
 
 
 @pytest.mark.parametrize(
@@ -12,9 +12,9 @@ from tests.support.records import format_instant, generate_id, get_error, list_i
         ("currency", "ZZZ"),
         ("payerSharePct", 101),
         ("payerSharePct", 50.5),
-        ("payerId", generate_id()),
-        ("childIds", [generate_id()]),
-        ("receiptUrl", f"/files/{generate_id()}"),
+        ("payerId", UNKNOWN_ID),
+        ("childIds", [UNKNOWN_ID]),
+        ("receiptUrl", f"/files/{UNKNOWN_ID}"),
         ("date", "0001-01-01"),
     ],
 )

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.files import PDF_CONTENT, upload_file
-from tests.support.records import create_record, generate_id, get_error, patch_record
+from tests.support.records import UNKNOWN_ID, create_record, generate_id, get_error, patch_record
 
 
 async def get_statuses(client, url):
@@ -71,7 +71,7 @@ async def test_only_the_uploader_attaches_a_file(coparent_client, child, photo_u
     assert (response.status_code, list(response.json()["fields"])) == (422, ["photoUrls"])
 
 
-@pytest.mark.parametrize("url", ["https://example.com/a.jpg", "/files/../health", f"/files/{generate_id()}"])
+@pytest.mark.parametrize("url", ["https://example.com/a.jpg", "/files/../health", f"/files/{UNKNOWN_ID}"])
 async def test_url_that_names_no_file_is_invalid(owner_client, child, url):
     assert get_error(await post_entry(owner_client, child, url)) == (422, "invalid_input")
 

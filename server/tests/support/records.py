@@ -1,6 +1,8 @@
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
+UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
+
 
 def generate_id():
     return str(uuid4())
