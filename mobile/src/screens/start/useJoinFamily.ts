@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { changeFamily } from './changeFamily'
 import { ApiError, hasErrorCode } from '@/api/errors'
-import { invitesQuery } from '@/api/invites'
-import type { FamilyRead } from '@/api/schema'
+import type { FamilyRead, PageInviteRead } from '@/api/schema'
 import { useDialogs } from '@/components/Dialog'
 import { showErrorToast, showToast } from '@/components/Toast'
 import { FamilyContext } from '@/hooks/useFamily'
@@ -27,8 +26,9 @@ export function useJoinFamily(): (code: string) => Promise<void> {
   }
 
   async function offerReplacement({ name }: FamilyRead, code: string): Promise<void> {
-    const ownInvites = await account.queryClient.fetchQuery({ ...invitesQuery, staleTime: 0 })
-    if (ownInvites.some((invite) => invite.code === code)) {
+    // Not through the query cache, where a refresh of the family's scope would cancel the request.
+    const { data: latestInvites } = await account.api.get<PageInviteRead>('/invites', { params: { limit: 100 } })
+    if (latestInvites.items.some((invite) => invite.code === code)) {
       throw new ApiError(409, { code: 'own_invite', detail: "code belongs to the caller's own family" })
     }
     const isConfirmed = await confirmAction({
