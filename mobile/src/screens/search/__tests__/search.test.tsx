@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native'
+
+import { splitMatches } from '../splitMatches'
+import { fillField, pressButton, pressControl } from '@test/actions'
+import { renderApp, setOnline } from '@test/renderApp'
+import { addCoparent, addGuardian, createOwner, createRecord, listItems, type TestUser } from '@test/testApi'
+
+describe('the search screen', () => {
+  let owner: TestUser
+
+  beforeEach(async () => {
+    owner = await createOwner()
+    await createRecord(owner, '/contacts', { name: 'Zoë Müller', role: 'Piano teacher' })
+  })
+
+  async function openSearch(user: TestUser) {
+    const services = await renderApp({ signedInAs: user })
+    await pressButton('Search')
+    return services
+  }
+
+  it('finds a contact without its accents and opens it', async () => {
+    await openSearch(owner)
+
+    await fillField('Search your family', 'zoe')
+    await pressButton(/Müller/)
+
+    expect(await screen.findByRole('heading', { name: 'Zoë Müller' })).toBeOnTheScreen()
+  })
+
+  it('shows a whole message and opens its conversation', async () => {
+    const coparent = await addCoparent(owner)
+    const [thread] = await listItems(coparent, '/threads')
+    await createRecord(coparent, `/threads/${thread.id}/messages`, { text: `Recital ${'soon '.repeat(50)}tonight` })
+    await openSearch(owner)
+
+    await fillField('Search your family', 'recital')
+    await pressButton(/Message from Sam/)
+    await screen.findAllByText(/tonight$/)
+    await pressButton('Open conversation')
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen()
+  })
+
+  it('offers to search everything when the chosen area has no match', async () => {
+    await openSearch(owner)
+    await pressControl('radio', 'Expenses')
+    await fillField('Search your family', 'piano')
+
+    await pressButton('Search everything')
+
+    expect(await screen.findByRole('button', { name: /Müller/ })).toBeOnTheScreen()
+  })
+
+  it("covers only a guardian's areas", async () => {
+    await openSearch(await addGuardian(owner))
+    await screen.findByText('Type a word or two to search timeline and calendar.')
+
+    await fillField('Search your family', 'piano')
+
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen()
+  })
+
+  it('searches again once the phone is back online', async () => {
+    const services = await openSearch(owner)
+    await setOnline(services, false)
+    await fillField('Search your family', 'piano')
+    await screen.findByText("This didn't load")
+
+    await setOnline(services, true)
+
+    expect(await screen.findByRole('button', { name: /Müller/ })).toBeOnTheScreen()
+  })
+})
+
+it.each([
+  ['Zoë plays piano', 'PIANO zoe', ['Zoë', 'piano']],
+  ['Zoe\u0308 🎹 Zoe', 'zoë', ['Zoe\u0308', 'Zoe']],
+  ['a.b (c)', '(c .', ['.', '(c']],
+])('highlights the matches in %s', (text, query, expectedMatches) => {
+  const parts = splitMatches(text, query)
+
+  expect(parts.filter((part) => part.isMatch).map((part) => part.text)).toEqual(expectedMatches)
+  expect(parts.map((part) => part.text).join('')).toBe(text)
+})
