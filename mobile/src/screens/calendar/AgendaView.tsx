@@ -36,7 +36,8 @@ export function AgendaView({ selectedDate, childId, onSelectDate, onAddEvent }: 
       keyExtractor={(day) => day.date}
       renderItem={({ item }) => (
         <View style={styles.day}>
-          <DaySection day={item} />
+          {/* The handover rows already say where the children are. */}
+          <DaySection day={{ ...item, nights: [] }} />
         </View>
       )}
       ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AgendaView } from './AgendaView'
 import { MonthView } from './month/MonthView'
@@ -24,6 +24,7 @@ import type { TabParamList } from '@/navigation/routes'
 import type { DateString } from '@/utils/dates'
 import { formatDate } from '@/utils/formatDates'
 
+const NARROW_SCREEN_WIDTH = 360
 const VIEW_COMPONENTS = { month: MonthView, agenda: AgendaView }
 const VIEW_NAMES = ['month', 'agenda'] as const
 
@@ -97,13 +98,15 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
 }
 
 function MonthTitle({ date }: { date: DateString }) {
+  // The smaller size keeps "September" and the year on one line beside the buttons.
+  const variant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'heading' : 'title'
   return (
-    <>
+    <Text variant={variant} maxFontSizeMultiplier={1.3}>
       {formatDate(date, 'month')}{' '}
-      <Text variant="title" color="textTertiary" maxFontSizeMultiplier={1.3}>
+      <Text variant={variant} color="textTertiary" maxFontSizeMultiplier={1.3}>
         {date.slice(0, 4)}
       </Text>
-    </>
+    </Text>
   )
 }
 

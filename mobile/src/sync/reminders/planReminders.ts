@@ -21,6 +21,12 @@ export interface ReminderSource {
   family: Pick<FamilyRead, 'children' | 'homeALabel' | 'homeBLabel'>
 }
 
+interface PlanOptions {
+  family: ReminderSource['family']
+  leadMinutes: number
+  showsDetails: boolean
+}
+
 function formatChildNames({ children }: ReminderSource['family'], childIds: string[]): string {
   return joinNames(children.filter((child) => childIds.includes(child.id)).map((child) => child.name))
 }
@@ -30,21 +36,20 @@ function formatStart(start: Date, trigger: Date): string {
   return t(isSameDay(start, trigger) ? 'reminders.todayAt' : 'reminders.tomorrowAt', { time: formatTime(start) })
 }
 
-function planHandoverReminder(handover: HandoverRead, family: ReminderSource['family'], leadMinutes: number): Reminder {
+function planHandoverReminder(handover: HandoverRead, { family, leadMinutes, showsDetails }: PlanOptions): Reminder {
   const start = new Date(handover.handoverAt)
   const trigger = subMinutes(start, leadMinutes)
+  const details = showsDetails ? [formatChildNames(family, handover.childIds), handover.location] : []
   return {
     triggerTime: trigger.getTime(),
-    title: t('calendar.handoverTo', { home: family[`home${handover.toHome}Label`] }),
-    body: joinDetails(formatStart(start, trigger), formatChildNames(family, handover.childIds), handover.location),
+    title: showsDetails
+      ? t('calendar.handoverTo', { home: family[`home${handover.toHome}Label`] })
+      : t('reminders.neutralHandover'),
+    body: joinDetails(formatStart(start, trigger), ...details),
   }
 }
 
-function planEventReminder(
-  occurrence: OccurrenceRead,
-  family: ReminderSource['family'],
-  leadMinutes: number
-): Reminder {
+function planEventReminder(occurrence: OccurrenceRead, { family, leadMinutes, showsDetails }: PlanOptions): Reminder {
   const start = new Date(getStartTime(occurrence))
   const trigger = occurrence.allDay
     ? setHours(subDays(start, 1), ALL_DAY_REMINDER_HOUR)
@@ -52,21 +57,23 @@ function planEventReminder(
   const startText = occurrence.allDay ? t('dates.tomorrow') : formatStart(start, trigger)
   return {
     triggerTime: trigger.getTime(),
-    title: occurrence.title,
-    body: joinDetails(startText, formatChildNames(family, occurrence.childIds)),
-    target: { recordType: 'event', recordId: occurrence.eventId, action: 'created' },
+    title: showsDetails ? occurrence.title : t('reminders.neutralEvent'),
+    body: joinDetails(startText, showsDetails && formatChildNames(family, occurrence.childIds)),
+    target: { recordType: 'event', recordId: occurrence.eventId, action: 'updated' },
   }
 }
 
 /** Returns the earliest reminders after `now`, in order. */
 export function planReminders(
   { calendar, family }: ReminderSource,
-  { handovers, events }: ReminderSettings,
+  settings: ReminderSettings,
   now: number
 ): Reminder[] {
+  const { handovers, events, showsDetails } = settings
+  const getOptions = (leadMinutes: number) => ({ family, leadMinutes, showsDetails })
   return [
-    ...(handovers === null ? [] : calendar.handovers.map((item) => planHandoverReminder(item, family, handovers))),
-    ...(events === null ? [] : calendar.occurrences.map((item) => planEventReminder(item, family, events))),
+    ...(handovers === null ? [] : calendar.handovers.map((item) => planHandoverReminder(item, getOptions(handovers)))),
+    ...(events === null ? [] : calendar.occurrences.map((item) => planEventReminder(item, getOptions(events)))),
   ]
     .filter((reminder) => reminder.triggerTime > now)
     .sort((first, second) => first.triggerTime - second.triggerTime)

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
 import { buildTiming, getDate, goToDate, monday } from './calendarActions'
+import { saveReminderSettings } from '@/sync/reminders/reminderSettings'
 import { refreshReminders } from '@/sync/reminders/scheduleReminders'
 import { getToday } from '@/utils/dates'
 import { openTab, pickDate, pressButton } from '@test/actions'
@@ -70,18 +71,25 @@ it('clears the reminders when the calendar is hidden from a guardian', async () 
 describe('the background refresh', () => {
   const runRefresh = () => refreshReminders(services, owner.api, owner.userId)
 
-  it('schedules a handover an hour ahead', async () => {
+  it.each([
+    [false, { title: 'A handover is coming up', body: 'Today at 17:30' }],
+    [true, { title: 'Handover to Harbour View', body: 'Today at 17:30 · Mia' }],
+  ])('schedules a handover an hour ahead when showsDetails is %s', async (showsDetails, expectedText) => {
     const child = await createRecord(owner, '/children', { name: 'Mia' })
     await createPattern(owner, [child.id], 'ABBBBBB', monday)
+    await saveReminderSettings(services.keyValueStorage, { handovers: 60, events: 30, showsDetails })
 
     await runRefresh()
 
-    const expectedReminder = {
-      title: 'Handover to Harbour View',
-      body: 'Today at 17:30 · Mia',
-      triggerTime: getTime('16:30', getDate(1)),
-    }
-    expect(services.reminders.scheduled[0]).toEqual(expectedReminder)
+    expect(services.reminders.scheduled[0]).toEqual({ ...expectedText, triggerTime: getTime('16:30', getDate(1)) })
+  })
+
+  it("keeps an event's title off the lock screen by default", async () => {
+    await createEvent(owner, buildTiming(0))
+
+    await runRefresh()
+
+    expect(services.reminders.scheduled).toMatchObject([{ title: 'An event is coming up', body: 'Today at 16:00' }])
   })
 
   it('schedules an all-day event for the evening before', async () => {

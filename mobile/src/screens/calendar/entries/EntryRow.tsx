@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { DayEntry } from './dayEntries'
 import { getEntryTone } from './getEntryTone'
-import { formatTimeOnDate } from '../events/formatTiming'
+import { formatStartOnDate, formatTimeOnDate } from '../events/formatTiming'
 import { ListRow } from '@/components/ListRow'
 import { SyncChip } from '@/components/SyncChip'
 import { radii } from '@/constants/layout'
@@ -54,7 +54,7 @@ export function EntryRow({ entry, date, showsDate }: EntryRowProps) {
       title={title}
       subtitle={joinDetails(
         dateText,
-        formatTimeOnDate(entry.occurrence, date),
+        (showsDate ? formatStartOnDate : formatTimeOnDate)(entry.occurrence, date),
         formatChildNames(childIds),
         home !== 'none' && homes[home].label,
         !showsDate && repeat === 'weekly' && t('calendar.weekly')

@@ -13,8 +13,8 @@ import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { showErrorToast } from '@/components/Toast'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
-import type { Occurrence } from '@/sync/occurrenceOverlay'
 import { HistorySection } from '@/screens/history/HistorySection'
+import type { Occurrence } from '@/sync/occurrenceOverlay'
 
 export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetail'>) {
   const { t } = useTranslation()

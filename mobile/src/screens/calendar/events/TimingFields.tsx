@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -34,43 +33,40 @@ export function TimingFields({ form }: { form: UseFormReturn<EventFormInput, unk
     <>
       <SwitchField control={control} name="allDay" label={t('fields.allDay')} />
       <View style={styles.row}>
-        <Column isWide>
+        <View style={styles.column}>
           <DateField
             control={control}
             name="startDate"
             label={t(allDay ? 'fields.startDate' : 'fields.startAt')}
             onPick={moveEndDate}
           />
-        </Column>
+        </View>
         {!allDay && (
-          <Column>
+          <View style={styles.column}>
             <TimeField control={control} name="startTime" label={t('events.startTime')} onPick={moveEndTime} />
-          </Column>
+          </View>
         )}
       </View>
       <View style={styles.row}>
-        <Column isWide>
+        <View style={styles.column}>
           <DateField
             control={control}
             name="endDate"
             label={t(allDay ? 'fields.endDate' : 'fields.endAt')}
             onPick={() => void form.trigger('endTime')}
           />
-        </Column>
+        </View>
         {!allDay && (
-          <Column>
+          <View style={styles.column}>
             <TimeField control={control} name="endTime" label={t('events.endTime')} />
-          </Column>
+          </View>
         )}
       </View>
     </>
   )
 }
 
-function Column({ isWide, children }: PropsWithChildren<{ isWide?: boolean }>) {
-  return <View style={{ flex: isWide ? 4 : 3 }}>{children}</View>
-}
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { flex: 1 },
 })

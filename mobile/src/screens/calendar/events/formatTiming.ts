@@ -13,6 +13,11 @@ export function formatTimeOnDate(timing: EventTiming, date: DateString): string 
   return end ? t('calendar.untilTime', { time: end }) : t('calendar.allDay')
 }
 
+/** The start alone, if the event begins at a time on `date`. */
+export function formatStartOnDate(timing: EventTiming, date: DateString): string {
+  return !timing.allDay && getFirstDate(timing) === date ? formatTime(timing.startAt!) : formatTimeOnDate(timing, date)
+}
+
 export function formatEventDates(timing: EventTiming): string {
   const [firstDate, lastDate] = [getFirstDate(timing), getLastDate(timing)]
   return formatDateRange(firstDate, lastDate, firstDate === lastDate ? 'weekdayLong' : 'weekdayShort')

@@ -39,7 +39,7 @@ export function useDeleteEvent(): (occurrence: Occurrence) => Promise<void> {
     if (scope === 'series') return deleteWholeEvent(occurrence, t('events.deleteSeriesMessage'))
     await deleteOccurrence(occurrence)
     const undo = () => void restoreOccurrence(occurrence).catch(showErrorToast)
-    showToast(t('common.deleted', { label: occurrence.title }), { label: t('events.undo'), onPress: undo })
+    showToast(t('common.deleted', { label: occurrence.title }), { label: t('history.undo'), onPress: undo })
     return true
   }
 

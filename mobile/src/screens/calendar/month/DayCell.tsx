@@ -45,6 +45,8 @@ export function DayCell({
   const homes = listHomes(day).map((home) => appearances[home])
   const homeColor: ColorName = homes.length === 1 ? homes[0]!.tone : 'textPrimary'
   const color = isInMonth ? homeColor : 'textTertiary'
+  // The change of colour already shows a handover.
+  const dottedEntries = day.entries.filter((entry) => entry.kind !== 'handover').slice(0, MAX_DOT_COUNT)
   const label = [
     isToday && t('dates.today'),
     formatDate(day.date, 'weekdayLong'),
@@ -80,7 +82,7 @@ export function DayCell({
         </Text>
       </View>
       <View style={styles.dots}>
-        {day.entries.slice(0, MAX_DOT_COUNT).map((entry) => (
+        {dottedEntries.map((entry) => (
           <View key={entry.key} style={[styles.dot, { backgroundColor: colors[getEntryTone(entry)] }]} />
         ))}
       </View>
@@ -124,6 +126,6 @@ const styles = StyleSheet.create({
   dots: { height: 8, flexDirection: 'row', alignItems: 'center', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: radii.pill },
   initials: { fontFamily: fonts.extraBold, fontSize: 10, lineHeight: 12 },
-  holiday: { alignSelf: 'stretch', marginHorizontal: 2, paddingVertical: 1, borderRadius: 6 },
+  holiday: { alignSelf: 'stretch', marginTop: 'auto', marginHorizontal: 2, paddingVertical: 1, borderRadius: 6 },
   holidayName: { fontFamily: fonts.bold, lineHeight: 10 },
 })

@@ -2,13 +2,14 @@ import { t } from 'i18next'
 import { useEffect, useState } from 'react'
 
 import { useScheduleReminders } from './useScheduleReminders'
-import { Card } from '@/components/Card'
+import { Card, RowCard } from '@/components/Card'
 import { ChoiceChip } from '@/components/ChoiceChip'
 import { ChoiceGroup } from '@/components/form/ChoiceField'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { Section } from '@/components/Section'
+import { SwitchRow } from '@/components/SwitchRow'
 import { Text } from '@/components/Text'
 import { showErrorToast } from '@/components/Toast'
 import { PermissionCard } from '@/screens/notifications/PermissionCard'
@@ -61,6 +62,16 @@ export function ReminderSettingsScreen() {
               </Card>
             </Section>
           ))}
+        {settings && (
+          <RowCard>
+            <SwitchRow
+              title={t('reminders.showDetails')}
+              subtitle={t('reminders.showDetailsHint')}
+              value={settings.showsDetails}
+              onChange={(showsDetails) => changeSettings({ ...settings, showsDetails }).catch(showErrorToast)}
+            />
+          </RowCard>
+        )}
       </ScreenScrollView>
     </Screen>
   )
