@@ -33,7 +33,7 @@ export function TimingFields({ form }: { form: UseFormReturn<EventFormInput, unk
     <>
       <SwitchField control={control} name="allDay" label={t('fields.allDay')} />
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={styles.date}>
           <DateField
             control={control}
             name="startDate"
@@ -42,13 +42,13 @@ export function TimingFields({ form }: { form: UseFormReturn<EventFormInput, unk
           />
         </View>
         {!allDay && (
-          <View style={styles.column}>
+          <View style={styles.time}>
             <TimeField control={control} name="startTime" label={t('events.startTime')} onPick={moveEndTime} />
           </View>
         )}
       </View>
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={styles.date}>
           <DateField
             control={control}
             name="endDate"
@@ -57,7 +57,7 @@ export function TimingFields({ form }: { form: UseFormReturn<EventFormInput, unk
           />
         </View>
         {!allDay && (
-          <View style={styles.column}>
+          <View style={styles.time}>
             <TimeField control={control} name="endTime" label={t('events.endTime')} />
           </View>
         )}
@@ -68,5 +68,6 @@ export function TimingFields({ form }: { form: UseFormReturn<EventFormInput, unk
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1 },
+  date: { flex: 8 },
+  time: { flex: 7 },
 })
