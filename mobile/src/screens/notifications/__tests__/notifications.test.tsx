@@ -111,15 +111,15 @@ it('stores the settings', async () => {
   await pressButton('Notifications')
   await pressButton('Notification settings')
 
-  await fireEvent(await screen.findByRole('switch', { name: 'Expenses' }), 'valueChange', false)
-  await screen.findByRole('switch', { name: 'Expenses', checked: false })
-  await fireEvent(screen.getByRole('switch', { name: 'Quiet hours' }), 'valueChange', true)
+  await fireEvent(await screen.findByLabelText('Timeline updates'), 'valueChange', false)
+  await waitUntilSynced(services)
+  await fireEvent(screen.getByLabelText('Quiet hours'), 'valueChange', true)
   await pickDate('From', '20:15')
   await screen.findByText('20:15')
   await waitUntilSynced(services)
 
   expect((await owner.api.get('/me/notification-preferences')).data).toMatchObject({
-    mutedKinds: ['expenses'],
+    mutedKinds: ['timeline'],
     hasQuietHours: true,
     quietStart: '20:15:00',
   })
