@@ -52,6 +52,7 @@ export const history = {
     moved: '{{actor}} moved {{subject}} from {{from}} to {{to}}',
     requestSent: '{{actor}} sent {{subject}}',
     updateShared: '{{actor}} shared {{subject}}',
+    packingItemAdded: '{{actor}} added {{subject}} to the packing list',
     packed: '{{actor}} ticked {{subject}}',
     unpacked: '{{actor}} unticked {{subject}}',
     bought: '{{actor}} marked {{subject}} as bought',

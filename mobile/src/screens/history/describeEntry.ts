@@ -52,10 +52,13 @@ function describeSubject({ recordType, label, changes }: ActivityEntryRead): str
 }
 
 function findSpecificPhrase(entry: ActivityEntryRead, wording: Wording): Phrase | undefined {
-  const { action, recordType, recordId, changes } = entry
+  const { action, recordType, recordId, label, changes } = entry
   if (recordType === 'settlement') {
     const balances = (changes.balances?.to ?? []) as { amount: string; currency: string }[]
     return { key: action === 'created' ? 'settled' : 'reopened', details: balances.map(wording.formatBalance) }
+  }
+  if (recordType === 'packing_item' && action === 'created' && label) {
+    return { key: 'packingItemAdded', values: { subject: label } }
   }
   if (changes.responseNote) return { key: action, details: [quoteText(changes.responseNote.to)] }
   if (action !== 'updated') return undefined
@@ -70,7 +73,7 @@ function findSpecificPhrase(entry: ActivityEntryRead, wording: Wording): Phrase 
     case 'membership':
       return { key: 'levelsChanged', values: { member: wording.getObjectName(recordId) } }
     case 'packing_item':
-      return changes.packedAt && { key: changes.packedAt.to ? 'packed' : 'unpacked' }
+      return changes.packedAt && { key: changes.packedAt.to ? 'packed' : 'unpacked', details: [] }
     case 'wishlist_item':
       return changes.status && { key: changes.status.to === 'bought' ? 'bought' : 'wanted' }
   }

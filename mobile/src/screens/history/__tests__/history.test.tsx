@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { openTab, pressButton, waitUntilAbsent } from '@test/actions'
 import { renderApp, restartApp, setOnline, waitUntilSynced } from '@test/renderApp'
@@ -70,18 +70,18 @@ describe('undo', () => {
   async function deleteChild() {
     await pressButton('Delete profile')
     await pressButton('Delete')
-    await screen.findByText('Mia deleted')
+    await screen.findByText("Mia's profile deleted")
   }
 
   it('restores a record that the server has deleted', async () => {
-    const services = await openFromFamily(owner, /Mia/)
+    await openFromFamily(owner, /Mia/)
     await deleteChild()
-    await waitUntilSynced(services)
+    await waitFor(async () => expect(await listChildActions()).toContain('deleted'))
 
     await pressButton('Undo')
 
     expect(await screen.findByRole('button', { name: /Mia/ })).toBeOnTheScreen()
-    expect(await listChildActions()).toEqual(['restored', 'deleted', 'created'])
+    await waitFor(async () => expect(await listChildActions()).toEqual(['restored', 'deleted', 'created']))
   })
 
   it('works offline, and the delete never reaches the server', async () => {
