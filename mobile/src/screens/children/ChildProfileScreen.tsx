@@ -17,8 +17,8 @@ import { useConfirmedDelete } from '@/hooks/useConfirmedDelete'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
 import { ChildContacts } from '@/screens/contacts/ChildContacts'
-import { selectRecord } from '@/sync/useOverlaidList'
 import { HistorySection } from '@/screens/history/HistorySection'
+import { selectRecord } from '@/sync/useOverlaidList'
 
 export function ChildProfileScreen({ route, navigation }: ScreenProps<'ChildProfile'>) {
   const { childId } = route.params

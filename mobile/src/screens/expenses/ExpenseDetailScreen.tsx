@@ -23,10 +23,10 @@ import { spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useConfirmedDelete } from '@/hooks/useConfirmedDelete'
 import type { ScreenProps } from '@/navigation/routes'
+import { HistorySection } from '@/screens/history/HistorySection'
 import { formatDate } from '@/utils/formatDates'
 import { formatMoney } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
-import { HistorySection } from '@/screens/history/HistorySection'
 
 export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>) {
   const { t } = useTranslation()

@@ -15,9 +15,9 @@ import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
 import { usePermissions } from '@/hooks/usePermissions'
+import { HistoryButton } from '@/screens/history/HistoryButton'
 import { useAccount } from '@/sync/contexts'
 import type { Synced } from '@/sync/types'
-import { HistoryButton } from '@/screens/history/HistoryButton'
 
 interface EntryCardProps {
   entry: Synced<TimelineEntryRead>

@@ -16,13 +16,13 @@ import { BalanceTiles } from '@/screens/expenses/BalanceTiles'
 import { GuardianReviewCard } from '@/screens/familySettings/GuardianReviewCard'
 import { UnreadTile } from '@/screens/messages/UnreadTile'
 import { NotificationBell } from '@/screens/notifications/NotificationBell'
+import { FamilyDeletionNotice } from '@/screens/privacy/FamilyDeletionNotice'
 import { PendingRequestsCard } from '@/screens/requests/PendingRequestsCard'
 import { HandoverCard } from '@/screens/schedule/HandoverCard'
+import { SearchButton } from '@/screens/search/SearchButton'
 import { LatestUpdates } from '@/screens/timeline/LatestUpdates'
 import { useMembership } from '@/sync/contexts'
 import { formatDate } from '@/utils/formatDates'
-import { FamilyDeletionNotice } from '@/screens/privacy/FamilyDeletionNotice'
-import { SearchButton } from '@/screens/search/SearchButton'
 
 export function TodayScreen() {
   const { t } = useTranslation()

@@ -27,10 +27,10 @@ import { useFamily } from '@/hooks/useFamily'
 import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
+import { HistorySection } from '@/screens/history/HistorySection'
 import { useAccount } from '@/sync/contexts'
 import { selectRecord } from '@/sync/useOverlaidList'
 import { formatMoney } from '@/utils/money'
-import { HistorySection } from '@/screens/history/HistorySection'
 
 export function WishlistItemScreen({ route, navigation }: ScreenProps<'WishlistItem'>) {
   const { itemId } = route.params
