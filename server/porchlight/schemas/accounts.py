@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints, computed_field
 
 from porchlight.schemas.base import Schema, allow_omission
 from porchlight.schemas.fields import Name, Phone
@@ -28,6 +28,12 @@ class UserRead(Schema):
     phone: str | None
     has_password: bool
     created_at: datetime
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def auth_id(self) -> UUID:
+        """Equal to `id`, because this server is the only identity provider."""
+        return self.id
 
 
 class UserPatch(Schema):

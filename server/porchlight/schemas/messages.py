@@ -39,6 +39,7 @@ class MessageRead(Schema):
 
 class ThreadRead(Schema):
     id: UUID
+    family_id: UUID
     kind: ThreadKind
     member_ids: list[UUID]
     reader_ids: Annotated[list[UUID], Field(description="The members whose permissions let them read the thread now.")]

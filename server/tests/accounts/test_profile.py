@@ -17,3 +17,7 @@ async def test_empty_phone_removes_the_number(user_client):
 
 async def test_name_cannot_be_removed(user_client):
     assert get_error(await user_client.patch("/me", json={"displayName": None})) == (422, "invalid_input")
+
+
+async def test_auth_id_is_the_user_id(user_client):
+    assert (await user_client.get("/me")).json()["authId"] == user_client.user_id

@@ -143,3 +143,7 @@ async def test_readable_messages_query_follows_the_same_rules(
         ]
 
     assert texts == [["Family"], ["Family", "Pair"], ["Family", "Pair"], []]
+
+
+async def test_thread_names_its_family(owner_client, family_thread):
+    assert family_thread["familyId"] == owner_client.family_id

@@ -70,7 +70,7 @@ async def list_threads(executor: Executor, member: Member) -> Page[ThreadRead]:
     if missing_pairs:
         await create_threads(executor, family_id=member.family_id, pairs=missing_pairs)
         rows = await fetch_thread_rows(executor, member)
-    threads = [build_thread(row, members) for row in rows]
+    threads = [build_thread(row, members, family_id=member.family_id) for row in rows]
     return Page(items=[thread for thread in threads if thread.last_message or not thread.is_closed], next_cursor=None)
 
 
@@ -99,12 +99,13 @@ async def create_threads(executor: Executor, *, family_id: UUID, pairs: Iterable
     await executor.execute(insert(Thread).values(values).on_conflict_do_nothing())
 
 
-def build_thread(row: ThreadRow, members: Iterable[Member]) -> ThreadRead:
+def build_thread(row: ThreadRow, members: Iterable[Member], *, family_id: UUID) -> ThreadRead:
     participants = [
         member for member in members if row.kind is ThreadKind.FAMILY or member.user_id in row.pair_user_ids
     ]
     return ThreadRead(
         id=row.listed_thread_id,
+        family_id=family_id,
         kind=row.kind,
         member_ids=row.pair_user_ids or [member.user_id for member in participants],
         reader_ids=[member.user_id for member in participants if member.can_view(Area.MESSAGES)],
