@@ -2,8 +2,7 @@ from fastapi import APIRouter
 
 from porchlight.routes.access import CurrentCaller
 from porchlight.routes.dependencies import AppDatabase, AppSettings, ReadConnection, WriteSession
-from porchlight.schemas.accounts import IdentityProof
-from porchlight.schemas.privacy import DeletionRequestRead
+from porchlight.schemas.privacy import DeletionRequestCreate, DeletionRequestRead
 from porchlight.services.privacy import account_deletion
 
 router = APIRouter(prefix="/me/deletion-request", tags=["privacy"])
@@ -16,7 +15,11 @@ async def get_deletion_request(caller: CurrentCaller, connection: ReadConnection
 
 @router.post("", status_code=202)
 async def request_deletion(
-    body: IdentityProof, caller: CurrentCaller, session: WriteSession, database: AppDatabase, settings: AppSettings
+    body: DeletionRequestCreate,
+    caller: CurrentCaller,
+    session: WriteSession,
+    database: AppDatabase,
+    settings: AppSettings,
 ) -> DeletionRequestRead:
     return await account_deletion.request_deletion(session, database, settings, caller, proof=body)
 

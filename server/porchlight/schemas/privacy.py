@@ -1,10 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AliasChoices, Field
 
 from porchlight.models.privacy import DeletionStatus
+from porchlight.schemas.accounts import EnteredPassword, IdentityProof
 from porchlight.schemas.base import Schema
+
+
+class DeletionRequestCreate(IdentityProof):
+    """The body holds no new password, so `password` is accepted as a name for `currentPassword`."""
+
+    current_password: EnteredPassword | None = Field(
+        default=None, validation_alias=AliasChoices("currentPassword", "password")
+    )
 
 
 class DeletionRequestRead(Schema):

@@ -35,12 +35,13 @@ async def test_request_needs_proof_of_identity(owner_client, body, error):
     assert (await owner_client.get(PATH)).json() is None
 
 
-async def test_password_confirms_a_request(auth, owner_client):
+@pytest.mark.parametrize("field", ["currentPassword", "password"])
+async def test_password_confirms_a_request(auth, owner_client, field):
     await owner_client.put(
         "/me/password", json={"code": await auth.request_code(owner_client.email), "password": PASSWORD}
     )
 
-    response = await owner_client.post(PATH, json={"currentPassword": PASSWORD})
+    response = await owner_client.post(PATH, json={field: PASSWORD})
 
     assert (response.status_code, response.json()["status"]) == (202, "received")
 
