@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import email_validator
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -16,6 +17,9 @@ from porchlight.gateways import Gateways
 from porchlight.gateways.file_storage import DiskFileStorage
 from porchlight.gateways.push import InAppPushGateway
 from porchlight.jobs.runner import JobContext
+
+# The fake mailer delivers to any address, so those of the reserved .test domain are valid here.
+email_validator.TEST_ENVIRONMENT = True
 
 settings = DevSettings()
 database = Database(settings.database_url)
