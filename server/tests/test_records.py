@@ -61,6 +61,17 @@ async def test_earlier_edit_of_the_same_field_returns_the_current_value(owner_cl
     assert response.json()["currentValues"] == {"school": "Oakfield"}
 
 
+async def test_edit_in_another_family_never_causes_a_conflict(owner_client, other_family_client, child, child_path):
+    await create_record(other_family_client, "/contacts", id=child["id"], name="Dentist")
+    await patch_record(owner_client, child_path, notes="Naps at one")
+
+    response = await patch_record(
+        other_family_client, f"/contacts/{child['id']}", notes="Closed on Fridays", updatedAt=format_instant(hours=-1)
+    )
+
+    assert response.status_code == 200
+
+
 async def test_future_edit_time_does_not_block_later_edits(owner_client, coparent_client, child_path):
     await patch_record(owner_client, child_path, school="Oakfield", updatedAt=format_instant(days=365))
 

@@ -27,7 +27,11 @@ async def reject_stale_write(
     The error names a field group whole, because the app keeps or replaces its values together.
     """
     query = select(func.jsonb_object_keys(AuditEntry.changes), AuditEntry.edited_at).where(
-        AuditEntry.record_id == record.id, AuditEntry.edited_at > edited_at
+        # Clients choose ids, so an id is unique only among the stored rows of one record type.
+        AuditEntry.family_id == record.family_id,
+        AuditEntry.record_type == record.record_type,
+        AuditEntry.record_id == record.id,
+        AuditEntry.edited_at > edited_at,
     )
     later_edits = (await session.execute(query)).all()
     later_fields = {field for field, _ in later_edits}
