@@ -1,7 +1,14 @@
+import asyncio
+from uuid import UUID
+
 import pytest
 
+from porchlight.services.family.members import lock_family
+from tests.support.expenses import post_expense
 from tests.support.invites import create_invite, join_family
-from tests.support.records import create_record, get_error, list_items
+from tests.support.locks import wait_for_blocked_backend
+from tests.support.records import create_record, generate_id, get_error, list_items
+from tests.support.requests import build_holiday_body
 
 MEMBERSHIP_REQUIRED = (403, "membership_required")
 
@@ -51,3 +58,30 @@ async def test_rejoining_starts_a_new_membership_with_default_levels(users, owne
     assert family["membershipId"] != guardian_client.membership_id
     assert family["permissions"]["documents"] == "none"
     assert [member["status"] for member in family["members"]] == ["active", "active"]
+
+
+@pytest.fixture
+def send_during_removal(database, users, coparent_client):
+    """Ends the co-parent's membership while `request` waits for the family's lock."""
+
+    async def send_during_removal(request):
+        async with database.begin() as session:
+            await lock_family(session, family_id=UUID(coparent_client.family_id))
+            task = asyncio.create_task(request)
+            await wait_for_blocked_backend(database)
+            await users.end_membership(coparent_client)
+        return await task
+
+    return send_during_removal
+
+
+async def test_request_that_waited_for_the_removal_is_refused(coparent_client, child, send_during_removal):
+    request = coparent_client.post("/holiday-requests", json=build_holiday_body(child, id=generate_id()))
+
+    assert get_error(await send_during_removal(request)) == MEMBERSHIP_REQUIRED
+
+
+async def test_expense_that_waited_for_the_removal_is_refused(owner_client, coparent_client, send_during_removal):
+    request = post_expense(coparent_client, payerId=owner_client.user_id)
+
+    assert get_error(await send_during_removal(request)) == MEMBERSHIP_REQUIRED

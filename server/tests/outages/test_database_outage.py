@@ -1,19 +1,16 @@
 import asyncio
 
 import pytest
-from sqlalchemy import func, make_url, select, text
+from sqlalchemy import func, make_url, select
 
 from porchlight.application import create_app
 from porchlight.database import CONNECTION_TIMEOUTS, Database
 from porchlight.models.children import Child
-from tests.support.polling import TIMEOUT_SECONDS, wait_until
+from tests.support.locks import wait_for_blocked_backend
+from tests.support.polling import TIMEOUT_SECONDS
 from tests.support.records import generate_id, get_error, list_items
 from tests.support.tcp_proxy import TcpProxy
 from tests.support.users import ApiClient
-
-WAITING_BACKENDS_QUERY = text(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 @pytest.fixture
@@ -48,10 +45,10 @@ async def create_child(client):
 @pytest.fixture
 async def blocked_write(database, client, child):
     """Yields a request that waits for a row lock, and the process id of its backend."""
-    async with database.begin() as session, database.connect() as connection:
+    async with database.begin() as session:
         await session.get(Child, child["id"], with_for_update=True)
         request = asyncio.create_task(client.delete(f"/children/{child['id']}"))
-        yield request, await wait_until(lambda: connection.scalar(WAITING_BACKENDS_QUERY))
+        yield request, await wait_for_blocked_backend(database)
 
 
 @pytest.mark.parametrize("path", ["/children", "/health/ready"])

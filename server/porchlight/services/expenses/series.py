@@ -18,7 +18,7 @@ from porchlight.schemas.base import Page
 from porchlight.schemas.expenses import ExpenseRead
 from porchlight.services.expenses.parties import derive_party_values
 from porchlight.services.expenses.queries import EXPENSES_QUERY
-from porchlight.services.family.members import list_active_members, lock_family
+from porchlight.services.family.members import list_active_members, lock_family, lock_family_as_member
 from porchlight.services.history.audit import append_audit_entry, compute_changes, describe_record
 from porchlight.services.pagination import PageRequest, Paginator
 
@@ -66,7 +66,7 @@ async def start_series(session: AsyncSession, member: Member, *, first_expense: 
 
 
 async def stop_series(session: AsyncSession, member: Member, *, series_id: UUID) -> None:
-    await lock_family(session, family_id=member.family_id)
+    await lock_family_as_member(session, member)
     series = await session.get(ExpenseSeries, series_id)
     if series is None or series.family_id != member.family_id:
         raise NotFoundError(f"Expense series {series_id} does not exist.")

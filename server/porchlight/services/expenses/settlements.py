@@ -23,7 +23,7 @@ from porchlight.services.expenses.balance import (
     compute_subset_balances,
 )
 from porchlight.services.expenses.queries import MATCHES_FILTER, build_filter_parameters
-from porchlight.services.family.members import lock_family
+from porchlight.services.family.members import lock_family_as_member
 from porchlight.services.history.audit import AuditSubject, append_audit_entry, compute_changes
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import CreateResult
@@ -68,7 +68,7 @@ async def preview_settlement(
 async def create_settlement(
     session: AsyncSession, member: Member, *, body: SettlementCreate
 ) -> CreateResult[SettlementRead]:
-    await lock_family(session, family_id=member.family_id)
+    await lock_family_as_member(session, member)
     stored_settlement = await session.get(Settlement, body.id)
     if stored_settlement is not None:
         if (stored_settlement.family_id, stored_settlement.created_by) != (member.family_id, member.user_id):
@@ -98,7 +98,7 @@ async def create_settlement(
 
 
 async def undo_settlement(session: AsyncSession, member: Member, *, settlement_id: UUID) -> None:
-    await lock_family(session, family_id=member.family_id)
+    await lock_family_as_member(session, member)
     settlement = await session.get(Settlement, settlement_id)
     if settlement is None or settlement.family_id != member.family_id:
         raise NotFoundError(f"Settlement {settlement_id} does not exist.")

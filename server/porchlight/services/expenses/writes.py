@@ -16,12 +16,12 @@ from porchlight.services import records
 from porchlight.services.expenses.parties import resolve_party_values
 from porchlight.services.expenses.queries import read_written_expense
 from porchlight.services.expenses.series import start_series
-from porchlight.services.family.members import lock_family
+from porchlight.services.family.members import lock_family_as_member
 from porchlight.services.records import CreateResult
 
 
 async def create_expense(session: AsyncSession, member: Member, *, body: ExpenseCreate) -> CreateResult[ExpenseRead]:
-    await lock_family(session, family_id=member.family_id)
+    await lock_family_as_member(session, member)
     values = body.model_dump(exclude={"repeat"})
     # A replay must succeed even if the payer has since left.
     if await session.get(Expense, body.id) is None:
@@ -52,7 +52,7 @@ async def delete_expense(session: AsyncSession, member: Member, *, expense_id: U
 async def lock_unsettled_expense(
     session: AsyncSession, member: Member, *, expense_id: UUID, include_deleted: bool = False
 ) -> Expense:
-    await lock_family(session, family_id=member.family_id)
+    await lock_family_as_member(session, member)
     expense = await records.lock_editable_record(
         session, member, Expense, record_id=expense_id, include_deleted=include_deleted
     )

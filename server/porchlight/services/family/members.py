@@ -62,3 +62,11 @@ async def lock_family(session: AsyncSession, *, family_id: UUID) -> Family:
     if family is None:
         raise MembershipRequiredError(f"Family {family_id} does not exist.")
     return family
+
+
+async def lock_family_as_member(session: AsyncSession, member: Member) -> Family:
+    """Like `lock_family`. `member` was resolved before the lock, whose previous holder may have removed them."""
+    family = await lock_family(session, family_id=member.family_id)
+    if await session.scalar(select(Membership.id).where(Membership.id == member.membership_id, IS_ACTIVE)) is None:
+        raise MembershipRequiredError(f"Membership {member.membership_id} has ended.")
+    return family

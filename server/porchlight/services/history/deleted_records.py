@@ -14,7 +14,7 @@ from porchlight.permissions import Level, Member
 from porchlight.schemas.activity import DeletedRecordRead, RestorableType
 from porchlight.schemas.base import Page, Schema
 from porchlight.services import records
-from porchlight.services.family.members import lock_family
+from porchlight.services.family.members import lock_family_as_member
 from porchlight.services.filters import VISIBLE_AREAS
 from porchlight.services.history import activity
 from porchlight.services.history.audit import append_audit_entry, describe_record
@@ -86,7 +86,7 @@ async def restore_record(session: AsyncSession, member: Member, *, record_type: 
     model = RESTORABLE_MODELS[record_type]
     member.require_access(model.area, Level.EDIT)
     # A restored expense changes the balance, which a settlement compares under this lock.
-    await lock_family(session, family_id=member.family_id)
+    await lock_family_as_member(session, member)
     record = await records.lock_editable_record(session, member, model, record_id=record_id, include_deleted=True)
     if record.deleted_at is None:
         return

@@ -17,7 +17,7 @@ from porchlight.permissions import Audience, Member
 from porchlight.schemas.schedule_requests import SwapNight
 from porchlight.services import records
 from porchlight.services.calendar.holiday_events import create_holiday_event
-from porchlight.services.family.members import list_active_members, lock_family
+from porchlight.services.family.members import list_active_members, lock_family_as_member
 from porchlight.services.history.audit import announce_change, append_audit_entry, compute_changes, describe_record
 from porchlight.services.schedule.resolver import load_schedules
 from porchlight.services.schedule.rules import list_nights
@@ -25,7 +25,7 @@ from porchlight.services.schedule.rules import list_nights
 
 async def submit_request(session: AsyncSession, member: Member, *, values: Mapping[str, Any]) -> bool:
     """Store the request and return False for a replay. With no other parent to respond, it is approved at once."""
-    await lock_family(session, family_id=member.family_id)
+    await lock_family_as_member(session, member)
     request, is_created = await records.create_record(
         session, member, ParentRequest, values={**values, "requester_home": HOME_BY_ROLE[member.role]}
     )
