@@ -1,4 +1,4 @@
-"""Reports a lost or unreachable PostgreSQL as a retryable error, and drops the pooled connections that it closed."""
+"""Reports a PostgreSQL outage or deadlock as a retryable error, and drops the pooled connections that it closed."""
 
 from typing import Any
 
@@ -12,6 +12,7 @@ from porchlight.errors import ServiceUnavailableError
 
 # Connection exception, insufficient resources and operator intervention (which includes a shutdown).
 OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+DEADLOCK_SQLSTATE = "40P01"
 
 
 class DatabaseUnavailableError(ServiceUnavailableError):
@@ -55,6 +56,9 @@ def translate_outage(context: ExceptionContext) -> None:
     if not isinstance(error, Exception):
         return
     sqlstate = getattr(error, "sqlstate", None) or ""
+    if sqlstate == DEADLOCK_SQLSTATE:
+        # A family's deletion cascades to rows in an order that no concurrent write can follow.
+        raise ServiceUnavailableError("transaction_conflict", "PostgreSQL rolled the transaction back in a deadlock.")
     if context.is_disconnect or isinstance(error, OSError) or sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES):
         # SQLAlchemy documents this assignment as the way to invalidate the pool.
         context.is_disconnect = True  # type: ignore[misc]

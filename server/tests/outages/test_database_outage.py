@@ -1,10 +1,11 @@
 import asyncio
 
 import pytest
-from sqlalchemy import func, make_url, select
+from sqlalchemy import func, make_url, select, text
 
 from porchlight.application import create_app
 from porchlight.database import CONNECTION_TIMEOUTS, Database
+from porchlight.errors import ServiceUnavailableError
 from porchlight.models.children import Child
 from tests.support.locks import wait_for_blocked_backend
 from tests.support.polling import TIMEOUT_SECONDS
@@ -112,3 +113,9 @@ async def test_connections_dropped_under_load_lose_no_acknowledged_write(client,
 
     assert {response.status_code for response in responses} <= {201, 503}
     assert {response.json()["id"] for response in responses if response.status_code == 201} <= stored_ids
+
+
+async def test_deadlock_is_a_retryable_error(database):
+    with pytest.raises(ServiceUnavailableError, match="deadlock"):
+        async with database.begin() as session:
+            await session.execute(text("DO $$ BEGIN RAISE deadlock_detected; END $$"))
