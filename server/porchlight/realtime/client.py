@@ -21,6 +21,13 @@ class CloseCode(IntEnum):
     MEMBERSHIP_REQUIRED = 4403
 
 
+CLOSE_CODE_BY_STATUS = {401: CloseCode.UNAUTHENTICATED, 403: CloseCode.MEMBERSHIP_REQUIRED}
+
+
+def get_close_code(error: ApiError) -> CloseCode:
+    return CLOSE_CODE_BY_STATUS.get(error.status_code, CloseCode.TRY_AGAIN_LATER)
+
+
 def serialize_frame(frame: ServerFrame) -> str:
     return frame.model_dump_json(by_alias=True)
 
@@ -66,7 +73,7 @@ class SocketClient:
     def refuse(self, error: ApiError) -> None:
         """Report an UnauthenticatedError or MembershipRequiredError and close."""
         self.send(build_error_frame(error))
-        self.close(CloseCode(4000 + error.status_code))
+        self.close(get_close_code(error))
 
     def _start_writer(self) -> None:
         if self._writer is None:

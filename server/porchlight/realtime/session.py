@@ -14,7 +14,7 @@ from porchlight.database import Database
 from porchlight.errors import ApiError, InvalidInputError, MembershipRequiredError, UnauthenticatedError
 from porchlight.gateways.push import PushGateway
 from porchlight.permissions import Area, Level, Member
-from porchlight.realtime.client import CloseCode, SocketClient, build_error_frame, serialize_frame
+from porchlight.realtime.client import SocketClient, build_error_frame, get_close_code, serialize_frame
 from porchlight.realtime.hub import SocketHub
 from porchlight.schemas.base import RecordCreate
 from porchlight.schemas.frames import (
@@ -59,7 +59,7 @@ async def serve_socket(websocket: WebSocket, context: SocketContext) -> None:
             client = await authenticate(websocket, context)
         except ApiError as error:
             await websocket.send_text(serialize_frame(build_error_frame(error)))
-            await websocket.close(CloseCode(4000 + error.status_code))
+            await websocket.close(get_close_code(error))
             return
 
         with suppress(TimeoutError):

@@ -7,6 +7,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.settings import SERVER_DIRECTORY
+from porchlight.database_outages import DatabaseUnavailableError
 from porchlight.realtime.listener import APPLICATION_NAME
 from tests.support.messages import get_family_thread, get_pair_thread, list_texts, send_message
 from tests.support.records import create_record, generate_id, patch_record
@@ -49,6 +50,18 @@ async def test_user_without_a_family_is_refused(open_socket, users):
     await opened_socket.send("auth", token=(await users.create_user()).token)
 
     assert await opened_socket.wait_for_close_code() == 4403
+
+
+async def test_database_outage_during_authentication_asks_for_a_retry(monkeypatch, open_socket, live_app, owner_client):
+    def refuse_connection():
+        raise DatabaseUnavailableError
+
+    opened_socket = await open_socket()
+    monkeypatch.setattr(live_app.state.database, "connect", refuse_connection)
+
+    await opened_socket.send("auth", token=owner_client.token)
+
+    assert await opened_socket.wait_for_close_code() == 1013
 
 
 async def test_former_membership_id_is_refused(open_socket, owner_client):
