@@ -35,6 +35,36 @@ async def test_export_outlives_the_family(owner_client, coparent_client):
     assert PDF_CONTENT in (await download_export(coparent_client)).values()
 
 
+async def test_export_holds_the_timeline_of_a_child_that_the_owner_deleted(owner_client, coparent_client, child):
+    photo_url = await upload_file(coparent_client)
+    await create_record(coparent_client, "/timeline-entries", childId=child["id"], body="Swam", photoUrls=[photo_url])
+    await owner_client.delete(f"/children/{child['id']}")
+
+    await owner_client.delete(f"/members/{coparent_client.user_id}")
+
+    export = await download_export(coparent_client)
+    assert b"Swam" in export["timeline.html"]
+    assert f"{photo_url.removeprefix('/')}.jpg" in export
+
+
+async def test_export_holds_a_document_that_the_owner_deleted(owner_client, coparent_client):
+    file_url = await upload_file(coparent_client, PDF_CONTENT)
+    document = await create_record(coparent_client, "/documents", title="ID", fileUrl=file_url)
+    await owner_client.delete(f"/documents/{document['id']}")
+
+    await owner_client.delete(f"/members/{coparent_client.user_id}")
+
+    assert PDF_CONTENT in (await download_export(coparent_client)).values()
+
+
+async def test_export_restores_nothing_in_the_family(owner_client, coparent_client, child):
+    await owner_client.delete(f"/children/{child['id']}")
+
+    await owner_client.delete(f"/members/{coparent_client.user_id}")
+
+    assert await list_items(owner_client, "/children") == []
+
+
 async def test_export_stays_available_in_a_new_family(users, coparent_client, other_family_client, stored_export):
     await users.add_membership(coparent_client, other_family_client.family_id, "coparent")
 

@@ -13,8 +13,7 @@ from porchlight.models.audit import AuditAction
 from porchlight.models.family import Membership, MembershipStatus
 from porchlight.permissions import Member, Role
 from porchlight.services.expenses.series import stop_family_series
-from porchlight.services.export.archive import Archive
-from porchlight.services.export.builder import fill_archive
+from porchlight.services.export.departure_archive import build_departure_archive
 from porchlight.services.export.stored import store_export
 from porchlight.services.family.members import lock_family
 from porchlight.services.family.memberships import describe_membership, get_active_member, has_other_members
@@ -33,8 +32,7 @@ async def remove_member(
         case Role.GUARDIAN:
             await end_membership(session, member, actor_id=actor.user_id)
         case Role.COPARENT:
-            archive = Archive()
-            await fill_archive(archive, session, storage, user_id=user_id, member=member)
+            archive = await build_departure_archive(session, storage, member)
             await end_membership(session, member, actor_id=actor.user_id)
             await store_export(session, storage, member, archive, is_removed=user_id != actor.user_id)
         case Role.OWNER:
