@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.calendar import create_event, get_calendar, list_occurrence_values
-from tests.support.records import format_instant, generate_id, get_error, patch_record
+from tests.support.records import format_instant, generate_id, get_error, list_items, patch_record
 
 
 @pytest.fixture
@@ -104,6 +104,26 @@ async def test_edit_from_a_moved_occurrence_gives_the_series_its_day_and_time(ow
 
     expected_times = ["2027-03-03T17:00:00Z", "2027-03-10T17:00:00Z", "2027-03-17T17:00:00Z"]
     assert await list_occurrence_values(owner_client, "startAt") == expected_times
+
+
+async def test_earlier_series_edit_does_not_erase_a_later_override(owner_client, coparent_client, series_path):
+    await patch_record(owner_client, f"{series_path}/occurrences/2027-03-09", notes="Bring a towel")
+
+    response = await patch_record(
+        coparent_client, series_path, weekIndex=1, notes="Cap", updatedAt=format_instant(hours=-1)
+    )
+
+    assert get_error(response) == (409, "stale_write")
+    assert response.json()["currentValues"] == {"notes": "Bring a towel"}
+
+
+async def test_series_edit_that_only_removes_an_override_is_in_the_history(owner_client, coparent_client, series_path):
+    await patch_record(owner_client, f"{series_path}/occurrences/2027-03-09", notes="Bring a towel")
+
+    await patch_record(coparent_client, series_path, weekIndex=1, notes="Goggles")
+
+    latest_entry = (await list_items(owner_client, "/activity"))[0]
+    assert latest_entry["changes"]["notes"] == {"from": "Bring a towel", "to": "Goggles"}
 
 
 async def test_series_can_become_all_day_from_a_later_occurrence(owner_client, series_path):

@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -11,7 +12,12 @@ from porchlight.permissions import Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.events import EventCreate, EventPatch, EventRead
 from porchlight.services import records
-from porchlight.services.calendar.occurrence_exceptions import LockedOccurrence, build_series, load_occurrence
+from porchlight.services.calendar.occurrence_exceptions import (
+    LockedOccurrence,
+    build_series,
+    load_occurrence,
+    reset_overrides,
+)
 from porchlight.services.calendar.recurrence import WEEK, WeeklySeries, parse_timing
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import CreateResult
@@ -41,15 +47,19 @@ async def update_event(session: AsyncSession, member: Member, *, event_id: UUID,
     event = await records.lock_editable_record(session, member, Event, record_id=event_id)
     zone = ZoneInfo(member.time_zone)
     values = body.get_changed_values()
+    origin = None
     if body.week_index is not None and event.repeat is Repeat.WEEKLY:
         origin = await load_occurrence(session, event, build_series(event, zone), week_index=body.week_index)
         values |= shift_series(origin, values)
-        # An override would hide the edit on the very occurrence from which it was made.
-        origin.remove_overrides(values.keys())
+    edited_names = set(values)
     if (TIMING_FIELDS | REPEAT_FIELDS) & values.keys():
         values |= normalize_recurrence(EventRead.model_validate(event).model_dump() | values, zone)
     reject_holiday_changes(event, values)
     await records.update_record(session, member, event, values=values, edited_at=body.updated_at)
+    if origin is not None:
+        # An override would hide the edit on the very occurrence from which it was made.
+        origin = replace(origin, series=build_series(event, zone))
+        await reset_overrides(session, member, origin, names=edited_names, edited_at=body.updated_at)
     return EventRead.model_validate(event)
 
 

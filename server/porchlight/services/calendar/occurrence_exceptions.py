@@ -89,6 +89,18 @@ async def update_occurrence(
     return occurrence.read()
 
 
+async def reset_overrides(
+    session: AsyncSession, member: Member, occurrence: LockedOccurrence, *, names: set[str], edited_at: datetime
+) -> None:
+    """Make the attributes in `names` follow the series again. Like an edit, this can be stale and is audited."""
+    old_values = parse_overrides(occurrence.exception.overrides)
+    overridden_names = names & old_values.keys()
+    reject_stale_overrides(occurrence.exception, names=overridden_names, edited_at=edited_at)
+    occurrence.remove_overrides(overridden_names)
+    if changes := compute_changes(old_values, occurrence.read().model_dump(include=overridden_names)):
+        await save_exception(session, member, occurrence, changes=changes)
+
+
 async def set_occurrence_deleted(
     session: AsyncSession, member: Member, *, event_id: UUID, occurrence_date: date, is_deleted: bool
 ) -> None:
