@@ -34,7 +34,7 @@ class Settlement(Base):
     id: Mapped[PrimaryKey]
     family_id: Mapped[FamilyId]
     expense_ids: Mapped[list[UUID]]
-    # The net amounts that were settled, in the format of schemas.expenses.Balance.
+    # The net amounts that were settled, in the format of schemas.money.Balance.
     balances: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     created_by: Mapped[UserId]
     created_at: Mapped[CreationTime]

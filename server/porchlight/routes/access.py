@@ -60,5 +60,4 @@ class MemberAccess:
 
 
 CurrentMember = Annotated[Member, Depends(MemberAccess())]
-CurrentParent = Annotated[Member, Depends(MemberAccess(audience=Audience.PARENTS))]
 CurrentOwner = Annotated[Member, Depends(MemberAccess(audience=Audience.OWNER))]

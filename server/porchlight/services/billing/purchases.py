@@ -24,8 +24,9 @@ from porchlight.permissions import Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.purchases import PurchaseCreate, PurchaseRead
 from porchlight.services.accounts.rate_limits import RateLimit, limit_failures
+from porchlight.services.family.details import describe_family
 from porchlight.services.family.members import lock_family
-from porchlight.services.history.audit import AuditSubject, append_audit_entry, compute_changes
+from porchlight.services.history.audit import append_audit_entry, compute_changes
 from porchlight.services.pagination import PageRequest, Paginator
 
 # Each verification of an Android receipt uses the Google Play API quota that all families share.
@@ -99,5 +100,6 @@ async def set_family_unlocked(
     changes = compute_changes({"unlocked": family.unlocked}, {"unlocked": is_unlocked})
     family.unlocked = is_unlocked
     family.unlocked_at = get_current_time() if is_unlocked else None
-    subject = AuditSubject(family_id=family.id, record_type="family", record_id=family.id, label=family.name, area=None)
-    await append_audit_entry(session, subject, actor_id=actor_id, action=AuditAction.UPDATED, changes=changes)
+    await append_audit_entry(
+        session, describe_family(family), actor_id=actor_id, action=AuditAction.UPDATED, changes=changes
+    )

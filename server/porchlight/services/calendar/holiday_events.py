@@ -1,14 +1,13 @@
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from porchlight.models.children import Child
 from porchlight.models.events import Event, EventHome, Repeat
 from porchlight.models.family import Home
 from porchlight.permissions import Member
 from porchlight.services import records
+from porchlight.services.child_references import filter_current_child_ids
 
 MAX_TITLE_LENGTH = 200
 
@@ -28,9 +27,6 @@ async def create_holiday_event(
 
     Guardians see the event, so it holds none of the request's notes. Children deleted since the request are omitted.
     """
-    current_child_ids = set(
-        await session.scalars(select(Child.id).where(Child.family_id == member.family_id, Child.deleted_at.is_(None)))
-    )
     values = {
         "id": uuid4(),
         "title": f"Holiday: {destination}"[:MAX_TITLE_LENGTH] if destination else "Holiday",
@@ -38,7 +34,7 @@ async def create_holiday_event(
         "start_date": start_date,
         "end_date": end_date,
         "home": EventHome(home),
-        "child_ids": [child_id for child_id in child_ids if child_id in current_child_ids],
+        "child_ids": await filter_current_child_ids(session, family_id=member.family_id, child_ids=child_ids),
         "repeat": Repeat.NONE,
         "source_request_id": request_id,
     }

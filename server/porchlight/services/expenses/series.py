@@ -11,11 +11,11 @@ from porchlight.clock import get_current_date, get_current_time
 from porchlight.database import Database
 from porchlight.errors import ActionForbiddenError, InvalidInputError, NotFoundError
 from porchlight.models.audit import AuditAction
-from porchlight.models.children import Child
 from porchlight.models.expenses import SPLIT_FIELDS, Expense, ExpenseSeries
 from porchlight.permissions import Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.expenses import ExpenseRead
+from porchlight.services.child_references import filter_current_child_ids
 from porchlight.services.expenses.parties import derive_party_values
 from porchlight.services.expenses.queries import EXPENSES_QUERY
 from porchlight.services.family.members import list_active_members, lock_family, lock_family_as_member
@@ -133,11 +133,11 @@ async def copy_latest_expense(session: AsyncSession, series: ExpenseSeries, *, m
     party_values = derive_party_values(members, payer_id=source.payer_id)
     if party_values is None or party_values["paid_by_guardian"] != source.paid_by_guardian:
         return False
-    children_query = select(Child.id).where(Child.family_id == series.family_id, Child.deleted_at.is_(None))
-    current_child_ids = set(await session.scalars(children_query))
     values = {name: getattr(source, name) for name in COPIED_FIELDS} | party_values
     values["date"] = add_months(series.start_date, month_index)
-    values["child_ids"] = [child_id for child_id in source.child_ids if child_id in current_child_ids]
+    values["child_ids"] = await filter_current_child_ids(
+        session, family_id=series.family_id, child_ids=source.child_ids
+    )
     expense = Expense(
         **values,
         id=uuid4(),
