@@ -9,7 +9,9 @@ from porchlight.services.realtime_notices import ChangeNotice, FamilyNotice, Mes
 async def build_frame(connection: AsyncConnection, member: Member, notice: FamilyNotice) -> ServerFrame | None:
     """Return what `member` may learn of `notice`, by the same rules as a REST request."""
     if isinstance(notice, ChangeNotice):
-        return ChangeFrame(area=notice.area) if member.can_view(notice.area, notice.audience) else None
+        if member.can_view(notice.area, notice.audience):
+            return ChangeFrame(area=notice.area)
+        return ChangeFrame(area=None) if notice.affects_family else None
     message = await find_readable_message(connection, member, message_id=notice.message_id)
     if message is None:
         return None

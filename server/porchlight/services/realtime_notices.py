@@ -25,6 +25,8 @@ class ChangeNotice(Schema):
     family_id: UUID
     area: Area | None
     audience: Audience
+    # The change also alters GET /family, which members without access to `area` read too.
+    affects_family: bool = False
 
 
 class MessageNotice(Schema):

@@ -142,14 +142,22 @@ async def test_lowered_level_refuses_the_next_send(open_socket, users, editor_cl
     assert (frame["id"], frame["code"]) == (message_id, "action_forbidden")
 
 
-async def test_lost_area_stops_its_frames(open_socket, users, owner_client, editor_client, family_thread):
+async def test_lost_area_stops_its_frames(open_socket, users, owner_client, editor_client, family_thread, child):
     opened_socket = await open_socket(editor_client)
     await users.set_levels(editor_client, messages="none", children="none")
 
     await send_message(owner_client, family_thread)
-    await create_record(owner_client, "/children", name="Mia")
+    await patch_record(owner_client, f"/children/{child['id']}", school="Oakfield")
 
     assert await collect_frames(opened_socket, owner_client) == []
+
+
+async def test_guardian_without_profiles_is_told_that_the_childrens_names_changed(open_socket, users, owner_client):
+    opened_socket = await open_socket(await users.create_guardian(owner_client, children="none"))
+
+    await create_record(owner_client, "/children", name="Mia")
+
+    assert await opened_socket.receive() == FAMILY_CHANGE
 
 
 async def test_change_frame_names_the_area(open_socket, owner_client, guardian_client, child):

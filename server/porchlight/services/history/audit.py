@@ -60,6 +60,7 @@ async def append_audit_entry(
     edited_at: datetime | None = None,
 ) -> None:
     """Store the change, announce it and notify members. None of it has an effect unless `session` commits."""
+    changes = changes or {}
     session.add(
         AuditEntry(
             family_id=subject.family_id,
@@ -70,13 +71,14 @@ async def append_audit_entry(
             record_id=subject.record_id,
             action=action,
             label=subject.label,
-            changes=changes or {},
+            changes=changes,
             edited_at=edited_at,
         )
     )
-    await announce_change(session, subject)
-    notified_action = resolve_action(action, changes or {})
-    if kind := classify_change(subject.record_type, notified_action, changes or {}):
+    changes_child_names = subject.record_type == "child" and (action is not AuditAction.UPDATED or "name" in changes)
+    await announce_change(session, subject, affects_family=changes_child_names)
+    notified_action = resolve_action(action, changes)
+    if kind := classify_change(subject.record_type, notified_action, changes):
         notification = NotificationSubject(
             kind=kind,
             area=subject.area,
@@ -89,8 +91,11 @@ async def append_audit_entry(
         await notify_members(session, notification, family_id=subject.family_id, audience=subject.audience)
 
 
-async def announce_change(session: AsyncSession, subject: AuditSubject) -> None:
+async def announce_change(session: AsyncSession, subject: AuditSubject, *, affects_family: bool = False) -> None:
     """Make the apps of those who may see `subject` refetch its area, once `session` commits."""
     # A guardian's own levels are outside their history, but their app must apply them at once.
     audience = Audience.MEMBERS if subject.record_type == "membership" else subject.audience
-    await publish_notice(session, ChangeNotice(family_id=subject.family_id, area=subject.area, audience=audience))
+    notice = ChangeNotice(
+        family_id=subject.family_id, area=subject.area, audience=audience, affects_family=affects_family
+    )
+    await publish_notice(session, notice)
