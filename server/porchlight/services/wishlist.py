@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -14,7 +15,7 @@ from porchlight.schemas.base import Page
 from porchlight.schemas.wishlist import WishlistItemCreate, WishlistItemPatch, WishlistItemRead
 from porchlight.services import records
 from porchlight.services.filters import build_optional_condition
-from porchlight.services.history.audit import append_audit_entry, compute_changes, describe_record
+from porchlight.services.history.audit import announce_change, append_audit_entry, compute_changes, describe_record
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import CreateResult
 
@@ -85,6 +86,8 @@ async def mark_bought(
     if expense_id is not None:
         await require_expense(session, member, expense_id=expense_id)
         item.expense_id = expense_id
+        # Only readers of expenses see the link, and their apps refetch the wishlist with that area.
+        await announce_change(session, replace(describe_record(item), area=Area.EXPENSES))
     await set_buyer(session, member, item, buyer_id=member.user_id)
     return redact_item(item, member)
 

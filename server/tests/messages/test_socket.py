@@ -9,6 +9,7 @@ from sqlalchemy import text
 from dev.settings import SERVER_DIRECTORY
 from porchlight.database_outages import DatabaseUnavailableError
 from porchlight.realtime.listener import APPLICATION_NAME
+from tests.support.expenses import create_expense
 from tests.support.messages import get_family_thread, get_pair_thread, list_texts, send_message
 from tests.support.records import create_record, generate_id, patch_record
 
@@ -166,6 +167,19 @@ async def test_change_frame_names_the_area(open_socket, owner_client, guardian_c
     await patch_record(owner_client, f"/children/{child['id']}", school="Oakfield")
 
     assert await opened_socket.receive() == {"type": "change", "area": "children"}
+
+
+async def test_linking_an_expense_to_a_bought_wish_is_announced(open_socket, owner_client, coparent_client, child):
+    item = await create_record(owner_client, "/wishlist-items", childId=child["id"], title="Bike")
+    path = f"/wishlist-items/{item['id']}/mark-bought"
+    await owner_client.post(path)
+    expense = await create_expense(owner_client)
+    opened_socket = await open_socket(coparent_client)
+    await collect_frames(opened_socket, owner_client)
+
+    await owner_client.post(path, json={"expenseId": expense["id"]})
+
+    assert await collect_frames(opened_socket, owner_client) == [{"type": "change", "area": "expenses"}]
 
 
 async def test_guardian_is_told_of_their_own_permission_change(open_socket, owner_client, guardian_client):
