@@ -8,7 +8,7 @@ const LONG_NAMES = ['Alexandria Featherstonehaugh-Cholmondley', 'Maximiliana Wol
 
 test('expenses of the demo family', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
-  await findText(page, 'Sam owes Alex').scrollIntoViewIfNeeded()
+  await findButton(page, /^Sam owes Alex/).scrollIntoViewIfNeeded()
   await captureScreen(page, 'today-balance')
   await openTab(page, 'Expenses')
   await findText(page, 'Settle up').waitFor()

@@ -7,6 +7,7 @@ import { applySettlementWrites, createExpenseOverlayRules } from './expenseOverl
 import { defineFullListQuery, definePagedQuery, defineQuery } from './queries'
 import type { BalanceList, ExpenseCategory, ExpenseCreate, ExpenseRead, ExpenseStatus } from './schema'
 import { useFamily } from '@/hooks/useFamily'
+import { usePagedList } from '@/hooks/usePagedList'
 import { useMembership } from '@/sync/contexts'
 import type { OverlayRules } from '@/sync/overlay'
 import type { RecordResource, RecordWriter } from '@/sync/recordWriter'
@@ -70,8 +71,8 @@ function compareNewestFirst(first: ExpenseRead, second: ExpenseRead): number {
 }
 
 /** Until the filter's own pages load, for example offline, the matches among the cached expenses stand in. */
-export function useExpenses(filter: ExpenseFilter): ListResult<ExpenseRead> & { fetchNextPage(): void } {
-  const query = useInfiniteQuery(defineExpensesQuery(filter))
+export function useExpenses(filter: ExpenseFilter): ListResult<ExpenseRead> & { loadMore(): void } {
+  const query = usePagedList(useInfiniteQuery(defineExpensesQuery(filter)))
   const unfilteredQuery = useInfiniteQuery(defineExpensesQuery(NO_FILTER))
   const source = { data: query.data ?? unfilteredQuery.data, error: query.error, refetch: query.refetch }
   const list = useOverlaidList(source, expenseResource.recordType, useOverlayRules())
@@ -89,7 +90,7 @@ export function useExpenses(filter: ExpenseFilter): ListResult<ExpenseRead> & { 
   return {
     ...list,
     data: query.data || expenses?.length ? expenses : undefined,
-    fetchNextPage: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()),
+    loadMore: query.loadMore,
   }
 }
 

@@ -5,6 +5,7 @@ import { t } from 'i18next'
 import type { ExpenseFilter } from './expenses'
 import { definePagedQuery, defineQuery } from './queries'
 import type { SettlementCreate, SettlementPreview, SettlementRead } from './schema'
+import { usePagedList } from '@/hooks/usePagedList'
 import { useMembership } from '@/sync/contexts'
 import type { OverlayRules } from '@/sync/overlay'
 import { useOverlaidList, type ListResult } from '@/sync/useOverlaidList'
@@ -33,14 +34,14 @@ const settlementOverlayRules: OverlayRules<SettlementRead> = {
   applyAction: (settlement, write) => ({ ...settlement, undoneBy: write.userId, undoneAt: write.queuedAt }),
 }
 
-export function useSettlements(): ListResult<SettlementRead> & { fetchNextPage(): void } {
-  const query = useInfiniteQuery(settlementsQuery)
+export function useSettlements(): ListResult<SettlementRead> & { loadMore(): void } {
+  const query = usePagedList(useInfiniteQuery(settlementsQuery))
   const list = useOverlaidList(query, SETTLEMENT_WRITE.recordType, settlementOverlayRules)
   return {
     ...list,
     data:
       list.data && [...list.data].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
-    fetchNextPage: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()),
+    loadMore: query.loadMore,
   }
 }
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 
 import { defineFullListQuery } from './queries'
-import type { WishlistItemCreate, WishlistItemRead } from './schema'
+import type { WishlistItemCreate, WishlistItemRead, WishlistPurchase, WishlistPurchaseUndo } from './schema'
 import { useMembership } from '@/sync/contexts'
 import { buildQueuedRecord, type OverlayRules } from '@/sync/overlay'
 import type { RecordResource, RecordWriter } from '@/sync/recordWriter'
@@ -46,24 +46,30 @@ export function useWishlistWriter(): RecordWriter<WishlistItemValues> {
 export function useWishlistStatusWriter() {
   const { queue } = useMembership()
 
-  function enqueueStatus(item: ItemReference, action: 'mark-bought' | 'mark-wanted', expenseId?: string) {
+  function enqueueStatus(
+    item: ItemReference,
+    action: 'mark-bought' | 'mark-wanted',
+    body: WishlistPurchase & WishlistPurchaseUndo
+  ) {
     return queue.enqueue({
       channel: 'record',
       scope: wishlistResource.scope,
       recordType: wishlistResource.recordType,
       recordId: item.id,
-      referencedIds: expenseId ? [expenseId] : [],
+      referencedIds: body.expenseId ? [body.expenseId] : [],
       label: item.title,
       action,
       method: 'POST',
       path: `${wishlistResource.path}/${item.id}/${action}`,
-      body: expenseId ? { expenseId } : {},
+      body,
     })
   }
 
   return {
     /** The buyer calls it again with `expenseId` to link an expense. */
-    markBought: (item: ItemReference, expenseId?: string) => enqueueStatus(item, 'mark-bought', expenseId),
-    markWanted: (item: ItemReference) => enqueueStatus(item, 'mark-wanted'),
+    markBought: (item: ItemReference, expenseId?: string) => enqueueStatus(item, 'mark-bought', { expenseId }),
+    /** The server refuses it if the buyer is someone other than `expectedBuyerId`. */
+    markWanted: (item: ItemReference, expectedBuyerId: string | null) =>
+      enqueueStatus(item, 'mark-wanted', { expectedBuyerId }),
   }
 }

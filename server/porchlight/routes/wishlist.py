@@ -9,7 +9,13 @@ from porchlight.routes.access import MemberAccess
 from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
-from porchlight.schemas.wishlist import WishlistItemCreate, WishlistItemPatch, WishlistItemRead, WishlistPurchase
+from porchlight.schemas.wishlist import (
+    WishlistItemCreate,
+    WishlistItemPatch,
+    WishlistItemRead,
+    WishlistPurchase,
+    WishlistPurchaseUndo,
+)
 from porchlight.services import wishlist
 
 router = APIRouter(prefix="/wishlist-items", tags=["wishlist"])
@@ -61,5 +67,8 @@ async def mark_wishlist_item_bought(
 
 
 @router.post("/{item_id}/mark-wanted")
-async def mark_wishlist_item_wanted(item_id: UUID, member: Editor, session: WriteSession) -> WishlistItemRead:
-    return await wishlist.mark_wanted(session, member, item_id=item_id)
+async def mark_wishlist_item_wanted(
+    item_id: UUID, member: Editor, session: WriteSession, body: WishlistPurchaseUndo | None = None
+) -> WishlistItemRead:
+    expected_buyer_id = body.expected_buyer_id if body else None
+    return await wishlist.mark_wanted(session, member, item_id=item_id, expected_buyer_id=expected_buyer_id)

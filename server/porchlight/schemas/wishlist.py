@@ -44,6 +44,10 @@ class WishlistPurchase(Schema):
     expense_id: UUID | None = None
 
 
+class WishlistPurchaseUndo(Schema):
+    expected_buyer_id: UUID | None = None
+
+
 class WishlistItemRead(RecordRead):
     child_id: UUID
     title: str

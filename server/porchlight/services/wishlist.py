@@ -79,10 +79,7 @@ async def mark_bought(
     """The buyer can call it again to link an expense."""
     item = await records.lock_record(session, member, WishlistItem, record_id=item_id)
     await require_visible_child(session, item)
-    if item.bought_by not in (None, member.user_id):
-        error = ConflictError("already_bought", f"Wishlist item {item_id} was bought by {item.bought_by}.")
-        error.current_values = {"boughtBy": item.bought_by}
-        raise error
+    reject_other_buyer(item, buyer_id=member.user_id)
     if expense_id is not None:
         await require_expense(session, member, expense_id=expense_id)
         item.expense_id = expense_id
@@ -92,15 +89,26 @@ async def mark_bought(
     return redact_item(item, member)
 
 
-async def mark_wanted(session: AsyncSession, member: Member, *, item_id: UUID) -> WishlistItemRead:
+async def mark_wanted(
+    session: AsyncSession, member: Member, *, item_id: UUID, expected_buyer_id: UUID | None
+) -> WishlistItemRead:
     """Undo `mark_bought`. A linked expense is unlinked, not deleted."""
     item = await records.lock_record(session, member, WishlistItem, record_id=item_id)
     await require_visible_child(session, item)
+    if expected_buyer_id is not None:
+        reject_other_buyer(item, buyer_id=expected_buyer_id)
     if not member.is_parent and item.bought_by not in (None, member.user_id):
         raise ActionForbiddenError(f"Only a parent or the buyer may mark wishlist item {item_id} as wanted.")
     item.expense_id = None
     await set_buyer(session, member, item, buyer_id=None)
     return redact_item(item, member)
+
+
+def reject_other_buyer(item: WishlistItem, *, buyer_id: UUID) -> None:
+    if item.bought_by not in (None, buyer_id):
+        error = ConflictError("already_bought", f"Wishlist item {item.id} was bought by {item.bought_by}.")
+        error.current_values = {"boughtBy": item.bought_by}
+        raise error
 
 
 async def set_buyer(session: AsyncSession, member: Member, item: WishlistItem, *, buyer_id: UUID | None) -> None:

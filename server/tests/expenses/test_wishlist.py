@@ -120,3 +120,11 @@ async def test_guardian_cannot_undo_anothers_purchase(owner_client, editor_clien
     await owner_client.post(f"{item_path}/mark-bought")
 
     assert get_error(await editor_client.post(f"{item_path}/mark-wanted")) == (403, "action_forbidden")
+
+
+async def test_undo_of_a_refused_purchase_keeps_the_first_buyer(owner_client, coparent_client, item_path):
+    await coparent_client.post(f"{item_path}/mark-bought")
+
+    response = await owner_client.post(f"{item_path}/mark-wanted", json={"expectedBuyerId": owner_client.user_id})
+
+    assert get_error(response) == (409, "already_bought")

@@ -28,7 +28,7 @@ export function ExpenseList({ query, emptyState, header, hasFloatingButton }: Ex
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
-      onEndReached={query.fetchNextPage}
+      onEndReached={query.loadMore}
       onRefresh={() => refresher.refreshScope('expenses')}
       hasFloatingButton={hasFloatingButton}
     />

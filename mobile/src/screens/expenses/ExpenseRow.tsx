@@ -40,19 +40,13 @@ export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expen
           <Text variant="rowTitle">{formatMoney(expense.amount, currency)}</Text>
         </View>
         <View style={styles.line}>
-          <Text variant="caption" style={styles.leading}>
-            {joinDetails(formatDate(expense.date, 'short'), payerText)}
-          </Text>
+          <Text variant="caption">{joinDetails(formatDate(expense.date, 'short'), payerText)}</Text>
           <Text variant="caption">
             {counterpartyId ? `${shareLabel} ${formatMoney(expense.owedAmount, currency)}` : t('expenses.notInBalance')}
           </Text>
-        </View>
-        <View style={styles.line}>
-          <View style={[styles.leading, styles.chips]}>
-            <ExpenseChips expense={expense} />
-          </View>
+          <ExpenseChips expense={expense} />
           {runningBalance && (
-            <Text variant="caption" color="primary">
+            <Text variant="caption" color="primary" style={styles.runningBalance}>
               {toHundredths(runningBalance.amount) === 0
                 ? t('expenses.balance.runningAllSquare')
                 : t('expenses.balance.running', getBalanceText(runningBalance))}
@@ -67,8 +61,14 @@ export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expen
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
   lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  leading: { flexGrow: 1, flexShrink: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  runningBalance: { marginLeft: 'auto' },
 })

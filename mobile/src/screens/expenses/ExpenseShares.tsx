@@ -14,8 +14,7 @@ import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { useFamily } from '@/hooks/useFamily'
 import { useMembers } from '@/hooks/useMembers'
-import { toDateString } from '@/utils/dates'
-import { formatDate } from '@/utils/formatDates'
+import { formatDateOfInstant } from '@/utils/formatDates'
 import { formatMoney, splitAmount, toHundredths, type Amount } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
 
@@ -61,7 +60,7 @@ export function ExpenseShares({ expense }: { expense: Expense }) {
             icon="check-circle"
             tone="success"
             title={t('expenses.settlement.settledOn', {
-              date: formatDate(toDateString(new Date(settledAt)), 'medium'),
+              date: formatDateOfInstant(settledAt, 'medium'),
             })}
             subtitle={t('expenses.settlement.viewHistory')}
             onPress={() => navigation.navigate('Settlements')}

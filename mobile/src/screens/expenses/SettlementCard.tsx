@@ -18,8 +18,7 @@ import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useAccount } from '@/sync/contexts'
 import type { Synced } from '@/sync/types'
-import { toDateString } from '@/utils/dates'
-import { formatDate, formatTime } from '@/utils/formatDates'
+import { formatDateOfInstant, formatTime } from '@/utils/formatDates'
 
 export function SettlementCard({ settlement }: { settlement: Synced<SettlementRead> }) {
   const { t } = useTranslation()
@@ -29,7 +28,7 @@ export function SettlementCard({ settlement }: { settlement: Synced<SettlementRe
   const payments = balances.map((balance) => t('expenses.settlement.paid', getBalanceText(balance)))
   const describeChange = (userId: string | null, instant: string) => ({
     name: getMemberName(userId),
-    time: `${formatDate(toDateString(new Date(instant)), 'short')}, ${formatTime(instant)}`,
+    time: `${formatDateOfInstant(instant, 'short')}, ${formatTime(instant)}`,
   })
 
   return (

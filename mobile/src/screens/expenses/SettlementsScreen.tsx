@@ -26,7 +26,7 @@ export function SettlementsScreen() {
         keyExtractor={(settlement) => settlement.id}
         renderItem={({ item }) => <SettlementCard settlement={item} />}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
-        onEndReached={query.fetchNextPage}
+        onEndReached={query.loadMore}
         onRefresh={query.refetch}
       />
     </Screen>

@@ -21,7 +21,8 @@ export function SplitFields({ control }: SplitFieldsProps) {
   const { userId } = useAccount()
   const { isParent } = usePermissions()
   const { activeMembers, getMemberName } = useMembers()
-  const [payerId, split] = useWatch({ control, name: ['payerId', 'split'] })
+  const [payerId, split, customShare] = useWatch({ control, name: ['payerId', 'split', 'customShare'] })
+  const isShareInvalid = getPayerSharePct({ payerId, split, customShare }, userId) === undefined
   const payerIds = [...new Set([userId, ...activeMembers.map((member) => member.userId), payerId])]
   const isPaidByGuardian = activeMembers.some((member) => member.userId === payerId && member.role === 'guardian')
 
@@ -53,7 +54,7 @@ export function SplitFields({ control }: SplitFieldsProps) {
           ]}
         />
       )}
-      {!isPaidByGuardian && split === 'custom' && (
+      {split === 'custom' && (!isPaidByGuardian || isShareInvalid) && (
         <TextField
           control={control}
           name="customShare"

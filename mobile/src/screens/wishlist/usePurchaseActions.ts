@@ -5,11 +5,13 @@ import { useWishlistStatusWriter, type WishlistItem } from '@/api/wishlist'
 import { useDialogs } from '@/components/Dialog'
 import { showErrorToast, showToast } from '@/components/Toast'
 import { usePermissions } from '@/hooks/usePermissions'
+import { useAccount } from '@/sync/contexts'
 
 /** Marks an item bought or wanted again, with the questions that go with each. Both report their own errors. */
 export function usePurchaseActions(item: WishlistItem): { buyItem(): void; undoPurchase(): void } {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { userId } = useAccount()
   const { canEdit } = usePermissions()
   const { confirmAction } = useDialogs()
   const { markBought, markWanted } = useWishlistStatusWriter()
@@ -27,7 +29,7 @@ export function usePurchaseActions(item: WishlistItem): { buyItem(): void; undoP
     if (isOfferAccepted) return navigation.navigate('ExpenseForm', { wishlistItem: item })
     showToast(t('wishlist.markedBought'), {
       label: t('wishlist.undo'),
-      onPress: () => void markWanted(item).catch(showErrorToast),
+      onPress: () => void markWanted(item, userId).catch(showErrorToast),
     })
   }
 
@@ -39,7 +41,7 @@ export function usePurchaseActions(item: WishlistItem): { buyItem(): void; undoP
         message: t('wishlist.unlinkMessage'),
         confirmLabel: t('wishlist.markWanted'),
       }))
-    if (isConfirmed) await markWanted(item)
+    if (isConfirmed) await markWanted(item, item.boughtBy)
   }
 
   return {
