@@ -32,14 +32,13 @@ from porchlight.models.contacts import Contact
 from porchlight.models.documents import Document
 from porchlight.models.events import Event
 from porchlight.models.expenses import Expense
-from porchlight.models.messages import Message, build_reader_parameters
+from porchlight.models.messages import IS_READABLE_THREAD, READABLE_SINCE, Message, Thread, build_reader_parameters
 from porchlight.models.search import SEARCH_TEXTS, SearchedModel, normalize_text
 from porchlight.models.timeline import TimelineEntry
 from porchlight.permissions import Area, Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.search import SearchResultRead
 from porchlight.services.filters import VISIBLE_AREAS
-from porchlight.services.messaging.message_access import READABLE_MESSAGES_QUERY
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import RowQuery, select_records
 from porchlight.services.timeline import ENTRIES_QUERY
@@ -99,10 +98,16 @@ def select_record_matches(model: type[Event | Document | Contact | Expense], **c
     )
 
 
+# With a join to threads, PostgreSQL assumes an average thread and reads all of a long one instead of using an index.
+SEARCHED_MESSAGES_QUERY = select(Message.__table__).where(
+    Message.sent_at
+    >= select(READABLE_SINCE).where(Thread.id == Message.thread_id, IS_READABLE_THREAD).scalar_subquery()
+)
+
 MATCHES = union_all(
     select_matches(
         Message,
-        READABLE_MESSAGES_QUERY,
+        SEARCHED_MESSAGES_QUERY,
         author_id=Message.sender_id,
         created_at=Message.sent_at,
         text=Message.text,
