@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays'
+import { addMonths } from 'date-fns/addMonths'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { format } from 'date-fns/format'
@@ -29,11 +30,11 @@ export function countDaysBetween(startDate: DateString, endDate: DateString): nu
   return differenceInCalendarDays(parseDate(endDate), parseDate(startDate))
 }
 
-/** In a common year, a birthday on 29 February falls on 1 March. */
+/** In a common year, a birthday on 29 February falls on 28 February, as in the calendar. */
 export function calculateAgeInMonths(birthDate: DateString, today: DateString): number {
   const birth = parseDate(birthDate)
   const monthCount = differenceInCalendarMonths(parseDate(today), birth)
-  return parseDate(today).getDate() < birth.getDate() ? monthCount - 1 : monthCount
+  return toDateString(addMonths(birth, monthCount)) > today ? monthCount - 1 : monthCount
 }
 
 /** A wall-clock time, `HH:mm`. */

@@ -29,8 +29,8 @@ it('counts whole days across daylight saving changes', () => {
 })
 
 it.each([
-  ['2027-02-28', 6],
-  ['2027-03-01', 7],
+  ['2027-02-27', 6],
+  ['2027-02-28', 7],
   ['2028-02-28', 7],
   ['2028-02-29', 8],
 ])('gives the age on %s of a child born on 29 February 2020', (today, expectedYears) => {
