@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 
 import { DELETION_REQUEST_PATH, deletionRequestQuery } from '@/api/privacy'
-import type { DeletionRequestRead, IdentityProof, UserRead } from '@/api/schema'
+import type { DeletionRequestRead, DeletionRequestCreate, UserRead } from '@/api/schema'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { useDialogs } from '@/components/Dialog'
@@ -22,7 +22,7 @@ export function AccountDeletionForm({ profile }: { profile: UserRead }) {
   const { confirmAction } = useDialogs()
   const form = useZodForm(deletionFormSchema, { proof: getIdentityProofDefault(profile) })
 
-  async function requestDeletion({ proof }: { proof: IdentityProof }): Promise<void> {
+  async function requestDeletion({ proof }: { proof: DeletionRequestCreate }): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('deletion.accountConfirmTitle'),
       message: t('deletion.accountConfirmMessage'),
