@@ -17,6 +17,7 @@ jest.mock('expo-localization', () => ({
   ],
   getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true, firstWeekday: 2 }],
 }))
+jest.mock('react-native/Libraries/Modal/Modal', () => ({ default: require('./FakeModal').FakeModal }))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -9,13 +9,15 @@ import { radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
 
 const ANIMATION_DURATION_MS = 200
+/** `onModalHide` fires before iOS has dismissed the view controller, and Android never fires `onDismiss`. */
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide'
 
 interface SheetProps {
   isVisible: boolean
   title: string
   /** The user tapped the backdrop or pressed Android's back button. */
   onClose(): void
-  /** The closing animation has ended. iOS cannot present another modal before that. */
+  /** The sheet has left the screen. iOS cannot present or dismiss another modal before that. */
   onHidden?(): void
 }
 
@@ -32,7 +34,7 @@ export function Sheet({ isVisible, title, onClose, onHidden, children }: PropsWi
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...{ [HIDDEN_EVENT]: () => onHidden?.() }}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={ANIMATION_DURATION_MS}
