@@ -25,6 +25,7 @@ export const common = {
   notFoundTitle: 'No longer here',
   retryInMinutes_one: "That's a few tries in a row. Please try again in a minute.",
   retryInMinutes_other: "That's a few tries in a row. Please try again in {{count}} minutes.",
+  toastWithAction: '{{message}}. {{action}} is at the bottom of the screen.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Everything you saved is safe.',
   crashAction: 'Back to the start',

@@ -8,6 +8,7 @@ import { useFileSharing } from './useFileSharing'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
+import { ToastHost } from '@/components/Toast'
 import { spacing } from '@/constants/layout'
 import { useBottomInset } from '@/hooks/useBottomInset'
 import { usePermissions } from '@/hooks/usePermissions'
@@ -89,6 +90,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
           </>
         )}
       </View>
+      <ToastHost />
     </Screen>
   )
 }
