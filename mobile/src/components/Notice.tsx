@@ -1,5 +1,4 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -7,6 +6,7 @@ import { Touchable } from './Touchable'
 import { getErrorMessage } from '@/api/errors'
 import type { Tone } from '@/constants/colors'
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useColors } from '@/hooks/useColors'
 
 interface NoticeProps {
@@ -38,9 +38,7 @@ export function Notice({ message, tone = 'warning', icon = 'info', onPress }: No
 /** Shows and announces the calm message for `error`. Without an error it renders nothing. */
 export function ErrorNotice({ error }: { error: unknown }) {
   const message = error ? getErrorMessage(error) : null
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+  useAnnouncement(message)
   return message ? <Notice message={message} icon="alert-circle" /> : null
 }
 

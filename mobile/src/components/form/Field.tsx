@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Text } from '../Text'
 import { radii, spacing } from '@/constants/layout'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useColors } from '@/hooks/useColors'
 
 /** The props of a field that edits a form value of type `Value`. */
@@ -22,6 +23,7 @@ interface FieldFrameProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldFrameProps>) {
+  useAnnouncement(error && `${label}: ${error}`)
   return (
     <View style={styles.field}>
       <Text variant="label" style={styles.text}>
