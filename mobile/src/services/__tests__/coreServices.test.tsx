@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import DateTimePicker from '@react-native-community/datetimepicker'
 import NetInfo from '@react-native-community/netinfo'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
@@ -9,11 +10,15 @@ import { DatePicker } from '../DatePicker'
 import { network } from '../network'
 import { secureStorage } from '../secureStorage'
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+)
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null))
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }))
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly',
   setItemAsync: jest.fn(),
+  getItemAsync: async () => 'token',
 }))
 jest.mock('expo-file-system', () => {
   const contents = new Map<string, string>()
@@ -40,6 +45,20 @@ it('keeps the session on this device only', async () => {
   await secureStorage.setItem('session', 'token')
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', { keychainAccessible: 'thisDeviceOnly' })
+})
+
+it('reads the session that this installation stored', async () => {
+  await secureStorage.setItem('session', 'token')
+
+  expect(await secureStorage.getItem('session')).toBe('token')
+})
+
+it('ignores the session that an earlier installation left in the keychain', async () => {
+  await secureStorage.setItem('session', 'token')
+
+  await AsyncStorage.clear()
+
+  expect(await secureStorage.getItem('session')).toBeNull()
 })
 
 it('reads the latest stored cache', async () => {
