@@ -10,6 +10,7 @@ from porchlight.gateways import Gateways
 from porchlight.jobs import get_jobs
 from porchlight.jobs.runner import JobContext, schedule_jobs
 from porchlight.routes.body_limit import BodyLimitMiddleware
+from porchlight.routes.cache_control import NoStoreMiddleware
 from porchlight.routes.error_handlers import EXCEPTION_HANDLERS
 from porchlight.routes.routers import ROUTERS
 from porchlight.schemas.errors import ErrorRead
@@ -43,6 +44,7 @@ def create_app(settings: Settings, database: Database, gateways: Gateways) -> Fa
     database.add_commit_listener(partial(send_pending_pushes, gateways.push))
     database.add_commit_listener(partial(send_committed_mails, database, gateways.mailer))
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -51,4 +51,4 @@ async def revoke_calendar_feed(member: CurrentMember, session: WriteSession) -> 
 @router.get("/{token}.ics", response_class=IcsResponse)
 async def render_calendar_feed(token: str, connection: ReadConnection) -> IcsResponse:
     content = await feed_content.render_feed(connection, token=token)
-    return IcsResponse(content, headers={"Cache-Control": "no-store", "X-Robots-Tag": "noindex"})
+    return IcsResponse(content, headers={"X-Robots-Tag": "noindex"})

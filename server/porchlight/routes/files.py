@@ -12,8 +12,7 @@ from porchlight.services.files import file_access, uploads
 
 router = APIRouter(prefix="/files", tags=["files"])
 
-# No HTTP cache may answer for a caller who has since lost access.
-DOWNLOAD_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+DOWNLOAD_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 
 @router.post("", status_code=201, openapi_extra={"requestBody": UPLOAD_REQUEST_BODY})

@@ -7,7 +7,6 @@ from porchlight.services.family.invite_links import render_invite_page
 from porchlight.services.family.invites import CODE_ALPHABET, CODE_LENGTH
 
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
     "Referrer-Policy": "no-referrer",
 }
