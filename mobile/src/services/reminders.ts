@@ -3,18 +3,13 @@ import { t } from 'i18next'
 import { Platform } from 'react-native'
 
 import type { Reminder, ReminderScheduler } from './types'
+import { createMutex } from '@/utils/mutex'
 
 const CHANNEL_ID = 'reminders'
 const IDENTIFIER_PREFIX = 'reminder:'
 
-let lastOperation: Promise<unknown> = Promise.resolve()
-
 /** Each operation reads the scheduled notifications and then changes them, so two must not interleave. */
-function runExclusively(operation: () => Promise<void>): Promise<void> {
-  const result = lastOperation.then(operation)
-  lastOperation = result.catch(() => {})
-  return result
-}
+const runExclusively = createMutex()
 
 /** It holds the whole content, so a reminder that is already scheduled needs no call. */
 function getIdentifier(reminder: Reminder): string {

@@ -5,6 +5,7 @@ import { findDependents } from './dependencies'
 import type { QueuedWrite, WriteRequest } from './types'
 import { ApiError } from '@/api/errors'
 import type { KeyValueStorage } from '@/services/types'
+import { createMutex } from '@/utils/mutex'
 
 interface WriteQueueOptions {
   storage: KeyValueStorage
@@ -15,7 +16,7 @@ interface WriteQueueOptions {
 /** The stored writes of one membership, in sequence, one storage key each. `WriteSender` sends them. */
 export class WriteQueue {
   readonly store = createStore<{ writes: QueuedWrite[] }>(() => ({ writes: [] }))
-  private lastOperation: Promise<unknown> = Promise.resolve()
+  private readonly runExclusively = createMutex()
 
   constructor(private readonly options: WriteQueueOptions) {}
 
@@ -87,11 +88,5 @@ export class WriteQueue {
     } catch (error) {
       throw new ApiError(null, { code: 'storage_failed', detail: String(error) })
     }
-  }
-
-  private runExclusively(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation)
-    this.lastOperation = result.catch(() => {})
-    return result
   }
 }
