@@ -1,11 +1,12 @@
 /** Shows each alert once, whether it arrives over the socket or a background task collects it. */
 import { refreshReminders } from './reminders/scheduleReminders'
 import { createApiClient } from '@/api/client'
+import { hasErrorCode } from '@/api/errors'
 import { UNSEEN_SUMMARY_PATH } from '@/api/notifications'
 import type { Alert, UnseenSummary } from '@/api/schema'
 import type { Services } from '@/services/types'
 import { createConnectivityStore } from '@/stores/connectivity'
-import { SESSION_STORAGE_KEY, type Session } from '@/stores/session'
+import { createSessionStore, type Session } from '@/stores/session'
 
 /** The server's `createdAt` of the latest alert that this phone has shown, in epoch milliseconds. */
 const LAST_ALERT_TIME_KEY = 'lastAlertTime'
@@ -34,11 +35,27 @@ export async function applySummary({ notifications }: Services, { alerts, badgeC
   await notifications.setBadgeCount(badgeCount)
 }
 
+export function clearAlerts(services: Services): Promise<void> {
+  return applySummary(services, { unseenCount: 0, badgeCount: 0, alerts: [] })
+}
+
 /** The background task. It runs without React, possibly in a process that has no screen. */
 export async function collectAlerts(services: Services): Promise<void> {
-  const sessionJson = await services.secureStorage.getItem(SESSION_STORAGE_KEY)
-  if (!sessionJson) return
-  const { token, userId } = JSON.parse(sessionJson) as Session
+  const sessionStore = createSessionStore(services)
+  await sessionStore.getState().restoreSession()
+  const { session, expireSession } = sessionStore.getState()
+  if (!session) return
+  try {
+    await refreshNotifications(services, session)
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthenticated')) throw error
+    // After a remote sign-out the phone would otherwise keep showing reminders, and open its cache offline.
+    await expireSession(session.token)
+    await clearAlerts(services)
+  }
+}
+
+async function refreshNotifications(services: Services, { token, userId }: Session): Promise<void> {
   const api = createApiClient({ baseUrl: services.apiBaseUrl, connectivity: createConnectivityStore(), token })
   const { data: summary } = await api.get<UnseenSummary>(UNSEEN_SUMMARY_PATH)
 

@@ -5,10 +5,8 @@ import { useOpenTarget } from './useOpenTarget'
 import { useUnseenSummary } from '@/api/notifications'
 import type { Alert, NotificationTarget } from '@/api/schema'
 import { isAppActive, useIsAppActive } from '@/hooks/useIsAppActive'
-import { applySummary, markAlertsShown, showAlerts } from '@/sync/alerts'
+import { applySummary, clearAlerts, markAlertsShown, showAlerts } from '@/sync/alerts'
 import { useMembership } from '@/sync/contexts'
-
-const EMPTY_SUMMARY = { unseenCount: 0, badgeCount: 0, alerts: [] }
 
 /** Connects the phone's notifications to the membership: alerts, taps and the icon's badge. */
 export function NotificationEffects() {
@@ -45,7 +43,7 @@ export function NotificationEffects() {
     return () => {
       unsubscribe()
       // Nothing of a family stays on the lock screen after signing out or leaving.
-      applySummary(services, EMPTY_SUMMARY).catch(console.warn)
+      clearAlerts(services).catch(console.warn)
     }
   }, [services])
 
