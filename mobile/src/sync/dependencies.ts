@@ -1,7 +1,10 @@
 import type { QueuedWrite } from './types'
 
-function dependsOn(write: QueuedWrite, earlierWrite: QueuedWrite): boolean {
-  return write.recordId === earlierWrite.recordId || write.referencedIds.includes(earlierWrite.recordId)
+function dependsOn(write: QueuedWrite, otherWrite: QueuedWrite): boolean {
+  const isReferenced = write.referencedIds.includes(otherWrite.recordId)
+  if (otherWrite.sequence < write.sequence) return isReferenced || write.recordId === otherWrite.recordId
+  // A corrected write keeps its sequence, so it can name a file or a child that was queued after it.
+  return isReferenced && otherWrite.action === 'create'
 }
 
 /**
@@ -9,23 +12,25 @@ function dependsOn(write: QueuedWrite, earlierWrite: QueuedWrite): boolean {
  * Only a create has dependents: after any other failed write the record still exists.
  */
 export function findDependents(writes: QueuedWrite[], write: QueuedWrite): QueuedWrite[] {
+  const dependents = new Set<QueuedWrite>()
   const missingCreates = write.action === 'create' ? [write] : []
-  return writes.filter((candidate) => {
-    const isDependent =
-      candidate.status !== 'acknowledged' &&
-      candidate.sequence > write.sequence &&
-      missingCreates.some((create) => dependsOn(candidate, create))
-    if (isDependent && candidate.action === 'create') missingCreates.push(candidate)
-    return isDependent
-  })
+  for (const create of missingCreates) {
+    for (const candidate of writes) {
+      if (candidate.status === 'acknowledged' || dependents.has(candidate) || !dependsOn(candidate, create)) continue
+      dependents.add(candidate)
+      if (candidate.action === 'create') missingCreates.push(candidate)
+    }
+  }
+  return [...dependents]
 }
 
-function mustWaitFor(write: QueuedWrite, earlierWrite: QueuedWrite): boolean {
+function mustWaitFor(write: QueuedWrite, otherWrite: QueuedWrite): boolean {
+  if (dependsOn(write, otherWrite)) return true
+  if (otherWrite.sequence >= write.sequence) return false
   return (
-    dependsOn(write, earlierWrite) ||
-    (write.orderingKey !== undefined && write.orderingKey === earlierWrite.orderingKey) ||
+    (write.orderingKey !== undefined && write.orderingKey === otherWrite.orderingKey) ||
     // The server refuses a new reference to a deleted record.
-    (write.action === 'delete' && earlierWrite.referencedIds.includes(write.recordId))
+    (write.action === 'delete' && otherWrite.referencedIds.includes(write.recordId))
   )
 }
 
@@ -37,7 +42,5 @@ export function findNextWrite(
   const failedWrites = writes.filter((write) => write.status === 'failed')
   const blockedWrites = new Set(failedWrites.flatMap((write) => findDependents(writes, write)))
   const sendableWrites = writes.filter((write) => write.status === 'pending' && !blockedWrites.has(write))
-  return sendableWrites.find(
-    (write, index) => isEligible(write) && !sendableWrites.slice(0, index).some((other) => mustWaitFor(write, other))
-  )
+  return sendableWrites.find((write) => isEligible(write) && !sendableWrites.some((other) => mustWaitFor(write, other)))
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto'
 
 import { createEditStamp } from './editStamps'
 import { hasConflict } from './overlay'
-import type { WriteRequest } from './types'
+import type { QueuedWrite, WriteRequest } from './types'
 import type { WriteQueue } from './WriteQueue'
 import type { Scope } from '@/api/queries'
 
@@ -33,6 +33,32 @@ export function pickChangedValues(record: object, values: object): Record<string
       ([field, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(previousValues[field] ?? null)
     )
   )
+}
+
+/**
+ * Applies an edit to the record's earlier writes that the server refused, since it may correct the refused value,
+ * and to those that wait for the upload of a file that it removes. That upload is then dropped.
+ */
+async function correctEarlierWrites(
+  queue: WriteQueue,
+  { recordId, label, referencedIds }: Pick<WriteRequest, 'recordId' | 'label' | 'referencedIds'>,
+  changes: Record<string, unknown>
+): Promise<void> {
+  const unsentWrites = queue.getWrites().filter((write) => write.status !== 'acknowledged')
+  const recordWrites = unsentWrites.filter(
+    (write) => write.recordId === recordId && (write.action === 'create' || write.action === 'update')
+  )
+  const findRemovedUploads = (write: QueuedWrite) =>
+    unsentWrites.filter(
+      ({ channel, recordId: fileId }) =>
+        channel === 'upload' && write.referencedIds.includes(fileId) && !referencedIds.includes(fileId)
+    )
+
+  for (const write of recordWrites) {
+    const needsCorrection = write.status === 'failed' ? !hasConflict(write) : findRemovedUploads(write).length > 0
+    if (needsCorrection) await queue.resend(write.id, { label, referencedIds, body: { ...write.body, ...changes } })
+  }
+  await queue.remove(recordWrites.flatMap(findRemovedUploads))
 }
 
 export function createRecordWriter<Values extends object>(
@@ -73,13 +99,7 @@ export function createRecordWriter<Values extends object>(
       const description = describeRecord(record.id, { ...record, ...values })
       const body = { ...changes, updatedAt: createEditStamp(record.updatedAt) }
       await queue.enqueue({ ...description, action: 'update', method: 'PATCH', body })
-
-      // The edit may correct the value that the server refused, so the refused writes are retried with it.
-      for (const write of findFailedWrites(record.id)) {
-        if (hasConflict(write) || !(write.action === 'create' || write.action === 'update')) continue
-        const { label, referencedIds } = description
-        await queue.resend(write.id, { label, referencedIds, body: { ...write.body, ...changes } })
-      }
+      await correctEarlierWrites(queue, description, changes)
     },
 
     async deleteRecord(record) {
