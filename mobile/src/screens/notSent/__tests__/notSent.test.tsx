@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native'
+import { subMinutes } from 'date-fns/subMinutes'
 
+import { getQueueKeyPrefix } from '@/sync/localData'
+import { WriteQueue } from '@/sync/WriteQueue'
 import { fillField, openTab, pickDate, pressButton, waitUntilAbsent } from '@test/actions'
+import { createFakeServices } from '@test/fakeServices'
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp'
+import { createExpense } from '@test/sampleExpenses'
 import { createOwner, createRecord, listItems, patchRecord, type TestUser } from '@test/testApi'
 
 let owner: TestUser
@@ -47,6 +52,52 @@ describe('an edit that a later one overtook', () => {
     await waitUntilSynced(services)
 
     expect(await listItems(owner, '/children')).toMatchObject([{ school, clothingSizes: 'Age 9' }])
+  })
+})
+
+describe('"Keep saved" for fields that conflict as a group', () => {
+  /** Queues `edit`, lets `laterEdit` reach the server first, and returns the record as it ends up. */
+  async function keepSavedValues(path: string, edit: object, laterEdit: object) {
+    const { userId, api } = owner
+    const services = createFakeServices()
+    const keyPrefix = getQueueKeyPrefix(userId, (await api.get('/family')).data.membershipId)
+    const isEvent = path.startsWith('/events')
+    await new WriteQueue({ storage: services.keyValueStorage, keyPrefix, userId }).enqueue({
+      channel: 'record',
+      scope: isEvent ? 'calendar' : 'expenses',
+      recordType: isEvent ? 'event' : 'expense',
+      recordId: path.split('/')[2],
+      action: 'update',
+      referencedIds: [],
+      method: 'PATCH',
+      path,
+      body: { ...edit, updatedAt: subMinutes(new Date(), 1).toISOString() },
+      label: 'Edit',
+    })
+    await patchRecord(owner, path, laterEdit)
+    await renderApp({ signedInAs: owner, services })
+    await pressButton("1 change wasn't sent")
+    await pressButton('Keep saved')
+    await waitUntilSynced(services)
+    return (await api.get(path)).data
+  }
+
+  it("keeps an event's whole timing", async () => {
+    const timing = { allDay: false, startAt: '2030-03-02T16:00:00Z', endAt: '2030-03-02T17:00:00Z' }
+    const { id } = await createRecord(owner, '/events', { title: 'Swimming', ...timing })
+    const edit = { ...timing, startAt: '2030-03-02T15:00:00Z', startDate: null, endDate: null, title: 'Gala' }
+    const savedTiming = { ...timing, endAt: '2030-03-02T18:00:00Z' }
+
+    expect(await keepSavedValues(`/events/${id}`, edit, savedTiming)).toMatchObject({ ...savedTiming, title: 'Gala' })
+  })
+
+  it("keeps an expense's whole split", async () => {
+    const { id } = await createExpense(owner, '10.00')
+    const edit = { amount: '20.00', currency: 'EUR', title: 'Shoes' }
+
+    const expense = await keepSavedValues(`/expenses/${id}`, edit, { payerSharePct: 70 })
+
+    expect(expense).toMatchObject({ amount: '10.00', currency: 'GBP', payerSharePct: 70, title: 'Shoes' })
   })
 })
 
