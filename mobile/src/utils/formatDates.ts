@@ -31,12 +31,15 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES
 
+// Months are laid out in this calendar, also in locales whose default is the Persian, Islamic or Buddhist one.
+const CALENDAR = 'gregory'
+
 // Constructing an Intl formatter takes milliseconds on Hermes, so each one is reused.
 const formatters = new Map<string, Intl.DateTimeFormat>()
 
 function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
   const key = JSON.stringify(options)
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(deviceLocale, options)
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(deviceLocale, { ...options, calendar: CALENDAR })
   formatters.set(key, formatter)
   return formatter
 }
