@@ -39,12 +39,8 @@ EXCEPTIONS_QUERY = (
         ),
     )
 )
-EVENTS_QUERY = select_records(Event).where(
-    or_(
-        and_(Event.last_date >= RANGE_START, Event.first_date <= RANGE_END),
-        Event.id == func.any(bindparam("excepted_event_ids", type_=ARRAY(Uuid))),
-    )
-)
+EVENTS_QUERY = select_records(Event).where(Event.last_date >= RANGE_START, Event.first_date <= RANGE_END)
+EVENTS_BY_ID_QUERY = select_records(Event).where(Event.id == func.any(bindparam("event_ids", type_=ARRAY(Uuid))))
 
 # Attribute values by name. The overrides of a deleted occurrence are None.
 Values = Mapping[Any, Any]
@@ -59,13 +55,16 @@ async def list_occurrences(
     overrides_by_event: defaultdict[UUID, dict[int, Values | None]] = defaultdict(dict)
     for row in await executor.execute(EXCEPTIONS_QUERY, parameters):
         overrides_by_event[row.event_id][row.week_index] = None if row.is_deleted else parse_overrides(row.overrides)
-    result = await executor.execute(EVENTS_QUERY, {**parameters, "excepted_event_ids": list(overrides_by_event)})
+    events = list((await executor.execute(EVENTS_QUERY, parameters)).mappings())
+    # An occurrence can be moved outside its series' range. As one statement, this would read all of a family's events.
+    if missing_ids := overrides_by_event.keys() - {event["id"] for event in events}:
+        events += (
+            await executor.execute(EVENTS_BY_ID_QUERY, {**parameters, "event_ids": list(missing_ids)})
+        ).mappings()
 
     period = Timing.from_dates(start_date, end_date, ZoneInfo(member.time_zone))
     entries = [
-        entry
-        for event in result.mappings()
-        for entry in expand_event(dict(event), overrides_by_event[event["id"]], period)
+        entry for event in events for entry in expand_event(dict(event), overrides_by_event[event["id"]], period)
     ]
     entries.sort(key=lambda entry: (entry[0], not entry[1].all_day, entry[1].created_at))
     return [occurrence for _, occurrence in entries]
