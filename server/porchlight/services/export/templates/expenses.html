@@ -1,5 +1,6 @@
 {% extends "base.html" %}
 {% block content %}
+<style>@page { size: landscape; } body { max-width: 76rem; } td:first-child, td:nth-last-child(2) { white-space: nowrap; }</style>
 <h2>Balance</h2>
 {% for balance in balances %}
 <p>
