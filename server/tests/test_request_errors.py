@@ -14,6 +14,12 @@ async def test_malformed_body_is_invalid(owner_client, content):
     assert get_error(response) == (422, "invalid_input")
 
 
+async def test_syntax_error_is_reported_for_the_body(owner_client):
+    response = await owner_client.post("/children", content=b"{", headers={"Content-Type": "application/json"})
+
+    assert list(response.json()["fields"]) == ["body"]
+
+
 async def test_body_over_one_megabyte_is_refused(owner_client):
     response = await owner_client.post("/children", json={"notes": "x" * 1024 * 1024})
 

@@ -1,6 +1,7 @@
 """Turns exceptions into `{code, detail}` responses."""
 
 from collections.abc import Callable, Coroutine, Mapping
+from json import JSONDecodeError
 from typing import Any
 
 import structlog
@@ -30,6 +31,9 @@ async def handle_api_error(_request: Request, error: ApiError) -> Response:
 
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+    if isinstance(error.__cause__, JSONDecodeError):
+        # Its location is a character offset, not a field.
+        return await handle_api_error(request, InvalidInputError({"body": "must be valid JSON"}))
     # A location starts with "body", "query" or "path". The rejected input is never echoed.
     fields = {".".join(map(str, item["loc"][1:] or item["loc"])): item["msg"] for item in error.errors()}
     return await handle_api_error(request, InvalidInputError(fields))
