@@ -4,7 +4,18 @@ const expoConfig = require('eslint-config-expo/flat')
 const TEST_FILES = ['**/__tests__/**', 'mobile/test/**', 'e2e/**']
 
 module.exports = defineConfig([
-  { ignores: ['build', 'server', '**/.expo', 'mobile/android', 'mobile/ios', 'mobile/src/api/schema.d.ts'] },
+  {
+    ignores: [
+      'build',
+      'server',
+      'screenshots',
+      'test-results',
+      '**/.expo',
+      'mobile/android',
+      'mobile/ios',
+      'mobile/src/api/schema.d.ts',
+    ],
+  },
   expoConfig,
   {
     rules: {
