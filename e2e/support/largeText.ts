@@ -8,7 +8,8 @@ export async function scaleText(page: Page, fontScale: number): Promise<() => Pr
   const restoreHandle = await page.evaluateHandle((fontScale) => {
     function findScale(element: Element) {
       let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1]
-      for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+      // Three context wrappers lie between the element and its Text component.
+      for (let depth = 0; fiber && depth < 5; depth++, fiber = fiber.return) {
         const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {}
         if (allowFontScaling === false) return 1
         if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier)
@@ -16,15 +17,17 @@ export async function scaleText(page: Page, fontScale: number): Promise<() => Pr
       return fontScale
     }
 
-    const changes = [...document.querySelectorAll<HTMLElement>('div[dir], h1, input, textarea')].map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element)
-      const scale = findScale(element)
-      const scaledStyle = {
-        fontSize: `${parseFloat(fontSize) * scale}px`,
-        lineHeight: `${parseFloat(lineHeight) * scale}px`,
+    const changes = [...document.querySelectorAll<HTMLElement>('div[dir], h1, span, input, textarea')].map(
+      (element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element)
+        const scale = findScale(element)
+        const scaledStyle = {
+          fontSize: `${parseFloat(fontSize) * scale}px`,
+          lineHeight: `${parseFloat(lineHeight) * scale}px`,
+        }
+        return { element, scaledStyle, originalStyle: element.style.cssText }
       }
-      return { element, scaledStyle, originalStyle: element.style.cssText }
-    })
+    )
     changes.forEach(({ element, scaledStyle }) => Object.assign(element.style, scaledStyle))
     return () => changes.forEach(({ element, originalStyle }) => (element.style.cssText = originalStyle))
   }, fontScale)
