@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Icon, type IconName } from './Icon'
-import { Text } from './Text'
+import { MAX_FONT_SCALE, Text } from './Text'
 import { Touchable } from './Touchable'
 import type { ColorName } from '@/constants/colors'
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
@@ -26,6 +26,8 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean
   accessibilityLabel?: string
+  /** For a button in a row that cannot wrap. */
+  maxFontScale?: number
   style?: StyleProp<ViewStyle>
 }
 
@@ -53,7 +55,13 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} color={foreground} />
       )}
-      <Text variant="button" color={foreground} isCentered style={styles.label}>
+      <Text
+        variant="button"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={props.maxFontScale ?? MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

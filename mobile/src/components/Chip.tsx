@@ -35,7 +35,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    // Fully round on one line, and clear of the text on several.
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 })

@@ -6,6 +6,9 @@ import { useColors } from '@/hooks/useColors'
 
 export const MAX_FONT_SCALE = 2
 
+/** Large type scales less, as in the platforms' own text styles, so that a word still fits on a line. */
+const MAX_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5, heading: 1.7 }
+
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   body: 'textSecondary',
   caption: 'textTertiary',
@@ -23,7 +26,7 @@ export function Text({ variant = 'body', color, isCentered, style, ...props }: T
   const colorName = color ?? DEFAULT_COLORS[variant] ?? 'textPrimary'
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[colorName] }, isCentered && { textAlign: 'center' }, style]}
       {...props}
     />

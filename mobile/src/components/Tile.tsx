@@ -11,7 +11,7 @@ export function Tile({ icon, label, onPress }: { icon: IconName; label: string; 
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.tile, { backgroundColor: useColors().surface }]}>
       <Icon name={icon} size={22} color="primary" />
-      <Text variant="label" color="primary" isCentered>
+      <Text variant="label" color="primary" isCentered style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -45,5 +45,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     ...elevation.card,
   },
+  // Tiles are equally wide until large text makes a label exceed this. The grid then has fewer columns.
+  label: { minWidth: 82 },
   summary: { flexBasis: '48%', paddingHorizontal: spacing.lg, gap: 0, alignItems: 'flex-start' },
 })

@@ -84,6 +84,6 @@ export function MainTabs() {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 2 },
-  label: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+  label: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 11, lineHeight: 16 },
   badge: { fontFamily: fonts.extraBold, fontWeight: 'normal', fontSize: 11 },
 })

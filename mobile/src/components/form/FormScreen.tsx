@@ -15,6 +15,9 @@ import { SubmitBlockContext } from './useSubmitBlock'
 import { spacing } from '@/constants/layout'
 import { useAction } from '@/hooks/useAction'
 
+/** The title and both buttons share one row. */
+const MAX_HEADER_FONT_SCALE = 1.3
+
 interface FormScreenProps<Input extends FieldValues, Output> {
   title: string
   form: UseFormReturn<Input, unknown, Output>
@@ -72,6 +75,7 @@ export function FormScreen<Input extends FieldValues, Output>(
           variant="plain"
           isCompact
           onPress={navigation.goBack}
+          maxFontScale={MAX_HEADER_FONT_SCALE}
           style={styles.cancel}
         />
         <Text
@@ -79,7 +83,7 @@ export function FormScreen<Input extends FieldValues, Output>(
           role="heading"
           isCentered
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -87,6 +91,7 @@ export function FormScreen<Input extends FieldValues, Output>(
         <Button
           label={submitLabel ?? t('common.save')}
           isCompact
+          maxFontScale={MAX_HEADER_FONT_SCALE}
           isDisabled={isSubmitBlocked}
           isBusy={submission.isRunning || isSaved}
           onPress={submission.run}
