@@ -71,10 +71,14 @@ export function formatDateRange(startDate: DateString, endDate: DateString, styl
   return `${start} – ${formatDate(endDate, style)}`
 }
 
+/** The device's setting. Where it reports none, the locale decides. */
+const uses24HourClock =
+  deviceCalendar.uses24hourClock ?? !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12
+
 /** Formats the time on the device's clock at `instant`. */
 export function formatTime(instant: Date | string): string {
   const date = new Date(instant)
-  const hourOptions: Intl.DateTimeFormatOptions = deviceCalendar.uses24hourClock
+  const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', hour12: true }
   return getFormatter({ ...hourOptions, minute: '2-digit', timeZone: 'UTC' }).format(
