@@ -1,4 +1,12 @@
-/** On a phone, a multiline input starts at one line and grows with its text. */
+import { lightColors } from '@/constants/colors'
+
+const RULES = [
+  // On a phone, a multiline input starts at one line and grows with its text.
+  'textarea { field-sizing: content }',
+  // react-native-web ignores `thumbColor` while a switch is on.
+  `div:has(+ input[role="switch"]) { background-color: ${lightColors.background} !important }`,
+]
+
 export function applyBrowserStyles(): void {
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>')
+  document.head.insertAdjacentHTML('beforeend', `<style>${RULES.join('\n')}</style>`)
 }

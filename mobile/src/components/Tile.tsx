@@ -36,9 +36,9 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: '30%',
-
-    padding: spacing.md,
+    minWidth: '30%',
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
     gap: 6,
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,7 +12,8 @@ import { elevation, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
 import { useFilePicker } from '@/hooks/useFilePicker'
 
-const TILE_SIZE = 104
+/** Four tiles fit in one row of a 390-point screen. */
+const TILE_SIZE = 82
 
 type PhotoFieldProps<Values extends FieldValues> = FieldProps<Values, unknown> & {
   area: Area
