@@ -138,6 +138,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
     )
     op.create_table(
+        "pending_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pending_exports_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_exports")),
+    )
+    op.create_table(
         "stored_exports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -572,6 +581,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_settlements_family_id_created_at_id"), "settlements", ["family_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "snapshot_rows",
+        sa.Column("export_id", sa.Uuid(), nullable=False),
+        sa.Column("table_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["export_id"], ["pending_exports.id"], name=op.f("fk_snapshot_rows_export_id"), ondelete="CASCADE"
+        ),
+    )
+    op.create_index(
+        op.f("ix_snapshot_rows_export_id_table_name"), "snapshot_rows", ["export_id", "table_name"], unique=False
     )
     op.create_table(
         "threads",

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from porchlight.clock import get_current_time
 from porchlight.jobs.runner import Job, JobContext
 from porchlight.models.files import File
+from porchlight.models.privacy import PendingExport
 from porchlight.services.files.uploads import delete_content
 
 BATCH_SIZE = 200
@@ -19,7 +20,8 @@ async def purge_expired_files(context: JobContext) -> None:
 
 async def purge_batch(context: JobContext) -> int:
     """Return the number of purged files. Content goes first, so an interrupted run leaves a row for the next."""
-    query = select(File).where(File.expires_at <= get_current_time()).limit(BATCH_SIZE)
+    has_no_pending_export = File.family_id.not_in(select(PendingExport.family_id))
+    query = select(File).where(File.expires_at <= get_current_time(), has_no_pending_export).limit(BATCH_SIZE)
     async with context.database.begin() as session:
         files = list(await session.scalars(query.with_for_update(skip_locked=True)))
         for file in files:

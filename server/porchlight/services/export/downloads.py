@@ -2,12 +2,14 @@ import asyncio
 from collections.abc import AsyncIterator
 from pathlib import Path
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from porchlight.database import Database
+from porchlight.errors import ServiceUnavailableError
 from porchlight.gateways.file_storage import FileStorage
 from porchlight.models.files import File
+from porchlight.models.privacy import PendingExport
 from porchlight.permissions import Caller, Member
 from porchlight.schemas.privacy import ExportFilesRead
 from porchlight.services.accounts.rate_limits import RateLimit, count_attempt
@@ -26,6 +28,8 @@ async def prepare_download(database: Database, storage: FileStorage, caller: Cal
     """Return the path of a former co-parent's stored archive, or else the chunks of a new one."""
     if caller.member is None:
         async with database.connect() as connection:
+            if await connection.scalar(select(exists().where(PendingExport.user_id == caller.user_id))):
+                raise ServiceUnavailableError("storage_unavailable", "The caller's stored export is not written yet.")
             if storage_key := await find_latest_storage_key(connection, user_id=caller.user_id):
                 return storage.get_path(storage_key)
     await count_attempt(database, EXPORT_LIMIT, subject=str(caller.user_id))

@@ -1,7 +1,7 @@
 """The archive that is kept for a co-parent whose membership has ended."""
 
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
@@ -9,13 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
 from porchlight.gateways.file_storage import FileStorage
-from porchlight.models.privacy import StoredExport
-from porchlight.permissions import Member
+from porchlight.models.privacy import PendingExport, StoredExport
 from porchlight.schemas.base import Page
 from porchlight.schemas.privacy import StoredExportRead
 from porchlight.services.accounts.profile import get_user
 from porchlight.services.export.archive import Archive
-from porchlight.services.files.uploads import translate_storage_errors
 from porchlight.services.mail_queue import queue_mail
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.privacy import mails
@@ -34,20 +32,18 @@ def get_storage_prefix(user_id: UUID) -> str:
 
 
 async def store_export(
-    session: AsyncSession, storage: FileStorage, member: Member, archive: Archive, *, is_removed: bool
+    session: AsyncSession, storage: FileStorage, export: PendingExport, archive: Archive, *, time_zone: str
 ) -> None:
-    """The archive is durable before `session` commits, so deleting the family next cannot affect it."""
-    storage_key = f"{get_storage_prefix(member.user_id)}/{uuid4()}.zip"
+    """The key derives from `export.id`, so a retry replaces the file of an attempt that did not commit."""
+    storage_key = f"{get_storage_prefix(export.user_id)}/{export.id}.zip"
+    size_bytes = await storage.save_chunks(storage_key, archive.iterate_chunks())
     expires_at = get_current_time() + RETENTION_PERIOD
-    email = (await get_user(session, user_id=member.user_id)).email
-    expiry_date = mails.format_date(expires_at, member.time_zone)
-    queue_mail(session, mails.build_departure_mail(email, is_removed=is_removed, expiry_date=expiry_date))
-    await session.flush()
-    with translate_storage_errors():
-        size_bytes = await storage.save_chunks(storage_key, archive.iterate_chunks())
     session.add(
-        StoredExport(user_id=member.user_id, storage_key=storage_key, size_bytes=size_bytes, expires_at=expires_at)
+        StoredExport(user_id=export.user_id, storage_key=storage_key, size_bytes=size_bytes, expires_at=expires_at)
     )
+    email = (await get_user(session, user_id=export.user_id)).email
+    expiry_date = mails.format_date(expires_at, time_zone)
+    queue_mail(session, mails.build_departure_mail(email, is_removed=export.is_removed, expiry_date=expiry_date))
 
 
 async def list_exports(connection: AsyncConnection, *, user_id: UUID, page: PageRequest) -> Page[StoredExportRead]:

@@ -27,6 +27,7 @@ from porchlight.services.notifications import inbox
 from porchlight.services.records import RowQuery
 
 BATCH_SIZE = 200
+ACCOUNT_MODELS = (AuthSession, NotificationSettings, DeletionRequest)
 
 ExportRow = Row[*tuple[Any, ...]]
 
@@ -40,10 +41,7 @@ async def stream_rows(session: AsyncSession, query: RowQuery) -> AsyncIterator[E
 
 def build_account_queries(user_id: UUID) -> dict[str, RowQuery]:
     """Return queries by table name."""
-    return {
-        model.__tablename__: select(model.__table__).where(model.user_id == user_id)
-        for model in (AuthSession, NotificationSettings, DeletionRequest)
-    }
+    return {model.__tablename__: select(model.__table__).where(model.user_id == user_id) for model in ACCOUNT_MODELS}
 
 
 def build_family_queries(member: Member) -> dict[str, RowQuery]:

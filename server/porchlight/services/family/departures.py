@@ -13,8 +13,7 @@ from porchlight.models.audit import AuditAction
 from porchlight.models.family import Membership, MembershipStatus
 from porchlight.permissions import Member, Role
 from porchlight.services.expenses.series import stop_family_series
-from porchlight.services.export.departure_archive import build_departure_archive
-from porchlight.services.export.stored import store_export
+from porchlight.services.export.pending import schedule_export
 from porchlight.services.family.members import lock_family
 from porchlight.services.family.memberships import describe_membership, get_active_member, has_other_members
 from porchlight.services.history.audit import append_audit_entry
@@ -32,9 +31,8 @@ async def remove_member(
         case Role.GUARDIAN:
             await end_membership(session, member, actor_id=actor.user_id)
         case Role.COPARENT:
-            archive = await build_departure_archive(session, storage, member)
+            await schedule_export(session, database, storage, member, is_removed=user_id != actor.user_id)
             await end_membership(session, member, actor_id=actor.user_id)
-            await store_export(session, storage, member, archive, is_removed=user_id != actor.user_id)
         case Role.OWNER:
             if await has_other_members(session, member):
                 raise ConflictError("owner_cannot_leave", "The owner cannot leave while other members are active.")

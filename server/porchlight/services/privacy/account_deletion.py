@@ -15,7 +15,7 @@ from porchlight.models.family import Membership
 from porchlight.models.files import File
 from porchlight.models.idempotency import IdempotencyKey
 from porchlight.models.notifications import Notification, NotificationSettings
-from porchlight.models.privacy import DeletionRequest, DeletionStatus, StoredExport
+from porchlight.models.privacy import DeletionRequest, DeletionStatus, PendingExport, StoredExport
 from porchlight.models.sign_in import AttemptCounter, EmailCode
 from porchlight.permissions import Caller, Member, Role
 from porchlight.schemas.accounts import IdentityProof
@@ -110,6 +110,8 @@ async def erase_account(session: AsyncSession, *, user_id: UUID) -> None:
     email = (await get_user(session, user_id=user_id)).email
     membership_ids = select(Membership.id).where(Membership.user_id == user_id)
     for statement in (
+        # This waits for an export that is being written, so it precedes the changes to User and StoredExport.
+        delete(PendingExport).where(PendingExport.user_id == user_id),
         update(User).where(User.id == user_id).values(email=None, display_name="", phone=None, password_hash=None),
         # Uploads that no record names; the job `purge_files` removes them.
         update(File)
