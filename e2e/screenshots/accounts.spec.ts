@@ -100,6 +100,32 @@ test('a new guardian, with long names and offline', async ({ openApp }) => {
   await captureScreen(page, 'guardian-permissions-offline')
 })
 
+test('family details and leaving', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('alex'))
+  await openFamilyRow(page, 'Family settings')
+  await pressButton(page, 'Edit family details')
+  await captureScreen(page, 'family-form', { isMainScreen: true })
+  await pressButton(page, /^Country, /)
+  await captureScreen(page, 'family-form-country')
+
+  const guardianPage = await openApp(await signInDemoUser('june'))
+  await openTab(guardianPage, 'Family')
+  await captureScreen(guardianPage, 'family-view-only')
+  await pressButton(guardianPage, 'Family settings')
+  await pressButton(guardianPage, 'Leave this family')
+  await captureScreen(guardianPage, 'leave-family')
+})
+
+test('a family that does not load', async ({ openApp }) => {
+  const page = await openApp()
+  const { token, userId } = await createUser()
+  await page.evaluate((session) => localStorage.setItem('session', session), JSON.stringify({ token, userId }))
+  await page.route('**/family', (route) => route.abort())
+  await page.reload()
+  await findText(page, 'Sign out').waitFor()
+  await captureScreen(page, 'launch-error')
+})
+
 test('account', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
   await openFamilyRow(page, 'Account')

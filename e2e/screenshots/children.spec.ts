@@ -9,6 +9,8 @@ test('family and child profile', async ({ openApp }) => {
   await captureScreen(page, 'family', { isMainScreen: true })
   await pressButton(page, /^Mia/)
   await captureScreen(page, 'child-profile', { isMainScreen: true })
+  await findText(page, 'In an emergency').evaluate((heading) => heading.scrollIntoView({ block: 'center' }))
+  await captureScreen(page, 'child-profile-links', { isMainScreen: true })
   await pressButton(page, 'Edit profile')
   await captureScreen(page, 'child-form', { isMainScreen: true })
   await fillField(page, 'Name', '')
@@ -24,6 +26,9 @@ test('new family', async ({ openApp }) => {
   await captureScreen(page, 'today-first-run', { isMainScreen: true })
   await openTab(page, 'Family')
   await captureScreen(page, 'family-empty')
+  await pressButton(page, 'Account')
+  await pressButton(page, 'Not sent')
+  await captureScreen(page, 'not-sent-empty')
 })
 
 test('offline edit that conflicts', async ({ openApp }) => {

@@ -32,6 +32,7 @@ test('timeline', async ({ openApp }) => {
   await captureScreen(page, 'timeline-entry')
   await pressButton(page, 'Back')
   await openModule(page, 'Timeline')
+  await findButton(page, 'Photo 2 of 2').locator('img').waitFor()
   await captureScreen(page, 'timeline', { isMainScreen: true })
   await pressButton(page, 'Photo 2 of 2')
   await captureScreen(page, 'photo-viewer')

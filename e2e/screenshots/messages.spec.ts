@@ -1,6 +1,6 @@
 import { findMessagesPath, sendMessages } from '../../mobile/test/messageApi'
 import { addCoparent, addGuardian, createOwner, createRecord, signInDemoUser } from '../../mobile/test/testApi'
-import { fillField, findText, openTab, pressButton } from '../support/actions'
+import { fillField, findButton, findText, openTab, pressButton } from '../support/actions'
 import { openThread, submitMessage } from '../support/chat'
 import { test } from '../support/fixtures'
 import { captureScreen } from '../support/screenshots'
@@ -23,6 +23,7 @@ test('inbox, chat and notifications', async ({ openApp }) => {
   await openTab(page, 'Messages')
   await captureScreen(page, 'inbox', { isMainScreen: true })
   await openThread(page, 'Sam')
+  await findButton(page, 'Photo').locator('img').waitFor()
   await captureScreen(page, 'chat', { isMainScreen: true })
   await findText(page, 'Packed. Shin pads too.').click({ delay: 800 })
   await captureScreen(page, 'chat-details')
@@ -35,6 +36,8 @@ test('inbox, chat and notifications', async ({ openApp }) => {
   await captureScreen(page, 'inbox-offline')
   await openThread(page, 'Whole family')
   await captureScreen(page, 'chat-family')
+  await pressButton(page, 'Who is in this conversation')
+  await captureScreen(page, 'chat-readers')
 })
 
 test('new family', async ({ openApp }) => {

@@ -23,6 +23,7 @@ export const account = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: "Your family's information is removed from this phone until you sign in again.",
+  signOutUnloadedMessage: "Any changes on this phone that haven't been sent will be lost.",
   signOutAnyway: 'Sign out anyway',
   unsent_one: "1 change on this phone hasn't been sent and will be lost.",
   unsent_other: "{{count}} changes on this phone haven't been sent and will be lost.",

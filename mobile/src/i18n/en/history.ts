@@ -66,12 +66,12 @@ export const history = {
     levelsChanged: '{{actor}} changed what {{member}} can do',
     profileChanged: '{{actor}} changed a name or phone number',
     invited: '{{actor}} created an invite',
-    inviteCancelled: '{{actor}} cancelled an invite',
+    inviteRevoked: '{{actor}} revoked an invite',
     familyCreated: '{{actor}} created the family',
     familyChanged: "{{actor}} changed the family's details",
     familyUnlocked: '{{actor}} unlocked invites',
     familyLocked: 'Invites were locked after a refund',
-    deletionScheduled: '{{actor}} asked to delete the family on {{date}}',
+    deletionScheduled: '{{actor}} asked for the family to be deleted on {{date}}',
     deletionCancelled: "{{actor}} cancelled the family's deletion",
   },
   details: {
@@ -86,9 +86,6 @@ export const history = {
   otherFields: {
     homeALabel: "Owner's home",
     homeBLabel: "Co-parent's home",
-    countryCode: 'Country',
-    regionCode: 'Region',
-    timeZone: 'Time zone',
     isRegular: 'Every handover',
   },
 } as const

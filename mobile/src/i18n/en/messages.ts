@@ -12,6 +12,7 @@ export const messages = {
   invite: 'Invite someone',
 
   readers: {
+    title: 'Who is in this conversation',
     pair: 'Only the two of you',
     pairWithoutAccess: "{{name}} can't see messages at the moment",
     onlyYou: 'Only you can read this at the moment',

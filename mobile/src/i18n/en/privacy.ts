@@ -55,7 +55,7 @@ export const deletion = {
   familyTitle: 'Delete family',
   familyMessage: 'Everyone is told now and has 14 days to export their records. Until then you can cancel.',
   familyAloneMessage: "You're the only member, so the family is deleted straight away.",
-  familyRecordsDetail: 'For every member. This cannot be undone.',
+  familyRecordsDetail: "For every member. Once deleted, it can't be brought back.",
   accounts: "Everyone's account",
   accountsDetail: 'Each of you can create or join another family',
   scheduleFamilyDeletion: 'Delete in 14 days',

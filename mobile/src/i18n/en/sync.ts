@@ -3,6 +3,8 @@ export const sync = {
   offlineWithoutQueue: "You're offline. Changes here need a connection.",
   failedCount_one: "1 change wasn't sent",
   failedCount_other: "{{count}} changes weren't sent",
+  pendingCount_one: '1 change is waiting to send.',
+  pendingCount_other: '{{count}} changes are waiting to send.',
   status: { pending: 'Pending', failed: 'Not sent' },
   title: 'Not sent',
   emptyTitle: 'Nothing needs your attention',

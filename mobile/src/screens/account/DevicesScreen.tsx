@@ -71,16 +71,16 @@ function DeviceRow({ device, onSignOut }: { device: AuthSessionRead; onSignOut()
       title={name}
       subtitle={t('account.devices.signedIn', { date: formatDateOfInstant(device.createdAt, 'short') })}
       footer={
-        !device.isCurrent && (
+        device.isCurrent ? (
+          <Chip tone="primary" label={t('account.devices.current')} />
+        ) : (
           <Text variant="caption">
             {t('account.devices.lastUsed', { date: formatDateOfInstant(device.lastUsedAt, 'short') })}
           </Text>
         )
       }
       trailing={
-        device.isCurrent ? (
-          <Chip tone="primary" label={t('account.devices.current')} />
-        ) : (
+        !device.isCurrent && (
           <IconButton
             icon="log-out"
             variant="tinted"

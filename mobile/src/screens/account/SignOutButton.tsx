@@ -5,7 +5,8 @@ import { ConfirmedActionButton } from '@/components/ConfirmedActionButton'
 import { useSession } from '@/stores/SessionProvider'
 import { useAccount } from '@/sync/contexts'
 
-export function SignOutButton() {
+/** `message` replaces the default explanation, for a screen that cannot count the queued writes. */
+export function SignOutButton({ message }: { message?: string }) {
   const { t } = useTranslation()
   const { api } = useAccount()
   const endSession = useSession((state) => state.endSession)
@@ -22,7 +23,7 @@ export function SignOutButton() {
     <ConfirmedActionButton
       label={t('account.signOut')}
       title={t('account.signOutTitle')}
-      message={unsentWarning ?? t('account.signOutMessage')}
+      message={unsentWarning ?? message ?? t('account.signOutMessage')}
       confirmLabel={unsentWarning ? t('account.signOutAnyway') : t('account.signOut')}
       onConfirm={signOut}
     />

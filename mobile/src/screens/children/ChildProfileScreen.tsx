@@ -39,8 +39,8 @@ export function ChildProfileScreen({ route, navigation }: ScreenProps<'ChildProf
               <ChildIdentity child={child} />
               <ChildDetails child={child} onAddDetails={openForm} />
               <ChildLinks childId={childId} />
-              {canView('contacts') && <ChildContacts childId={childId} />}
               <EmergencyNumbers />
+              {canView('contacts') && <ChildContacts childId={childId} />}
               <HistorySection recordId={childId} />
               {isParent && <DeleteChildButton child={child} />}
             </>

@@ -1,8 +1,7 @@
-import { t } from 'i18next'
-
 import type { DocumentCategory } from '@/api/schema'
 import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/constants/colors'
+import { buildCategoryOptions } from '@/utils/categories'
 
 export const CATEGORY_APPEARANCES: Record<DocumentCategory, { icon: IconName; tone: Tone }> = {
   medical: { icon: 'heart', tone: 'success' },
@@ -13,10 +12,4 @@ export const CATEGORY_APPEARANCES: Record<DocumentCategory, { icon: IconName; to
 
 export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as DocumentCategory[]
 
-export function getCategoryOptions() {
-  return CATEGORIES.map((value) => ({
-    value,
-    label: t(`fieldValues.${value}`),
-    icon: CATEGORY_APPEARANCES[value].icon,
-  }))
-}
+export const getCategoryOptions = () => buildCategoryOptions(CATEGORY_APPEARANCES)

@@ -63,7 +63,11 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>) {
   }
 
   const deletedButton = (
-    <IconButton icon="trash-2" label={t('recentlyDeleted.title')} onPress={() => openDestination(RECENTLY_DELETED)} />
+    <IconButton
+      icon="rotate-ccw"
+      label={t('recentlyDeleted.title')}
+      onPress={() => openDestination(RECENTLY_DELETED)}
+    />
   )
   const header = recordId ? (
     <ScreenHeader title={t('history.title')} />

@@ -22,7 +22,7 @@ const PHRASES_BY_ACTION: Partial<Record<string, Phrase['key']>> = {
   'event.created': 'eventAdded',
   'family.created': 'familyCreated',
   'invite.created': 'invited',
-  'invite.withdrawn': 'inviteCancelled',
+  'invite.withdrawn': 'inviteRevoked',
   'profile.updated': 'profileChanged',
   'request.created': 'requestSent',
   'timeline_entry.created': 'updateShared',

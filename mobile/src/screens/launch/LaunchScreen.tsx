@@ -6,6 +6,7 @@ import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
+import { SignOutButton } from '@/screens/account/SignOutButton'
 
 /** Shown after a sign-in until the first response says whether the user has a family. */
 export function LaunchScreen() {
@@ -15,6 +16,7 @@ export function LaunchScreen() {
     <Screen header={<TabHeader title={t('common.appName')} />}>
       <ScreenScrollView>
         <QueryContent query={{ data: undefined, error, refetch }}>{() => null}</QueryContent>
+        {error && <SignOutButton message={t('account.signOutUnloadedMessage')} />}
       </ScreenScrollView>
     </Screen>
   )

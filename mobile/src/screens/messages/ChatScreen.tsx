@@ -8,6 +8,8 @@ import { ThreadAvatar } from './ThreadAvatar'
 import { useThreadDescription } from './useThreadDescription'
 import { useThreads } from '@/api/messages'
 import type { ThreadRead } from '@/api/schema'
+import { useDialogs } from '@/components/Dialog'
+import { IconButton } from '@/components/IconButton'
 import { Notice } from '@/components/Notice'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
@@ -38,10 +40,11 @@ function Chat({ thread }: { thread: ThreadRead }) {
   const canSend = usePermissions().canEdit('messages') && !thread.isClosed
   const { title, audience, otherUserId } = useThreadDescription(thread)
   const avatar = <ThreadAvatar otherUserId={otherUserId} size={40} />
+  const readersButton = thread.kind === 'family' && <ReadersButton audience={audience} />
 
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={audience} leading={avatar} />}
+      header={<ScreenHeader title={title} subtitle={audience} leading={avatar} actions={readersButton} />}
       offlineMessage={canSend ? t('messages.offline') : undefined}
     >
       {/* The keyboard covers the composer's bottom inset, so that height needs no padding. */}
@@ -57,6 +60,15 @@ function Chat({ thread }: { thread: ThreadRead }) {
       </KeyboardAvoidingView>
     </Screen>
   )
+}
+
+/** The header truncates a long list of readers, so this shows all of it. */
+function ReadersButton({ audience }: { audience: string }) {
+  const { t } = useTranslation()
+  const { chooseOption } = useDialogs()
+  const title = t('messages.readers.title')
+  const showReaders = () => chooseOption({ title, message: audience, options: [], cancelLabel: t('common.close') })
+  return <IconButton icon="info" label={title} onPress={showReaders} />
 }
 
 const styles = StyleSheet.create({

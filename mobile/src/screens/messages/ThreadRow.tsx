@@ -54,7 +54,7 @@ export function ThreadRow({ thread }: { thread: ThreadRead }) {
       <ThreadAvatar otherUserId={otherUserId} size={48} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.texts}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.texts}>
             {title}
           </Text>
           <Text variant="caption" color={isUnread ? 'primary' : undefined} maxFontSizeMultiplier={1.3}>
@@ -75,7 +75,7 @@ export function ThreadRow({ thread }: { thread: ThreadRead }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, minWidth: 0, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  preview: { flex: 1, fontSize: 15, lineHeight: 20 },
+  preview: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 20 },
 })

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { definitionsByKind } from './notificationKinds'
 import { PermissionCard } from './PermissionCard'
@@ -53,11 +53,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             )}
           </QueryContent>
         }
-        ListFooterComponent={
-          <View style={styles.footer}>
-            <PermissionCard />
-          </View>
-        }
+        ListHeaderComponent={<PermissionCard style={styles.permissionCard} />}
         onEndReached={query.loadMore}
         onRefresh={query.refetch}
       />
@@ -93,5 +89,5 @@ function NotificationRow({ notification, isNew }: { notification: NotificationRe
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: spacing.md },
+  permissionCard: { marginBottom: spacing.md },
 })

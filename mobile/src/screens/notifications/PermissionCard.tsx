@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
+import { Linking, type StyleProp, type ViewStyle } from 'react-native'
 
 import { useNotificationPermission } from './useNotificationPermission'
 import { Button } from '@/components/Button'
@@ -7,14 +7,19 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { showErrorToast } from '@/components/Toast'
 
+interface PermissionCardProps {
+  explainsDenial?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
 /** Explains notifications before the system's prompt. After a refusal it appears only with `explainsDenial`. */
-export function PermissionCard({ explainsDenial = false }: { explainsDenial?: boolean }) {
+export function PermissionCard({ explainsDenial = false, style }: PermissionCardProps) {
   const { t } = useTranslation()
   const { permission, requestPermission } = useNotificationPermission()
 
   if (permission === 'undetermined') {
     return (
-      <Card>
+      <Card style={style}>
         <ListRow
           icon="bell"
           title={t('notifications.permission.askTitle')}
@@ -31,7 +36,7 @@ export function PermissionCard({ explainsDenial = false }: { explainsDenial?: bo
   }
   if (permission !== 'denied' || !explainsDenial) return null
   return (
-    <Card>
+    <Card style={style}>
       <ListRow
         icon="bell-off"
         tone="neutral"

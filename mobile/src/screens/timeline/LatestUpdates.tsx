@@ -21,7 +21,8 @@ export function LatestUpdates() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { data: entries, error } = useTimeline({})
-  const canAdd = usePermissions().canEdit('timeline')
+  const hasChildren = useChildNames().children.length > 0
+  const canAdd = usePermissions().canEdit('timeline') && hasChildren
   if (entries ? entries.length === 0 && !canAdd : error) return null
 
   return (

@@ -1,8 +1,7 @@
-import { t } from 'i18next'
-
 import type { TimelineCategory } from '@/api/schema'
 import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/constants/colors'
+import { buildCategoryOptions } from '@/utils/categories'
 
 export const CATEGORY_APPEARANCES: Record<TimelineCategory, { icon: IconName; tone: Tone }> = {
   general: { icon: 'sun', tone: 'neutral' },
@@ -13,10 +12,4 @@ export const CATEGORY_APPEARANCES: Record<TimelineCategory, { icon: IconName; to
 
 export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as TimelineCategory[]
 
-export function getCategoryOptions() {
-  return CATEGORIES.map((value) => ({
-    value,
-    label: t(`fieldValues.${value}`),
-    icon: CATEGORY_APPEARANCES[value].icon,
-  }))
-}
+export const getCategoryOptions = () => buildCategoryOptions(CATEGORY_APPEARANCES)

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { fillField, openTab, pressButton, waitUntilAbsent } from '@test/actions'
+import { createFakeServices } from '@test/fakeServices'
 import { renderApp, setOnline } from '@test/renderApp'
 import { createApi, createOwner, createUser, readEmailedCode, type TestUser } from '@test/testApi'
 
@@ -84,6 +85,20 @@ describe('signing out', () => {
     await pressButton('Sign out')
 
     expect(await screen.findByText("1 change on this phone hasn't been sent and will be lost.")).toBeOnTheScreen()
+  })
+
+  it('is offered if the family does not load', async () => {
+    const services = createFakeServices()
+    await renderApp({
+      signedInAs: await createUser(),
+      services: { ...services, apiBaseUrl: `${services.apiBaseUrl}/missing` },
+    })
+
+    await pressButton('Sign out')
+    await screen.findByText(/haven't been sent will be lost/)
+    await pressButton('Sign out')
+
+    expect(await screen.findByText('Email me a code')).toBeOnTheScreen()
   })
 
   it('works for another device', async () => {
