@@ -10,7 +10,7 @@ export const notifications = {
   permission: {
     askTitle: 'Know when something needs you',
     askMessage:
-      'Get a notification for messages, requests and changes. Your lock screen shows no details unless you choose.',
+      'For messages, requests and changes. Your lock screen shows no details unless you choose.',
     ask: 'Turn on notifications',
     deniedTitle: 'Notifications are off on this phone',
     deniedMessage: "You'll still see what's new on the bell and the Messages tab.",

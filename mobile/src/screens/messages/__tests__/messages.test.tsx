@@ -52,6 +52,16 @@ function waitForShownTexts(...texts: string[]) {
   return waitFor(() => expect(listShownTexts()).toEqual(texts))
 }
 
+it("lists the family thread's readers in a sheet", async () => {
+  await renderApp({ signedInAs: owner })
+  await openThread('Whole family')
+
+  await pressButton('Who is in this conversation')
+
+  await screen.findByText('Who is in this conversation')
+  expect(screen.getAllByText('Sam and you can read this', { includeHiddenElements: true })).toHaveLength(2)
+})
+
 describe('the inbox', () => {
   it('counts a message that arrives while another tab is open', async () => {
     await renderApp({ signedInAs: owner })

@@ -15,6 +15,21 @@ beforeEach(async () => {
   owner = await createOwner()
 })
 
+it('counts the changes that wait for a connection', async () => {
+  const services = await renderApp({ signedInAs: owner })
+  await pressButton('Add your first child')
+  await setOnline(services, false)
+  await fillField('Name', 'Mia')
+  await pressButton('Save')
+  await waitUntilAbsent('Save')
+  await openTab('Family')
+  await pressButton('Account')
+
+  await pressButton('Not sent')
+
+  expect(await screen.findByText('1 change is waiting to send.')).toBeOnTheScreen()
+})
+
 describe('an edit that a later one overtook', () => {
   async function openConflict() {
     const child = await createRecord(owner, '/children', { name: 'Mia' })
