@@ -9,8 +9,7 @@ export const notifications = {
 
   permission: {
     askTitle: 'Know when something needs you',
-    askMessage:
-      'For messages, requests and changes. Your lock screen shows no details unless you choose.',
+    askMessage: 'For messages, requests and changes. Your lock screen shows no details unless you choose.',
     ask: 'Turn on notifications',
     deniedTitle: 'Notifications are off on this phone',
     deniedMessage: "You'll still see what's new on the bell and the Messages tab.",
