@@ -1,14 +1,12 @@
 import { createEvent, createPattern } from '../../mobile/test/calendar'
 import { createOwner, createRecord, signInDemoUser } from '../../mobile/test/testApi'
-import { fillField, findText, openTab, pickDate, pressButton } from '../support/actions'
+import { fillField, openTab, pickDate, pressButton } from '../support/actions'
 import { findDayCell, openMonth } from '../support/calendar'
 import { test } from '../support/fixtures'
 import { captureScreen } from '../support/screenshots'
 
 test('calendar views', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
-  await findText(page, 'Next 7 days').scrollIntoViewIfNeeded()
-  await captureScreen(page, 'today-next-days')
   await openTab(page, 'Calendar')
   await captureScreen(page, 'calendar-month', { isMainScreen: true })
   await page.getByRole('radio', { name: 'Agenda' }).click()

@@ -8,8 +8,6 @@ const LONG_NAMES = ['Alexandria Featherstonehaugh-Cholmondley', 'Maximiliana Wol
 
 test('expenses of the demo family', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
-  await findButton(page, /^Sam owes Alex/).scrollIntoViewIfNeeded()
-  await captureScreen(page, 'today-balance')
   await openTab(page, 'Expenses')
   await findText(page, 'Settle up').waitFor()
   await captureScreen(page, 'expenses', { isMainScreen: true })

@@ -54,12 +54,12 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
   test(`an all-day event keeps its date on a phone in ${timezoneId}`, async ({ openApp }) => {
     const owner = await createOwner()
     const date = `${new Date().getFullYear()}-03-01`
-    await createEvent(owner, { allDay: true, startDate: date, endDate: date })
+    await createEvent(owner, { title: 'Sports day', allDay: true, startDate: date, endDate: date })
     const page = await openApp(owner, { timezoneId })
 
     await openMonth(page, 'March')
 
-    await expect(findDayCell(page, '1 March')).toHaveAccessibleName(/1 item$/)
-    await expect(page.getByRole('button', { name: /1 item$/ })).toHaveCount(1)
+    await expect(findDayCell(page, '1 March')).toHaveAccessibleName(/, Sports day$/)
+    await expect(page.getByRole('button', { name: /, Sports day$/ })).toHaveCount(1)
   })
 }

@@ -1,5 +1,6 @@
 export const expenses = {
   add: 'Add an expense',
+  newTitle: 'New expense',
   editTitle: 'Edit expense',
   deleteExpense: 'Delete expense',
   untitled: 'Expense',
@@ -39,12 +40,13 @@ export const expenses = {
     title: 'Filter',
     all: 'All',
     status: 'Status',
+    payer: 'Who paid',
     clear: 'Clear filters',
   },
 
   form: {
     titleLabel: 'What was it for?',
-    titlePlaceholder: 'Optional, such as school shoes',
+    titlePlaceholder: 'Optional, such as shoes',
     currencyHint: 'Each currency has its own balance. Nothing is converted.',
     split: 'Split',
     splitEqual: 'Half each',
@@ -123,7 +125,7 @@ export const expenses = {
     stopTitle: 'Stop this repeat?',
     stopMessage: 'No more months will be added. The expenses so far stay as they are.',
     emptyTitle: 'Nothing repeats',
-    emptyMessage: 'An expense set to repeat monthly, such as nursery or a club, is added each month by itself.',
+    emptyMessage: 'Set nursery or a club to repeat, and it is added for you each month.',
   },
 
   summary: {
@@ -144,6 +146,7 @@ export const expenses = {
     title: 'Export expenses',
     submit: 'Export',
     message: 'A CSV file that opens in Excel, Numbers or Google Sheets, with each share and what is settled.',
-    order: 'The last day must be on or after the first.',
+    offline: "You're offline. An export needs a connection.",
+    order: 'The last day must be on or after the first day.',
   },
 } as const

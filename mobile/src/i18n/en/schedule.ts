@@ -72,8 +72,6 @@ export const schedule = {
   },
   counts: {
     title: 'Nights in each home',
-    previousYear: 'Previous year',
-    nextYear: 'Next year',
     empty: 'No nights are planned for this year.',
   },
   today: {

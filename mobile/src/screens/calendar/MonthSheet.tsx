@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { getDefaultDate } from './month/monthLayout'
 import { Button } from '@/components/Button'
-import { IconButton } from '@/components/IconButton'
 import { Sheet } from '@/components/Sheet'
-import { Text } from '@/components/Text'
+import { Stepper } from '@/components/Stepper'
 import { spacing } from '@/constants/layout'
 import { useToday } from '@/hooks/useToday'
 import type { DateString } from '@/utils/dates'
@@ -39,21 +38,12 @@ export function MonthSheet({ isVisible, selectedDate, onSelectDate, onClose }: M
       onClose={onClose}
       onHidden={() => setBrowsedYear(undefined)}
     >
-      <View style={styles.yearRow}>
-        <IconButton
-          icon="chevron-left"
-          variant="tinted"
-          label={t('calendar.previousYear')}
-          onPress={() => setBrowsedYear(year - 1)}
-        />
-        <Text variant="heading">{year}</Text>
-        <IconButton
-          icon="chevron-right"
-          variant="tinted"
-          label={t('calendar.nextYear')}
-          onPress={() => setBrowsedYear(year + 1)}
-        />
-      </View>
+      <Stepper
+        valueText={String(year)}
+        previous={{ icon: 'chevron-left', label: t('calendar.previousYear') }}
+        next={{ icon: 'chevron-right', label: t('calendar.nextYear') }}
+        onStep={(direction) => setBrowsedYear(year + direction)}
+      />
       <View style={styles.months}>
         {Array.from({ length: 12 }, (_, index) => year * 12 + index).map((month) => (
           <Button
@@ -72,7 +62,6 @@ export function MonthSheet({ isVisible, selectedDate, onSelectDate, onClose }: M
 }
 
 const styles = StyleSheet.create({
-  yearRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   month: { minWidth: '33%', paddingHorizontal: spacing.xs },
 })

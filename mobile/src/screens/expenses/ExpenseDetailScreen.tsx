@@ -10,6 +10,7 @@ import { RepeatCard } from './RepeatCard'
 import { useExpenseRights } from './useExpenseRights'
 import { getExpenseLabel, useExpense, useExpenseWriter, type Expense } from '@/api/expenses'
 import { Button } from '@/components/Button'
+import { ChipRow } from '@/components/ChipRow'
 import { PhotoTile } from '@/components/files/PhotoTile'
 import { IconBadge } from '@/components/IconBadge'
 import { IconButton } from '@/components/IconButton'
@@ -72,9 +73,9 @@ function ExpenseHeading({ expense }: { expense: Expense }) {
       <Text variant="caption" isCentered>
         {joinDetails(formatDate(date, 'weekdayShort'), t(`fieldValues.${category}`), formatChildNames(childIds))}
       </Text>
-      <View style={styles.chips}>
+      <ChipRow isCentered>
         <ExpenseChips expense={expense} />
-      </View>
+      </ChipRow>
     </View>
   )
 }
@@ -110,5 +111,4 @@ function DeleteButton({ expense }: { expense: Expense }) {
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs },
   receipt: { height: 200 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
 })

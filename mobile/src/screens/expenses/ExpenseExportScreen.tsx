@@ -36,6 +36,7 @@ export function ExpenseExportScreen() {
     <FormScreen
       title={t('expenses.export.title')}
       submitLabel={t('expenses.export.submit')}
+      offlineMessage={t('expenses.export.offline')}
       form={form}
       onSubmit={shareExport}
     >

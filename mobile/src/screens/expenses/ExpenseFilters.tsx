@@ -48,7 +48,7 @@ function useFilterGroups(): FilterGroup[] {
     },
     {
       field: 'payerId',
-      label: t('fields.payerId'),
+      label: t('expenses.filter.payer'),
       options: activeMembers.map(({ userId }) => ({
         value: userId,
         label: t('expenses.paidBy', { name: getMemberName(userId) }),

@@ -37,7 +37,7 @@ import { formatDate } from '@/utils/formatDates'
 
 export function ExpenseFormScreen({ route: { params } }: ScreenProps<'ExpenseForm'>) {
   if (params && 'expenseId' in params) return <EditExpenseForm expenseId={params.expenseId} />
-  return <NewExpenseForm wishlistItem={params?.wishlistItem} />
+  return <NewExpenseForm {...params} />
 }
 
 function EditExpenseForm({ expenseId }: { expenseId: string }) {
@@ -49,7 +49,7 @@ function EditExpenseForm({ expenseId }: { expenseId: string }) {
   )
 }
 
-function NewExpenseForm({ wishlistItem }: { wishlistItem?: WishlistItem }) {
+function NewExpenseForm({ wishlistItem, isMonthly }: { wishlistItem?: WishlistItem; isMonthly?: boolean }) {
   const { userId } = useAccount()
   const { currency } = useFamily()
   const { children } = useChildNames()
@@ -65,6 +65,7 @@ function NewExpenseForm({ wishlistItem }: { wishlistItem?: WishlistItem }) {
     childIds: childId ? [childId] : [],
     payerId: userId,
     payerSharePct: lastExpense ? getOwnSharePct(lastExpense, userId) : 50,
+    isMonthly,
   }
 
   async function saveExpense(values: ExpenseValues): Promise<void> {
@@ -98,7 +99,7 @@ function ExpenseForm({ draft, isNew, onSave }: ExpenseFormProps) {
   }
 
   return (
-    <FormScreen title={isNew ? t('expenses.add') : t('expenses.editTitle')} form={form} onSubmit={submitExpense}>
+    <FormScreen title={isNew ? t('expenses.newTitle') : t('expenses.editTitle')} form={form} onSubmit={submitExpense}>
       <AmountField
         control={control}
         name="amount"

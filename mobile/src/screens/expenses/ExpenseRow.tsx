@@ -34,7 +34,7 @@ export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expen
       <IconBadge {...CATEGORY_APPEARANCES[expense.category]} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+          <Text variant="rowTitle" numberOfLines={3} style={styles.title}>
             {getExpenseLabel(expense)}
           </Text>
           <Text variant="rowTitle">{formatMoney(expense.amount, currency)}</Text>

@@ -14,6 +14,7 @@ import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { useFamily } from '@/hooks/useFamily'
 import { useMembers } from '@/hooks/useMembers'
+import { useAccount } from '@/sync/contexts'
 import { formatDateOfInstant } from '@/utils/formatDates'
 import { formatMoney, splitAmount, toHundredths, type Amount } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
@@ -27,6 +28,7 @@ function getExpenseBalances({ counterpartyId, payerId, owedAmount, currency }: E
 export function ExpenseShares({ expense }: { expense: Expense }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const ownUserId = useAccount().userId
   const { getMemberName } = useMembers()
   const { canSettle } = useExpenseRights(expense)
   const confirmSettlement = useConfirmedSettlement()
@@ -36,9 +38,13 @@ export function ExpenseShares({ expense }: { expense: Expense }) {
   const renderShare = (userId: string, share: Amount, sharePct: number) => (
     <ListRow
       leading={<MemberAvatar userId={userId} />}
-      title={t('expenses.shareOf', { name: getMemberName(userId) })}
+      title={userId === ownUserId ? t('expenses.yourShare') : t('expenses.shareOf', { name: getMemberName(userId) })}
       subtitle={joinDetails(`${sharePct}%`, userId === payerId && t('expenses.paidInFull'))}
-      trailing={<Text variant="rowTitle">{formatMoney(share, currency)}</Text>}
+      trailing={
+        <Text variant="rowTitle" maxFontSizeMultiplier={1.3}>
+          {formatMoney(share, currency)}
+        </Text>
+      }
     />
   )
 

@@ -33,7 +33,11 @@ export function RepeatsScreen({ navigation }: ScreenProps<'ExpenseRepeats'>) {
                 message={t('expenses.repeat.emptyMessage')}
                 action={
                   isParent
-                    ? { label: t('expenses.add'), icon: 'plus', onPress: () => navigation.navigate('ExpenseForm') }
+                    ? {
+                        label: t('expenses.add'),
+                        icon: 'plus',
+                        onPress: () => navigation.navigate('ExpenseForm', { isMonthly: true }),
+                      }
                     : undefined
                 }
               />

@@ -7,7 +7,6 @@ import type { SettlementRead } from '@/api/schema'
 import { useSettlementWriter } from '@/api/settlements'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Chip } from '@/components/Chip'
 import { useDialogs } from '@/components/Dialog'
 import { IconBadge } from '@/components/IconBadge'
 import { SyncChip } from '@/components/SyncChip'
@@ -40,7 +39,11 @@ export function SettlementCard({ settlement }: { settlement: Synced<SettlementRe
             {payments.join('\n') || t('expenses.settlement.nothingToPay')}
           </Text>
           <Text variant="caption">{t('expenses.settlement.settledBy', describeChange(createdBy, createdAt))}</Text>
-          {undoneAt && <Chip label={t('expenses.settlement.undoneBy', describeChange(undoneBy, undoneAt))} />}
+          {undoneAt && (
+            <Text variant="caption" color="textPrimary">
+              {t('expenses.settlement.undoneBy', describeChange(undoneBy, undoneAt))}
+            </Text>
+          )}
           <SyncChip status={syncStatus} />
         </View>
       </View>

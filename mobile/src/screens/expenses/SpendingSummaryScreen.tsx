@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { MonthChart } from './MonthChart'
 import { SpendingBreakdown } from './SpendingBreakdown'
@@ -15,8 +15,8 @@ import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
+import { Stepper } from '@/components/Stepper'
 import { Text } from '@/components/Text'
-import { spacing } from '@/constants/layout'
 import { useFamily } from '@/hooks/useFamily'
 import { useToday } from '@/hooks/useToday'
 import type { ScreenProps } from '@/navigation/routes'
@@ -35,24 +35,12 @@ export function SpendingSummaryScreen({ navigation }: ScreenProps<'SpendingSumma
   return (
     <Screen header={<ScreenHeader title={t('expenses.summary.title')} actions={exportButton} />}>
       <ScreenScrollView onRefresh={query.refetch}>
-        <View style={styles.period}>
-          <IconButton
-            icon="arrow-left"
-            variant="tinted"
-            label={t('expenses.summary.earlier')}
-            onPress={() => setPeriodIndex(periodIndex - 1)}
-          />
-          <Text variant="button" isCentered style={styles.periodTitle}>
-            {formatDateRange(period.startDate, period.endDate, 'monthShortYear')}
-          </Text>
-          <IconButton
-            icon="arrow-right"
-            variant="tinted"
-            label={t('expenses.summary.later')}
-            isDisabled={periodIndex === 0}
-            onPress={() => setPeriodIndex(periodIndex + 1)}
-          />
-        </View>
+        <Stepper
+          valueText={formatDateRange(period.startDate, period.endDate, 'monthShortYear')}
+          previous={{ icon: 'arrow-left', label: t('expenses.summary.earlier') }}
+          next={{ icon: 'arrow-right', label: t('expenses.summary.later'), isDisabled: periodIndex === 0 }}
+          onStep={(direction) => setPeriodIndex(periodIndex + direction)}
+        />
         <QueryContent query={query}>
           {({ items }) => <PeriodSpending key={periodIndex} months={period.months} items={items} />}
         </QueryContent>
@@ -82,7 +70,9 @@ function PeriodSpending({ months, items }: { months: string[]; items: MonthSpend
       <Card>
         <View>
           <Text variant="caption">{formatDate(`${month}-01`, 'monthYear')}</Text>
-          <Text variant="title">{formatMoney(monthSpending?.amount ?? '0.00', currency)}</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.4}>
+            {formatMoney(monthSpending?.amount ?? '0.00', currency)}
+          </Text>
         </View>
         <MonthChart months={months} spending={spending} currency={currency} selectedMonth={month} onSelect={setMonth} />
       </Card>
@@ -98,8 +88,3 @@ function PeriodSpending({ months, items }: { months: string[]; items: MonthSpend
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  period: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  periodTitle: { flex: 1 },
-})

@@ -62,7 +62,7 @@ export function createExpenseFormSchema(userId: string) {
 }
 
 export type ExpenseDraft = Pick<ExpenseRead, 'currency' | 'childIds' | 'payerId' | 'payerSharePct'> &
-  Partial<Pick<ExpenseRead, 'amount' | 'title' | 'category' | 'date' | 'receiptUrl'>>
+  Partial<Pick<ExpenseRead, 'amount' | 'title' | 'category' | 'date' | 'receiptUrl'>> & { isMonthly?: boolean }
 
 export function getOwnSharePct({ payerId, payerSharePct }: ExpenseDraft, userId: string): number {
   return convertShare(payerSharePct, payerId === userId)
@@ -81,7 +81,7 @@ export function getExpenseFormDefaults(draft: ExpenseDraft, userId: string): Exp
     split: presets.find((preset) => SPLIT_PRESETS[preset] === ownSharePct) ?? 'custom',
     customShare: String(ownSharePct),
     date: draft.date ?? getToday(),
-    isMonthly: false,
+    isMonthly: draft.isMonthly ?? false,
     receiptUrl: draft.receiptUrl ?? null,
   }
 }

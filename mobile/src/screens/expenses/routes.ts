@@ -12,7 +12,7 @@ import type { ScreenDefinition } from '@/navigation/screenDefinition'
 export type ExpenseRoutes = {
   ExpenseDetail: { expenseId: string }
   /** With `wishlistItem`, the new expense is prefilled from it and linked to it. */
-  ExpenseForm: { expenseId: string } | { wishlistItem: WishlistItem } | undefined
+  ExpenseForm: { expenseId: string } | { wishlistItem?: WishlistItem; isMonthly?: boolean } | undefined
   ExpenseQuestionForm: { expenseId: string; action: 'ask' | 'answer' }
   ExpenseRepeats: undefined
   ExpenseExport: undefined

@@ -5,6 +5,7 @@ import { NightCell } from './NightCell'
 import { countNightChanges, listNightRuns, type NightRun } from './swapNights'
 import type { Home, SwapNight } from '@/api/schema'
 import { Chip } from '@/components/Chip'
+import { ChipRow } from '@/components/ChipRow'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
@@ -34,18 +35,20 @@ export function NightChanges({ nights, previousHomes }: { nights: SwapNight[]; p
         <NightRunRow key={run.startDate} run={run} />
       ))}
       <View style={styles.effects}>
-        {changedHomes.length === 0 && <Text variant="caption">{t('schedule.swap.evenEffect')}</Text>}
-        {changedHomes.map((home) => {
-          const change = changes[`home${home}`]
-          const key = change > 0 ? 'schedule.swap.nightsGained' : 'schedule.swap.nightsLost'
-          return (
-            <Chip
-              key={home}
-              tone={homes[home].tone}
-              label={t(key, { home: homes[home].label, count: Math.abs(change) })}
-            />
-          )
-        })}
+        <ChipRow>
+          {changedHomes.length === 0 && <Text variant="caption">{t('schedule.swap.evenEffect')}</Text>}
+          {changedHomes.map((home) => {
+            const change = changes[`home${home}`]
+            const key = change > 0 ? 'schedule.swap.nightsGained' : 'schedule.swap.nightsLost'
+            return (
+              <Chip
+                key={home}
+                tone={homes[home].tone}
+                label={t(key, { home: homes[home].label, count: Math.abs(change) })}
+              />
+            )
+          })}
+        </ChipRow>
       </View>
     </View>
   )
@@ -84,5 +87,5 @@ const styles = StyleSheet.create({
   dates: { flex: 1 },
   home: { width: 52 },
   arrow: { width: ARROW_SIZE },
-  effects: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
+  effects: { marginTop: spacing.sm },
 })

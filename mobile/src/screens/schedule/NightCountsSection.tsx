@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { NightShare, NightShareBar } from './NightShare'
-import { Stepper } from './Stepper'
 import { defineNightCountsQuery } from '@/api/schedule'
 import type { NightCount, NightCountsRead } from '@/api/schema'
 import { Card, Divider } from '@/components/Card'
 import { QueryContent } from '@/components/QueryContent'
 import { Section } from '@/components/Section'
 import { SkeletonBlock } from '@/components/Skeleton'
+import { Stepper } from '@/components/Stepper'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useHomes } from '@/hooks/useHomes'
 import { formatDate } from '@/utils/formatDates'
 import { getMonthStart } from '@/utils/months'
+
+/** A month's name, both counts and the bar share one row. */
+const MAX_ROW_FONT_SCALE = 1.3
 
 export function NightCountsSection() {
   const { t } = useTranslation()
@@ -28,8 +31,8 @@ export function NightCountsSection() {
       <Card>
         <Stepper
           valueText={String(year)}
-          previous={{ icon: 'chevron-left', label: t('schedule.counts.previousYear') }}
-          next={{ icon: 'chevron-right', label: t('schedule.counts.nextYear') }}
+          previous={{ icon: 'chevron-left', label: t('calendar.previousYear') }}
+          next={{ icon: 'chevron-right', label: t('calendar.nextYear') }}
           onStep={(direction) => setYear(year + direction)}
         />
         <QueryContent query={query} skeleton={<SkeletonBlock height={360} />}>
@@ -73,14 +76,24 @@ function MonthCounts({ name, count }: { name: string; count: NightCount }) {
 
   return (
     <View accessible role="img" aria-label={label} style={styles.month}>
-      <Text variant="caption" color="textSecondary" style={styles.name}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE} style={styles.name}>
         {name}
       </Text>
-      <Text variant="chip" color="homeA" style={styles.count}>{`${homes.A.initials} ${count.homeA}`}</Text>
+      <Text
+        variant="chip"
+        color="homeA"
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        style={styles.count}
+      >{`${homes.A.initials} ${count.homeA}`}</Text>
       <View style={styles.bar}>
         <NightShareBar count={count} />
       </View>
-      <Text variant="chip" color="homeB" style={styles.count}>{`${homes.B.initials} ${count.homeB}`}</Text>
+      <Text
+        variant="chip"
+        color="homeB"
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        style={styles.count}
+      >{`${homes.B.initials} ${count.homeB}`}</Text>
     </View>
   )
 }
@@ -88,7 +101,7 @@ function MonthCounts({ name, count }: { name: string; count: NightCount }) {
 const styles = StyleSheet.create({
   months: { gap: spacing.sm },
   month: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { minWidth: 80 },
+  name: { width: '31%' },
   count: { minWidth: 42 },
   bar: { flex: 1 },
 })

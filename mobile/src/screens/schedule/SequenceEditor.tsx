@@ -15,10 +15,10 @@ import {
 } from './homeSequence'
 import { NightShare } from './NightShare'
 import { PatternGrid } from './PatternGrid'
-import { Stepper } from './Stepper'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ChoiceChip, ChoiceChipBar } from '@/components/ChoiceChip'
+import { Stepper } from '@/components/Stepper'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 

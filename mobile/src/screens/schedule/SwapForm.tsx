@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { HandoverOverridesField } from './HandoverOverridesField'
 import { NightPicker } from './NightPicker'
 import { createHomeLookup, listHomesOnDate } from './nights'
-import { Stepper } from './Stepper'
 import {
   buildSwapRequest,
   describeHandover,
@@ -27,6 +26,7 @@ import { useZodForm } from '@/components/form/useZodForm'
 import { Notice } from '@/components/Notice'
 import { QueryContent } from '@/components/QueryContent'
 import { SkeletonBlock } from '@/components/Skeleton'
+import { Stepper } from '@/components/Stepper'
 import { Text } from '@/components/Text'
 import { useHomes } from '@/hooks/useHomes'
 import { addDaysToDate, getToday, type DateString } from '@/utils/dates'

@@ -1,12 +1,12 @@
 import type { ComponentProps } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ChipRow } from '../ChipRow'
 import type { CalendarDay } from './dayEntries'
 import { EntryRow } from './EntryRow'
 import { useNightLabels } from './useNightLabels'
 import { Card, RowCard } from '@/components/Card'
 import { Chip } from '@/components/Chip'
+import { ChipRow } from '@/components/ChipRow'
 import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
 import { formatDate } from '@/utils/formatDates'

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { DayEntry } from './dayEntries'
 import { getEntryTone } from './getEntryTone'
+import { useEntryTitle } from './useEntryTitle'
 import { formatStartOnDate, formatTimeOnDate } from '../events/formatTiming'
 import { ListRow } from '@/components/ListRow'
 import { SyncChip } from '@/components/SyncChip'
@@ -27,27 +28,26 @@ export function EntryRow({ entry, date, showsDate }: EntryRowProps) {
   const navigation = useNavigation()
   const homes = useHomes()
   const { formatChildNames } = useChildNames()
+  const title = useEntryTitle()(entry)
   const leading = <View style={[styles.bar, { backgroundColor: useColors()[getEntryTone(entry)] }]} />
   const dateText = showsDate && formatRelativeDate(date, 'weekdayShort')
 
   if (entry.kind === 'birthday') {
-    const { childId, age } = entry.birthday
-    const title = t('calendar.birthday', { name: formatChildNames([childId]), age })
     return <ListRow leading={leading} title={title} subtitle={joinDetails(dateText, t('calendar.birthdayCaption'))} />
   }
 
   if (entry.kind === 'handover') {
-    const { toHome, handoverAt, childIds, location } = entry.handover
+    const { handoverAt, childIds, location } = entry.handover
     return (
       <ListRow
         leading={leading}
-        title={t('calendar.handoverTo', { home: homes[toHome].label })}
+        title={title}
         subtitle={joinDetails(dateText, formatTime(handoverAt), formatChildNames(childIds), location)}
       />
     )
   }
 
-  const { eventId, occurrenceDate, weekIndex, title, childIds, home, repeat, syncStatus } = entry.occurrence
+  const { eventId, occurrenceDate, weekIndex, childIds, home, repeat, syncStatus } = entry.occurrence
   return (
     <ListRow
       leading={leading}

@@ -20,6 +20,7 @@ const MAX_FONT_SCALE = 1.2
 interface DayCellProps {
   day: CalendarDay
   nightLabels: string[]
+  entryTitles: string[]
   isRunStart: boolean
   isRunEnd: boolean
   isInMonth: boolean
@@ -32,6 +33,7 @@ interface DayCellProps {
 export function DayCell({
   day,
   nightLabels,
+  entryTitles,
   isRunStart,
   isRunEnd,
   isInMonth,
@@ -52,7 +54,7 @@ export function DayCell({
     formatDate(day.date, 'weekdayLong'),
     ...day.publicHolidays.map((holiday) => holiday.name),
     ...nightLabels,
-    day.entries.length > 0 && t('calendar.entryCount', { count: day.entries.length }),
+    ...entryTitles,
   ]
 
   return (
@@ -101,7 +103,7 @@ function HolidayChip({ name }: { name: string }) {
   const fontSize = Math.min(useWindowDimensions().width / 44, 10)
   return (
     <View style={[styles.holiday, { backgroundColor: useColors().neutralTint }]}>
-      <Text isCentered numberOfLines={2} allowFontScaling={false} style={[styles.holidayName, { fontSize }]}>
+      <Text isCentered numberOfLines={3} allowFontScaling={false} style={[styles.holidayName, { fontSize }]}>
         {name}
       </Text>
     </View>

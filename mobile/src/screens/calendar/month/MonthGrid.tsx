@@ -5,6 +5,7 @@ import { listHomes, splitIntoWeeks } from './monthLayout'
 import { NightCountChips } from './NightCountChips'
 import { groupByDay } from '../entries/dayEntries'
 import { useCalendarDays } from '../entries/useCalendarDays'
+import { useEntryTitle } from '../entries/useEntryTitle'
 import { useNightLabels } from '../entries/useNightLabels'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
@@ -27,6 +28,7 @@ interface MonthGridProps {
 export function MonthGrid({ month, childId, selectedDate, onSelectDate }: MonthGridProps) {
   const today = useToday()
   const getNightLabels = useNightLabels()
+  const getEntryTitle = useEntryTitle()
   const dates = listMonthWeeks(month).flat()
   const [startDate, endDate] = [dates[0]!, dates.at(-1)!]
   const days = useCalendarDays(startDate, endDate, childId).data ?? groupByDay(EMPTY_CALENDAR, startDate, endDate)
@@ -50,6 +52,7 @@ export function MonthGrid({ month, childId, selectedDate, onSelectDate }: MonthG
                 key={day.date}
                 day={day}
                 nightLabels={getNightLabels(day.nights).map(({ label }) => label)}
+                entryTitles={day.entries.map(getEntryTitle)}
                 isRunStart={getRunKey(index) !== getRunKey(index - 1)}
                 isRunEnd={getRunKey(index) !== getRunKey(index + 1)}
                 isInMonth={getMonthIndex(day.date) === month}

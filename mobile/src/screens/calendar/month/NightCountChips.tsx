@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { ChipRow } from '../ChipRow'
 import { countNights } from './monthLayout'
 import type { CalendarDay } from '../entries/dayEntries'
 import { Chip } from '@/components/Chip'
+import { ChipRow } from '@/components/ChipRow'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
@@ -32,7 +32,7 @@ export function NightCountChips({ days }: { days: CalendarDay[] }) {
           <Chip
             key={home}
             tone={homes[home].tone}
-            label={t('calendar.nightCount', { home: homes[home].label, count: counts[home] })}
+            label={t('schedule.nightCount', { home: homes[home].label, count: counts[home] })}
           />
         ))}
       </ChipRow>

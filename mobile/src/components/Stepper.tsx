@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
-import type { IconName } from '@/components/Icon'
-import { IconButton } from '@/components/IconButton'
-import { Text } from '@/components/Text'
+import type { IconName } from './Icon'
+import { IconButton } from './IconButton'
+import { Text } from './Text'
 import { spacing } from '@/constants/layout'
 
 interface Step {
