@@ -11,7 +11,6 @@ import { RowCard } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { MemberAvatar } from '@/components/MemberAvatar'
 import { Notice } from '@/components/Notice'
-import { Text } from '@/components/Text'
 import { useFamily } from '@/hooks/useFamily'
 import { useMembers } from '@/hooks/useMembers'
 import { useAccount } from '@/sync/contexts'
@@ -38,13 +37,12 @@ export function ExpenseShares({ expense }: { expense: Expense }) {
   const renderShare = (userId: string, share: Amount, sharePct: number) => (
     <ListRow
       leading={<MemberAvatar userId={userId} />}
-      title={userId === ownUserId ? t('expenses.yourShare') : t('expenses.shareOf', { name: getMemberName(userId) })}
-      subtitle={joinDetails(`${sharePct}%`, userId === payerId && t('expenses.paidInFull'))}
-      trailing={
-        <Text variant="rowTitle" maxFontSizeMultiplier={1.3}>
-          {formatMoney(share, currency)}
-        </Text>
-      }
+      title={formatMoney(share, currency)}
+      subtitle={joinDetails(
+        userId === ownUserId ? t('expenses.yourShare') : t('expenses.shareOf', { name: getMemberName(userId) }),
+        `${sharePct}%`,
+        userId === payerId && t('expenses.paidInFull')
+      )}
     />
   )
 

@@ -39,10 +39,12 @@ export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
   return (
     <Card>
       <View style={styles.header}>
-        <MemberAvatar userId={request.requesterId} />
-        <View style={styles.titles}>
-          <Text variant="rowTitle">{formatRequestTitle(request)}</Text>
-          <Text variant="caption">{joinDetails(requesterName, formatElapsedTime(request.createdAt))}</Text>
+        <View style={styles.summary}>
+          <MemberAvatar userId={request.requesterId} />
+          <View style={styles.titles}>
+            <Text variant="rowTitle">{formatRequestTitle(request)}</Text>
+            <Text variant="caption">{joinDetails(requesterName, formatElapsedTime(request.createdAt))}</Text>
+          </View>
         </View>
         <Chip tone={TONE_BY_STATUS[request.status]} label={t(`requests.statuses.${request.status}`)} />
       </View>
@@ -72,6 +74,8 @@ export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The status moves below when it would leave the title less than this width.
+  summary: { flexGrow: 1, flexBasis: 205, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
 })

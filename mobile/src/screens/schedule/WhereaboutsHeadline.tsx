@@ -30,7 +30,9 @@ export function WhereaboutsHeadline({ whereabouts: { childIds, home, handover } 
         <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
-        <Text variant="heading">{t(handover ? 'schedule.today.goTo' : 'schedule.today.areAt', values)}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.5}>
+          {t(handover ? 'schedule.today.goTo' : 'schedule.today.areAt', values)}
+        </Text>
       </View>
       {childIds.length <= MAX_AVATAR_COUNT &&
         childIds.map((childId) => (

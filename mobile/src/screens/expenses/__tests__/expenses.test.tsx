@@ -246,7 +246,7 @@ describe('an expense', () => {
     await openExpenses(await addGuardian(owner, { expenses: 'view' }))
 
     await pressButton(/Trip/)
-    await screen.findByText("Alex's share")
+    await screen.findByText("Alex's share · 50% · paid the bill")
 
     expect(screen.queryByRole('button', { name: /Edit expense|Delete|Settle this|Ask about/ })).not.toBeOnTheScreen()
   })
