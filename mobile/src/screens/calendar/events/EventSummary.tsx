@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { ChipRow } from '../ChipRow'
 import { formatEventDates, formatEventTimes } from './formatTiming'
 import { Card, RowCard } from '@/components/Card'
 import { Chip } from '@/components/Chip'
+import { ChipRow } from '@/components/ChipRow'
 import { ListRow } from '@/components/ListRow'
 import { Notice } from '@/components/Notice'
 import { Section } from '@/components/Section'
