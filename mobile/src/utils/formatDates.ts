@@ -61,27 +61,34 @@ export function formatDateOfInstant(instant: string, style: DateStyle): string {
   return formatDate(toDateString(new Date(instant)), style)
 }
 
-/** A range within one year names that year only at its end. */
+/** A range within one year names that year only at its end, and likewise the month if the day comes first: "1–5 Feb". */
 export function formatDateRange(startDate: DateString, endDate: DateString, style: DateStyle): string {
   if (startDate === endDate) return formatDate(startDate, style)
+  const end = formatDate(endDate, style)
+  const isWithinOneMonth = startDate.slice(0, 7) === endDate.slice(0, 7)
+  if (isWithinOneMonth && end.startsWith(`${Number(endDate.slice(8))} `)) return `${Number(startDate.slice(8))}–${end}`
   const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4)
   const start = isWithinOneYear
     ? formatWithOptions(startDate, { ...DATE_STYLES[style], year: undefined })
     : formatDate(startDate, style)
-  return `${start} – ${formatDate(endDate, style)}`
+  return `${start} – ${end}`
 }
 
 /** The device's setting. Where it reports none, the locale decides. */
 const uses24HourClock =
   deviceCalendar.uses24hourClock ?? !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12
 
+/** The locale decides if the device reports no clock setting. */
+function getHourOptions(): Intl.DateTimeFormatOptions {
+  const { uses24hourClock } = deviceCalendar
+  if (uses24hourClock === null) return { hour: 'numeric' }
+  return uses24hourClock ? { hour: '2-digit', hourCycle: 'h23' } : { hour: 'numeric', hour12: true }
+}
+
 /** Formats the time on the device's clock at `instant`. */
 export function formatTime(instant: Date | string): string {
   const date = new Date(instant)
-  const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock
-    ? { hour: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', hour12: true }
-  return getFormatter({ ...hourOptions, minute: '2-digit', timeZone: 'UTC' }).format(
+  return getFormatter({ ...getHourOptions(), minute: '2-digit', timeZone: 'UTC' }).format(
     Date.UTC(2000, 0, 1, date.getHours(), date.getMinutes())
   )
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { addDaysToDate, calculateAgeInMonths, countDaysBetween, parseDate, toDateString } from '../dates'
-import { formatDate, formatElapsedTime } from '../formatDates'
+import { formatDate, formatDateRange, formatElapsedTime } from '../formatDates'
 
 const DAY_MS = 86_400_000
 
@@ -54,4 +54,12 @@ it.each([
   jest.useFakeTimers({ now: new Date('2027-01-14T12:00:00Z') })
 
   expect(formatElapsedTime(instant)).toBe(expectedText)
+})
+
+it.each([
+  ['2020-02-01', '2020-02-05', '1–5 Feb 2020'],
+  ['2020-01-30', '2020-02-01', '30 Jan – 1 Feb 2020'],
+  ['2019-02-01', '2020-02-05', '1 Feb 2019 – 5 Feb 2020'],
+])('formats the range from %s to %s as %s', (startDate, endDate, expected) => {
+  expect(formatDateRange(startDate, endDate, 'short')).toBe(expected)
 })
