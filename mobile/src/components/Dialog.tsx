@@ -27,7 +27,7 @@ interface Dialogs {
   confirmAction(request: DialogText & { confirmLabel: string; isDestructive?: boolean }): Promise<boolean>
 }
 
-type DialogRequest = DialogText & { options: DialogOption<unknown>[]; resolve(value: unknown): void }
+type DialogRequest = DialogText & { id: number; options: DialogOption<unknown>[]; resolve(value: unknown): void }
 
 const DialogContext = createContext<Dialogs | null>(null)
 
@@ -38,12 +38,13 @@ export function useDialogs(): Dialogs {
 /** The navigator gives each screen its own provider, because iOS presents a modal from the screen that holds it. */
 export function DialogProvider({ children }: PropsWithChildren) {
   const [request, setRequest] = useState<DialogRequest | null>(null)
+  const requestCount = useRef(0)
 
   const dialogs = useMemo<Dialogs>(() => {
     const chooseOption: Dialogs['chooseOption'] = (details) =>
       new Promise((resolve) => {
         Keyboard.dismiss()
-        setRequest({ ...details, resolve } as DialogRequest)
+        setRequest({ ...details, id: ++requestCount.current, resolve } as DialogRequest)
       })
     return {
       chooseOption,
@@ -60,7 +61,8 @@ export function DialogProvider({ children }: PropsWithChildren) {
   return (
     <DialogContext value={dialogs}>
       {children}
-      {request && <DialogSheet request={request} onFinish={finishRequest} />}
+      {/* A dialog that follows another can replace it within one render, and must not inherit its hidden state. */}
+      {request && <DialogSheet key={request.id} request={request} onFinish={finishRequest} />}
     </DialogContext>
   )
 }
