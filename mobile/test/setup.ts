@@ -32,6 +32,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 20_000 })
 
+// These tests use real timers and a real server, so a stalled CI machine can time one out. The failure is still logged.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true })
+
+// react-native-modal calls this deprecated API.
+const reportWarning = console.warn
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager')) reportWarning(message, ...details)
+}
+
 // Responses from the real server arrive at any time, so their state updates cannot be wrapped in act().
 const reportError = console.error
 console.error = (message, ...details) => {

@@ -210,7 +210,7 @@ describe('reading', () => {
   it('mounts no more rows for 5,000 updates than for 50', async () => {
     const entry = await createEntry({ body: 'Cached' })
     const services = await renderApp({ signedInAs: owner })
-    await waitUntilCached(services, 'Cached')
+    await waitUntilCached(services, '"/timeline-entries"')
     await setOnline(services, false)
     await screen.unmount()
     const [[cacheKey, cacheJson]] = [...services.cacheStorage.entries]
