@@ -1,5 +1,5 @@
 import { addGuardian, createOwner, signInDemoUser } from '../../mobile/test/testApi'
-import { findButton, findText } from '../support/actions'
+import { findText } from '../support/actions'
 import { test } from '../support/fixtures'
 import { captureScreen } from '../support/screenshots'
 
@@ -11,7 +11,8 @@ for (const [userName, screenName] of [
     const page = await openApp(await signInDemoUser(userName))
     await findText(page, /^Bag: /).waitFor()
     await captureScreen(page, screenName, { isMainScreen: true })
-    await findButton(page, 'Timeline').evaluate((tile) => tile.scrollIntoView())
+    await findText(page, 'Next 7 days').hover()
+    await page.mouse.wheel(0, 5000)
     await captureScreen(page, `${screenName}-scrolled`, { isMainScreen: true })
   })
 }

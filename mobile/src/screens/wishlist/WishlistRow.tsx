@@ -7,6 +7,7 @@ import { usePurchaseActions } from './usePurchaseActions'
 import { WishlistChips } from './WishlistChips'
 import type { WishlistItem } from '@/api/wishlist'
 import { Button } from '@/components/Button'
+import { ChipRow } from '@/components/ChipRow'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
@@ -32,7 +33,9 @@ export function WishlistRow({ item }: { item: WishlistItem }) {
             {item.title}
           </Text>
           {details ? <Text variant="caption">{details}</Text> : null}
-          <WishlistChips item={item} />
+          <ChipRow>
+            <WishlistChips item={item} />
+          </ChipRow>
         </View>
         {!canBuy && <Icon name="chevron-right" color="textTertiary" />}
       </Touchable>
