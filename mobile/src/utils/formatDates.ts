@@ -78,17 +78,13 @@ export function formatDateRange(startDate: DateString, endDate: DateString, styl
 const uses24HourClock =
   deviceCalendar.uses24hourClock ?? !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12
 
-/** The locale decides if the device reports no clock setting. */
-function getHourOptions(): Intl.DateTimeFormatOptions {
-  const { uses24hourClock } = deviceCalendar
-  if (uses24hourClock === null) return { hour: 'numeric' }
-  return uses24hourClock ? { hour: '2-digit', hourCycle: 'h23' } : { hour: 'numeric', hour12: true }
-}
-
 /** Formats the time on the device's clock at `instant`. */
 export function formatTime(instant: Date | string): string {
   const date = new Date(instant)
-  return getFormatter({ ...getHourOptions(), minute: '2-digit', timeZone: 'UTC' }).format(
+  const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', hour12: true }
+  return getFormatter({ ...hourOptions, minute: '2-digit', timeZone: 'UTC' }).format(
     Date.UTC(2000, 0, 1, date.getHours(), date.getMinutes())
   )
 }
