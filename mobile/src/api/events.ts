@@ -7,7 +7,13 @@ import type { EventCreate, EventRead } from './schema'
 import { useToday } from '@/hooks/useToday'
 import { useMembership } from '@/sync/contexts'
 import { createEditStamp } from '@/sync/editStamps'
-import { applyEventWrites, getOccurrencePath, toFirstOccurrence, type Occurrence } from '@/sync/occurrenceOverlay'
+import {
+  applyEventWrites,
+  getOccurrencePath,
+  toFirstOccurrence,
+  type Occurrence,
+  type OccurrenceReference,
+} from '@/sync/occurrenceOverlay'
 import { pickChangedValues, type RecordResource } from '@/sync/recordWriter'
 import type { WriteRequest } from '@/sync/types'
 import type { Loadable } from '@/sync/useOverlaidList'
@@ -76,7 +82,7 @@ interface EventWriter {
   deleteEvent(occurrence: Occurrence): Promise<void>
   updateOccurrence(occurrence: Occurrence, changes: Partial<EventValues>): Promise<void>
   deleteOccurrence(occurrence: Occurrence): Promise<void>
-  restoreOccurrence(occurrence: Occurrence): Promise<void>
+  restoreOccurrence(occurrence: OccurrenceReference): Promise<void>
 }
 
 export function useEventWriter(): EventWriter {
@@ -84,7 +90,7 @@ export function useEventWriter(): EventWriter {
   const { createRecord, updateRecord, deleteRecord } = useRecordWriter(eventResource)
 
   function enqueueOccurrenceWrite(
-    occurrence: Occurrence,
+    occurrence: OccurrenceReference,
     request: Pick<WriteRequest, 'action' | 'method'> & Partial<WriteRequest>
   ): Promise<void> {
     return queue.enqueue({

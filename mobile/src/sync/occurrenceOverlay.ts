@@ -11,7 +11,9 @@ export function toFirstOccurrence(event: EventRead): OccurrenceRead {
   return { ...event, eventId: event.id, occurrenceDate: getFirstDate(event), weekIndex: 0, overriddenFields: [] }
 }
 
-export function getOccurrencePath({ eventId, occurrenceDate }: OccurrenceRead): string {
+export type OccurrenceReference = Pick<OccurrenceRead, 'eventId' | 'occurrenceDate' | 'title'>
+
+export function getOccurrencePath({ eventId, occurrenceDate }: OccurrenceReference): string {
   return `/events/${eventId}/occurrences/${occurrenceDate}`
 }
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from porchlight.models.base import Base, FamilyId
+from porchlight.models.base import Base, CreationTime, FamilyId
 from porchlight.models.record import Record
 from porchlight.permissions import Area
 
@@ -78,7 +78,11 @@ class OccurrenceException(Base):
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), primary_key=True)
     week_index: Mapped[int] = mapped_column(primary_key=True)
     family_id: Mapped[FamilyId] = mapped_column(index=True)
+    created_at: Mapped[CreationTime]
     is_deleted: Mapped[bool]
+    # Both are null unless `is_deleted`.
+    deleted_at: Mapped[datetime | None]
+    deleted_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # {attribute name: JSON value}. It holds either all of TIMING_FIELDS or none.
     overrides: Mapped[dict[str, Any]]
     # {attribute name: time of its last edit}, for last write wins.

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -38,6 +38,11 @@ class RestorableType(StrEnum):
     WISHLIST_ITEM = "wishlist_item"
 
 
+class DeletedOccurrence(Schema):
+    occurrence_date: date = Field(description="The date in `POST /events/{id}/occurrences/{date}/restore`.")
+    start_date: date = Field(description="Differs from `occurrenceDate` if the occurrence was moved.")
+
+
 class DeletedRecordRead(Schema):
     id: UUID
     record_type: RestorableType
@@ -47,3 +52,4 @@ class DeletedRecordRead(Schema):
     deleted_at: datetime
     restorable_until: datetime = Field(description="A child stays longer while another author's records depend on it.")
     can_restore: bool
+    occurrence: DeletedOccurrence | None = Field(description="Set if only this occurrence of event `id` is deleted.")

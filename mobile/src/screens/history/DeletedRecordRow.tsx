@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useRestoration } from './useRestoration'
 import type { DeletedRecordRead } from '@/api/schema'
 import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chip'
@@ -11,27 +12,22 @@ import { spacing } from '@/constants/layout'
 import { useMembers } from '@/hooks/useMembers'
 import { useToday } from '@/hooks/useToday'
 import { linksByArea } from '@/navigation/moduleLinks'
-import { useMembership } from '@/sync/contexts'
-import { queueRestore } from '@/sync/restore'
-import { useFilteredWrites } from '@/sync/useWrites'
 import { countDaysBetween, toDateString } from '@/utils/dates'
-import { formatElapsedTime } from '@/utils/formatDates'
+import { formatDate, formatElapsedTime } from '@/utils/formatDates'
 
 export function DeletedRecordRow({ record }: { record: DeletedRecordRead }) {
   const { t } = useTranslation()
-  const { queue } = useMembership()
   const { getMemberName } = useMembers()
-  const { id: recordId, recordType, area, deletedBy, deletedAt, restorableUntil, canRestore } = record
-  const label = record.label || t(`recordTypes.${recordType}`)
-  const queuedRestore = useFilteredWrites((write) => write.recordId === recordId && write.action === 'restore').at(-1)
+  const { occurrence, recordType, area, deletedBy, deletedAt, restorableUntil, canRestore } = record
+  const label = occurrence
+    ? t('history.occurrence', { label: record.label, date: formatDate(occurrence.startDate, 'weekdayShort') })
+    : record.label || t(`recordTypes.${recordType}`)
+  const { queuedRestore, enqueueRestore } = useRestoration(record, label)
   const dayCount = countDaysBetween(useToday(), toDateString(new Date(restorableUntil)))
   const isKeptLonger = recordType === 'child' && dayCount < 0
 
   function restoreRecord(): void {
-    queueRestore(queue, { scope: area, recordType, recordId, label }).then(
-      () => showToast(t('history.restored', { label })),
-      showErrorToast
-    )
+    enqueueRestore().then(() => showToast(t('history.restored', { label })), showErrorToast)
   }
 
   const footer = (

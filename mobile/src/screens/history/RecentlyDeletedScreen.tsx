@@ -26,7 +26,7 @@ export function RecentlyDeletedScreen() {
     <Screen header={<ScreenHeader title={t('recentlyDeleted.title')} />}>
       <ScreenList
         data={records}
-        keyExtractor={(record) => record.id}
+        keyExtractor={(record) => `${record.id}/${record.deletedAt}`}
         renderItem={({ item, index }) => (
           <RowCardSegment isFirst={index === 0} isLast={index === records.length - 1}>
             <DeletedRecordRow record={item} />

@@ -80,7 +80,7 @@ function findSpecificPhrase(entry: ActivityEntryRead, wording: Wording): Phrase 
 }
 
 function findEventPhrase({ changes }: ActivityEntryRead, wording: Wording): Phrase | undefined {
-  if (changes.isDeleted) return { key: changes.isDeleted.to ? 'deleted' : 'restored' }
+  if (changes.isDeleted) return { key: changes.isDeleted.to ? 'deleted' : 'restored', details: [] }
   const move = describeMove(changes)
   return move && { key: 'moved', values: move.values, details: describeChanges(move.otherChanges, wording) }
 }

@@ -106,10 +106,32 @@ async def set_occurrence_deleted(
 ) -> None:
     """Delete or restore one occurrence. Repeating the call changes nothing."""
     occurrence = await lock_occurrence(session, member, event_id=event_id, occurrence_date=occurrence_date)
-    if occurrence.exception.is_deleted != is_deleted:
-        occurrence.exception.is_deleted = is_deleted
-        changes = compute_changes({"is_deleted": not is_deleted}, {"is_deleted": is_deleted})
-        await save_exception(session, member, occurrence, changes=changes)
+    await save_deletion_state(session, member, occurrence, is_deleted=is_deleted)
+
+
+async def restore_week(session: AsyncSession, member: Member, *, event_id: UUID, week_index: int) -> None:
+    """Unlike a date, `week_index` names the same occurrence after the series has moved."""
+    event = await records.lock_editable_record(session, member, Event, record_id=event_id)
+    series = build_series(event, ZoneInfo(member.time_zone))
+    if event.repeat is not Repeat.WEEKLY or not series.has_week(week_index):
+        raise NotFoundError(f"Event {event_id} is not a series with an occurrence in week {week_index}.")
+    occurrence = await load_occurrence(session, event, series, week_index=week_index)
+    await save_deletion_state(session, member, occurrence, is_deleted=False)
+
+
+async def save_deletion_state(
+    session: AsyncSession, member: Member, occurrence: LockedOccurrence, *, is_deleted: bool
+) -> None:
+    """The audit entry has `weekIndex`, so that the occurrence can be restored from it."""
+    exception = occurrence.exception
+    if exception.is_deleted == is_deleted:
+        return
+    exception.is_deleted = is_deleted
+    exception.deleted_at = get_current_time() if is_deleted else None
+    exception.deleted_by = member.user_id if is_deleted else None
+    changes = compute_changes({"is_deleted": not is_deleted}, {"is_deleted": is_deleted})
+    changes["weekIndex"] = {"from": exception.week_index, "to": exception.week_index}
+    await save_exception(session, member, occurrence, changes=changes)
 
 
 async def lock_occurrence(

@@ -1,19 +1,28 @@
 """Lists and restores records between their deletion and their purge."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, exists, literal, select, union_all
+from sqlalchemy import any_, bindparam, exists, literal, null, select, union_all
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
+from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError
 from porchlight.models.audit import AuditAction
+from porchlight.models.events import Event, OccurrenceException
 from porchlight.models.record import Record, get_record_models
 from porchlight.permissions import Level, Member
-from porchlight.schemas.activity import DeletedRecordRead, RestorableType
+from porchlight.schemas.activity import DeletedOccurrence, DeletedRecordRead, RestorableType
 from porchlight.schemas.base import Page, Schema
 from porchlight.services import records
+from porchlight.services.calendar.exception_queries import (
+    OCCURRENCE_DATE,
+    OCCURRENCE_START_DATE,
+    OCCURRENCE_TITLE,
+    SERIES_EXCEPTIONS_QUERY,
+)
+from porchlight.services.calendar.occurrence_exceptions import restore_week
 from porchlight.services.family.members import lock_family_as_member
 from porchlight.services.filters import VISIBLE_AREAS
 from porchlight.services.history import activity
@@ -27,57 +36,81 @@ RESTORABLE_MODELS = {
 
 
 class Deletion(Schema):
+    """The last three fields are null unless the deletion is that of one occurrence of event `id`."""
+
     record_type: RestorableType
     id: UUID
     deleted_at: datetime
+    deleted_by: UUID
+    occurrence_title: str | None
+    occurrence_date: date | None
+    start_date: date | None
 
 
-DELETIONS = union_all(
-    *(
-        select(literal(record_type).label("record_type"), model.id, model.deleted_at).where(
-            model.family_id == bindparam("family_id"),
-            model.deleted_at.is_not(None),
-            literal(model.area.value) == any_(VISIBLE_AREAS),
-        )
-        for record_type, model in RESTORABLE_MODELS.items()
+# An exception is never purged, because it keeps its occurrence out of the series.
+OCCURRENCE_DELETIONS = SERIES_EXCEPTIONS_QUERY.with_only_columns(
+    literal(Event.record_type).label("record_type"),
+    Event.id,
+    OccurrenceException.deleted_at,
+    OccurrenceException.deleted_by,
+    OCCURRENCE_TITLE.label("occurrence_title"),
+    OCCURRENCE_DATE.label("occurrence_date"),
+    OCCURRENCE_START_DATE.label("start_date"),
+).where(OccurrenceException.deleted_at >= bindparam("cutoff"), literal(Event.area.value) == any_(VISIBLE_AREAS))
+RECORD_DELETIONS = [
+    select(literal(record_type), model.id, model.deleted_at, model.deleted_by, null(), null(), null()).where(
+        model.family_id == bindparam("family_id"),
+        model.deleted_at.is_not(None),
+        literal(model.area.value) == any_(VISIBLE_AREAS),
     )
-).subquery()
+    for record_type, model in RESTORABLE_MODELS.items()
+]
+# The first query determines the names and types of the columns.
+DELETIONS = union_all(OCCURRENCE_DELETIONS, *RECORD_DELETIONS).subquery()
 DELETIONS_PAGINATOR = Paginator(select(DELETIONS), Deletion, sort_keys=("deleted_at", "id"), descending=True)
 
 
 async def list_deleted_records(
     connection: AsyncConnection, member: Member, *, page: PageRequest
 ) -> Page[DeletedRecordRead]:
-    parameters = {"family_id": member.family_id, "visible_areas": member.list_visible_areas()}
+    parameters = {
+        "family_id": member.family_id,
+        "visible_areas": member.list_visible_areas(),
+        "time_zone": member.time_zone,
+        "cutoff": get_current_time() - RESTORE_PERIOD,
+    }
     deletions = await DELETIONS_PAGINATOR.fetch_page(connection, page, parameters)
-    items = [build_deleted_record(record, member) for record in await load_records(connection, deletions.items)]
-    items.sort(key=lambda item: (item.deleted_at, item.id), reverse=True)
+    records_by_key = await load_records(connection, deletions.items)
+    items = [
+        build_deleted_record(deletion, record, member)
+        for deletion in deletions.items
+        if (record := records_by_key.get((deletion.record_type, deletion.id)))
+    ]
     return Page(items=items, next_cursor=deletions.next_cursor)
 
 
-async def load_records(connection: AsyncConnection, deletions: Sequence[Deletion]) -> list[Record]:
-    """Run one statement for each record type in `deletions`. A record that was restored meanwhile is omitted."""
-    loaded_records: list[Record] = []
+async def load_records(connection: AsyncConnection, deletions: Sequence[Deletion]) -> dict[tuple[str, UUID], Record]:
+    """Run one statement for each record type in `deletions`. A record that was purged meanwhile is omitted."""
+    records_by_key: dict[tuple[str, UUID], Record] = {}
     for record_type in {deletion.record_type for deletion in deletions}:
         model = RESTORABLE_MODELS[record_type]
         record_ids = [deletion.id for deletion in deletions if deletion.record_type is record_type]
-        query = select(model.__table__).where(model.id.in_(record_ids), model.deleted_at.is_not(None))
-        loaded_records += [model(**row._asdict()) for row in await connection.execute(query)]
-    return loaded_records
+        for row in await connection.execute(select(model.__table__).where(model.id.in_(record_ids))):
+            records_by_key[record_type, row.id] = model(**row._asdict())
+    return records_by_key
 
 
-def build_deleted_record(record: Record, member: Member) -> DeletedRecordRead:
-    assert record.deleted_at is not None
-    assert record.deleted_by is not None
+def build_deleted_record(deletion: Deletion, record: Record, member: Member) -> DeletedRecordRead:
     return DeletedRecordRead(
         id=record.id,
-        record_type=RestorableType(record.record_type),
+        record_type=deletion.record_type,
         area=record.area,
-        label=record.get_label(),
-        deleted_by=record.deleted_by,
-        deleted_at=record.deleted_at,
-        restorable_until=record.deleted_at + RESTORE_PERIOD,
+        label=deletion.occurrence_title or record.get_label(),
+        deleted_by=deletion.deleted_by,
+        deleted_at=deletion.deleted_at,
+        restorable_until=deletion.deleted_at + RESTORE_PERIOD,
         can_restore=member.permissions[record.area] is Level.EDIT and record.is_editable_by(member),
+        occurrence=DeletedOccurrence.model_validate(deletion) if deletion.occurrence_date else None,
     )
 
 
@@ -99,6 +132,10 @@ async def restore_record(session: AsyncSession, member: Member, *, record_type: 
 
 async def restore_from_entry(session: AsyncSession, member: Member, *, entry_id: UUID) -> None:
     entry = await activity.get_entry(session, member, entry_id=entry_id)
-    if entry.action is not AuditAction.DELETED or entry.record_type not in RESTORABLE_MODELS:
+    if "isDeleted" in entry.changes and entry.changes["isDeleted"].new_value:
+        member.require_access(Event.area, Level.EDIT)
+        await restore_week(session, member, event_id=entry.record_id, week_index=entry.changes["weekIndex"].new_value)
+    elif entry.action is AuditAction.DELETED and entry.record_type in RESTORABLE_MODELS:
+        await restore_record(session, member, record_type=entry.record_type, record_id=entry.record_id)
+    else:
         raise ConflictError("not_restorable", f"Activity entry {entry_id} is not the deletion of a restorable record.")
-    await restore_record(session, member, record_type=entry.record_type, record_id=entry.record_id)

@@ -48,7 +48,7 @@ it('lists the end of a moved event whose length changed', () => {
 })
 
 it('names the occurrence that was deleted', () => {
-  const changes = { occurrenceDate: ['2027-03-09', '2027-03-09'], isDeleted: [false, true] }
+  const changes = { occurrenceDate: ['2027-03-09', '2027-03-09'], weekIndex: [1, 1], isDeleted: [false, true] }
 
   expect(describeUpdate('event', changes)).toEqual({
     sentence: `Sam deleted Swimming on ${formatDate('2027-03-09', 'short')}`,

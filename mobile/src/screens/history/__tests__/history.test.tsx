@@ -122,3 +122,21 @@ describe('recently deleted', () => {
     expect(screen.queryByRole('button', { name: 'Restore Mia' })).toBeNull()
   })
 })
+
+it('restores one of two deleted occurrences while offline', async () => {
+  const timing = { startAt: '2027-03-02T16:00:00Z', endAt: '2027-03-02T16:45:00Z' }
+  const { id } = await createRecord(owner, '/events', { title: 'Swimming', repeat: 'weekly', ...timing })
+  for (const date of ['2027-03-09', '2027-03-16']) await owner.api.delete(`/events/${id}/occurrences/${date}`)
+  const services = await openFromFamily(owner, 'Activity')
+  await pressButton('Recently deleted')
+  await screen.findAllByText('30 days left')
+  await setOnline(services, false)
+
+  await pressButton(/^Restore Swimming on .*16/)
+  await screen.findByText('Pending')
+  expect(screen.getAllByRole('button', { name: /^Restore Swimming/ })).toHaveLength(1)
+  await setOnline(services, true)
+  await waitUntilSynced(services)
+
+  expect(await listItems(owner, '/deleted-records')).toMatchObject([{ occurrence: { startDate: '2027-03-09' } }])
+})
