@@ -1,7 +1,6 @@
 """What holiday requests and schedule requests have in common."""
 
 from datetime import date, datetime
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import AliasChoices, Field
@@ -15,7 +14,7 @@ MAX_REQUEST_DAYS = 366
 
 
 class RequestCreate(RecordCreate):
-    child_ids: Annotated[ChildIds, Field(min_length=1)]
+    child_ids: ChildIds
     note: LongText | None = None
 
 

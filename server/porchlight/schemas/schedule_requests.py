@@ -7,7 +7,7 @@ from pydantic import Field, RootModel, StringConstraints, model_validator
 from porchlight.models.family import Home
 from porchlight.models.requests import RequestKind
 from porchlight.schemas.base import Schema
-from porchlight.schemas.fields import CalendarDate, constrain_text
+from porchlight.schemas.fields import CalendarDate, ChildIds, constrain_text
 from porchlight.schemas.requests import MAX_REQUEST_DAYS, RequestCreate, RequestRead
 from porchlight.schemas.schedule import NightRead
 
@@ -43,7 +43,11 @@ class SwapNight(Schema):
     home: Home
 
 
-class PatternRequestCreate(RequestCreate):
+class ScheduleChangeCreate(RequestCreate):
+    child_ids: Annotated[ChildIds, Field(min_length=1)]
+
+
+class PatternRequestCreate(ScheduleChangeCreate):
     kind: Literal[RequestKind.PATTERN]
     home_sequence: HomeSequence = Field(description="Index 0 is the Monday on or before `startDate`.")
     start_date: CalendarDate
@@ -58,7 +62,7 @@ class PatternRequestCreate(RequestCreate):
         return self
 
 
-class SwapRequestCreate(RequestCreate):
+class SwapRequestCreate(ScheduleChangeCreate):
     kind: Literal[RequestKind.SWAP]
     nights: list[SwapNight] = Field(default_factory=list, max_length=MAX_REQUEST_DAYS)
     handover_overrides: list[SwapHandoverOverride] = Field(default_factory=list, max_length=MAX_REQUEST_DAYS)

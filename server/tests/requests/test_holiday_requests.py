@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.support.calendar import get_calendar
 from tests.support.records import generate_id, get_error, list_items
 from tests.support.requests import (
     agree_request,
@@ -29,6 +30,15 @@ async def test_approval_creates_an_all_day_event_that_guardians_see(guardian_cli
 
     assert (event["allDay"], event["startDate"], event["endDate"]) == (True, "2027-08-01", "2027-08-07")
     assert (event["home"], event["notes"], event["sourceRequestId"]) == ("B", None, approved_request["id"])
+
+
+async def test_holiday_without_children_gives_an_event_and_no_nights(owner_client, coparent_client, child):
+    await agree_request(coparent_client, owner_client, build_holiday_body(child, childIds=[]))
+
+    calendar = await get_calendar(owner_client, "2027-08-01", "2027-08-07")
+
+    assert [(event["title"], event["childIds"]) for event in calendar["occurrences"]] == [("Holiday", [])]
+    assert (calendar["nights"], calendar["handovers"]) == ([], [])
 
 
 async def test_concurrent_approvals_create_one_event(owner_client, pending_request):

@@ -99,7 +99,10 @@ async def test_request_is_approved_at_once_without_a_coparent(owner_client, guar
     assert (request["status"], request["responderId"]) == ("approved", None)
 
 
-async def test_empty_child_list_is_invalid(owner_client, body):
+@pytest.mark.parametrize("build_body", [build_pattern_body, build_swap_body])
+async def test_schedule_request_without_children_is_invalid(owner_client, child, build_body):
+    body = build_body(child)
+
     response = await owner_client.post(get_collection_path(body), json=body | {"id": generate_id(), "childIds": []})
 
     assert get_error(response) == (422, "invalid_input")

@@ -58,7 +58,9 @@ export function useDeleteEvent(): (occurrence: Occurrence) => Promise<void> {
   }
 
   return async (occurrence) => {
-    if (occurrence.sourceRequestId) return deleteHoliday(occurrence, occurrence.sourceRequestId)
+    // A holiday without children has no nights.
+    const { sourceRequestId, childIds } = occurrence
+    if (sourceRequestId && childIds.length > 0) return deleteHoliday(occurrence, sourceRequestId)
     const isDeleted = await (occurrence.repeat === 'weekly'
       ? deleteFromSeries(occurrence)
       : deleteWholeEvent(occurrence))

@@ -145,3 +145,12 @@ it('shows a guardian no requests', async () => {
 
   expect(screen.queryByText(/Requests|asked for a holiday/)).not.toBeOnTheScreen()
 })
+
+it('shows a holiday request without children', async () => {
+  await requestHoliday({ childIds: [] })
+  await renderApp({ signedInAs: family.owner })
+
+  await pressButton(/Sam asked for a holiday/)
+
+  expect(await screen.findByText('7 days')).toBeOnTheScreen()
+})
