@@ -24,7 +24,8 @@ class SearchResultRead(Schema):
     author_id: UUID
     thread_id: UUID | None
     child_id: UUID | None
-    date: dt.date | None = Field(description="The date of an expense, or the first date of an event.")
+    date: dt.date | None = Field(description="The date of an expense, or the first date of an event or occurrence.")
+    week_index: int | None = Field(description="Set if only this occurrence of event `id` matches.")
     created_at: dt.datetime
 
     @computed_field  # type: ignore[prop-decorator]

@@ -16,12 +16,14 @@ from sqlalchemy import (
     Text,
     Uuid,
     all_,
+    and_,
     any_,
     bindparam,
     cast,
     func,
     literal_column,
     null,
+    or_,
     select,
     tuple_,
     union_all,
@@ -30,7 +32,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from porchlight.models.contacts import Contact
 from porchlight.models.documents import Document
-from porchlight.models.events import Event
+from porchlight.models.events import Event, OccurrenceException
 from porchlight.models.expenses import Expense
 from porchlight.models.messages import IS_READABLE_THREAD, READABLE_SINCE, Message, Thread, build_reader_parameters
 from porchlight.models.search import SEARCH_TEXTS, SearchedModel, normalize_text
@@ -38,6 +40,13 @@ from porchlight.models.timeline import TimelineEntry
 from porchlight.permissions import Area, Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.search import SearchResultRead
+from porchlight.services.calendar.exception_queries import (
+    EVENT_START_DATE,
+    OCCURRENCE_NOTES,
+    OCCURRENCE_START_DATE,
+    OCCURRENCE_TITLE,
+    SERIES_EXCEPTIONS_QUERY,
+)
 from porchlight.services.filters import VISIBLE_AREAS
 from porchlight.services.pagination import PageRequest, Paginator
 from porchlight.services.records import RowQuery, select_records
@@ -48,6 +57,14 @@ FIRST_PAGE_CURSOR = {"cursor_created_at": datetime.max.replace(tzinfo=UTC), "cur
 
 Expression = SQLColumnExpression[Any]
 NULL = null()
+
+
+def build_match_condition(search_text: Expression) -> ColumnElement[bool]:
+    # Only a single pattern can use the trigram index.
+    return and_(
+        search_text.like(bindparam("first_pattern")),
+        search_text.like(all_(bindparam("other_patterns", type_=ARRAY(Text())))),
+    )
 
 
 def select_matches(
@@ -61,9 +78,10 @@ def select_matches(
     thread_id: Expression = NULL,
     child_id: Expression = NULL,
     date: Expression = NULL,
+    week_index: Expression = NULL,
+    search_text: Expression | None = None,
 ) -> RowQuery:
     """PostgreSQL does not push a limit into a union, so each branch applies the paginator's cursor and limit."""
-    search_text = SEARCH_TEXTS[model]
     area: ColumnElement[str] = literal_column(f"'{model.area}'", Text())
     return (
         readable_rows.with_only_columns(
@@ -76,14 +94,13 @@ def select_matches(
             cast(thread_id, Uuid).label("thread_id"),
             cast(child_id, Uuid).label("child_id"),
             cast(date, Date).label("date"),
+            cast(week_index, Integer).label("week_index"),
             created_at.label("created_at"),
         )
         .where(
             area == any_(VISIBLE_AREAS),
             model.family_id == bindparam("family_id"),
-            # Only a single pattern can use the trigram index.
-            search_text.like(bindparam("first_pattern")),
-            search_text.like(all_(bindparam("other_patterns", type_=ARRAY(Text())))),
+            build_match_condition(SEARCH_TEXTS[model] if search_text is None else search_text),
             tuple_(created_at, model.id)
             < tuple_(bindparam("cursor_created_at", type_=Event.created_at.type), bindparam("cursor_id", type_=Uuid())),
         )
@@ -104,6 +121,13 @@ SEARCHED_MESSAGES_QUERY = select(Message.__table__).where(
     >= select(READABLE_SINCE).where(Thread.id == Message.thread_id, IS_READABLE_THREAD).scalar_subquery()
 )
 
+# A series that matches stands for all of its occurrences.
+SEARCHED_OCCURRENCES_QUERY = SERIES_EXCEPTIONS_QUERY.where(
+    ~OccurrenceException.is_deleted,
+    or_(OccurrenceException.overrides.has_key("title"), OccurrenceException.overrides.has_key("notes")),
+    ~build_match_condition(SEARCH_TEXTS[Event]),
+)
+
 MATCHES = union_all(
     select_matches(
         Message,
@@ -121,11 +145,17 @@ MATCHES = union_all(
         text=TimelineEntry.body,
         child_id=TimelineEntry.child_id,
     ),
-    select_record_matches(
+    select_record_matches(Event, title=Event.title, text=Event.notes, date=EVENT_START_DATE),
+    select_matches(
         Event,
-        title=Event.title,
-        text=Event.notes,
-        date=func.coalesce(Event.start_date, cast(func.timezone(bindparam("time_zone"), Event.start_at), Date)),
+        SEARCHED_OCCURRENCES_QUERY,
+        author_id=Event.created_by,
+        created_at=OccurrenceException.created_at,
+        title=OCCURRENCE_TITLE,
+        text=OCCURRENCE_NOTES,
+        date=OCCURRENCE_START_DATE,
+        week_index=OccurrenceException.week_index,
+        search_text=normalize_text(OCCURRENCE_TITLE, OCCURRENCE_NOTES),
     ),
     select_record_matches(Document, title=Document.title, child_id=Document.child_id),
     select_record_matches(

@@ -5,7 +5,7 @@ from tests.support.expenses import create_expense
 from tests.support.files import upload_file
 from tests.support.messages import get_family_thread, get_pair_thread, send_message
 from tests.support.notifications import share_update
-from tests.support.records import create_record, get_error, list_items
+from tests.support.records import create_record, get_error, list_items, patch_record
 
 
 async def search(client, query, field="recordType", **parameters):
@@ -104,3 +104,40 @@ async def test_deleted_records_and_a_deleted_childs_updates_are_not_found(owner_
     await owner_client.delete(f"/children/{child['id']}")
 
     assert await search(owner_client, "tooth") == []
+
+
+@pytest.fixture
+async def series_path(owner_client):
+    """The second occurrence has its own title, and the third its own notes."""
+    path = f"/events/{(await create_event(owner_client, repeat='weekly'))['id']}"
+    await patch_record(owner_client, f"{path}/occurrences/2027-03-09", title="Swimming gala")
+    await patch_record(owner_client, f"{path}/occurrences/2027-03-16", notes="Gala medals")
+    return path
+
+
+@pytest.mark.usefixtures("series_path")
+async def test_occurrences_are_found_by_their_own_title_and_notes(owner_client):
+    first_page = (await owner_client.get("/search", params={"query": "gala swim", "limit": 1})).json()
+    later_items = await list_items(owner_client, "/search", query="gala swim", cursor=first_page["nextCursor"])
+
+    assert [(item["title"], item["date"], item["weekIndex"]) for item in first_page["items"] + later_items] == [
+        ("Swimming", "2027-03-16", 2),
+        ("Swimming gala", "2027-03-09", 1),
+    ]
+
+
+@pytest.mark.usefixtures("series_path")
+async def test_matching_series_is_listed_once(owner_client):
+    assert await search(owner_client, "swimming", "weekIndex") == [None]
+
+
+@pytest.mark.parametrize("path_suffix", ["", "/occurrences/2027-03-16"])
+async def test_deleted_occurrence_is_not_found(owner_client, series_path, path_suffix):
+    await owner_client.delete(series_path + path_suffix)
+
+    assert await search(owner_client, "medals") == []
+
+
+@pytest.mark.usefixtures("series_path")
+async def test_guardian_without_the_calendar_finds_no_occurrence(users, owner_client):
+    assert await search(await users.create_guardian(owner_client, calendar="none"), "gala") == []

@@ -13,6 +13,7 @@ import { QueryContent } from '@/components/QueryContent'
 import { ScreenList } from '@/components/ScreenList'
 import { usePermissions } from '@/hooks/usePermissions'
 import { destinationsByRecordType } from '@/navigation/recordDestinations'
+import type { Destination } from '@/navigation/routes'
 import { useOpenDestination } from '@/navigation/useOpenDestination'
 
 interface SearchResultsProps {
@@ -31,9 +32,12 @@ export function SearchResults({ query, area, onClearArea }: SearchResultsProps) 
   const results = list.data?.filter((result) => canView(result.area)) ?? []
   const openMessage = results.find((result) => result.id === openMessageId)
 
-  function openResult({ id, recordType }: SearchResultRead): void {
+  function openResult({ id, recordType, date, weekIndex }: SearchResultRead): void {
     Keyboard.dismiss()
-    const destination = destinationsByRecordType[recordType]?.getDetail(id)
+    const destination: Destination | undefined =
+      date && weekIndex !== null
+        ? { name: 'EventDetail', params: { eventId: id, occurrenceDate: date, weekIndex } }
+        : destinationsByRecordType[recordType]?.getDetail(id)
     if (recordType === 'message') setOpenMessageId(id)
     else if (destination) openDestination(destination)
   }
@@ -51,7 +55,7 @@ export function SearchResults({ query, area, onClearArea }: SearchResultsProps) 
     <>
       <ScreenList
         data={results}
-        keyExtractor={(result) => result.id}
+        keyExtractor={(result) => `${result.id}/${result.weekIndex}`}
         renderItem={({ item, index }) => (
           <RowCardSegment isFirst={index === 0} isLast={index === results.length - 1}>
             <SearchResultRow result={item} query={query} onPress={() => openResult(item)} />

@@ -3,7 +3,15 @@ import { screen } from '@testing-library/react-native'
 import { splitMatches } from '../splitMatches'
 import { fillField, pressButton, pressControl } from '@test/actions'
 import { renderApp, setOnline } from '@test/renderApp'
-import { addCoparent, addGuardian, createOwner, createRecord, listItems, type TestUser } from '@test/testApi'
+import {
+  addCoparent,
+  addGuardian,
+  createOwner,
+  createRecord,
+  listItems,
+  patchRecord,
+  type TestUser,
+} from '@test/testApi'
 
 describe('the search screen', () => {
   let owner: TestUser
@@ -26,6 +34,18 @@ describe('the search screen', () => {
     await pressButton(/Müller/)
 
     expect(await screen.findByRole('heading', { name: 'Zoë Müller' })).toBeOnTheScreen()
+  })
+
+  it('opens the occurrence whose own title matches', async () => {
+    const timing = { startAt: '2027-03-02T16:00:00Z', endAt: '2027-03-02T16:45:00Z' }
+    const { id } = await createRecord(owner, '/events', { title: 'Swimming', repeat: 'weekly', ...timing })
+    await patchRecord(owner, `/events/${id}/occurrences/2027-03-09`, { title: 'Spring gala' })
+    await openSearch(owner)
+
+    await fillField('Search your family', 'gala')
+    await pressButton(/Spring.*Calendar/)
+
+    expect(await screen.findByRole('heading', { name: 'Spring gala' })).toBeOnTheScreen()
   })
 
   it('shows a whole message and opens its conversation', async () => {
