@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand'
 
 import type { Services } from '@/services/types'
-import { deleteAccountData } from '@/sync/localData'
+import { deleteAccountData, deleteOtherAccountsData, markAccount } from '@/sync/localData'
 
 export const SESSION_STORAGE_KEY = 'session'
 
@@ -15,6 +15,7 @@ export interface SessionState {
   session: Session | null | undefined
   /** Whether the server, not the user, ended the last session. */
   isExpired: boolean
+  /** Also deletes what other accounts left on the phone. */
   restoreSession(): Promise<void>
   startSession(session: Session): Promise<void>
   /** Deletes everything of the account from the phone. The caller revokes the token and warns about unsent writes. */
@@ -29,6 +30,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       const { session } = get()
       if (!session) return
       set({ session: null, isExpired })
+      await markAccount(services, session.userId, { keepsQueue: isExpired })
       await services.secureStorage.removeItem(SESSION_STORAGE_KEY)
       await deleteAccountData(services, session.userId, { keepsQueue: isExpired })
     }
@@ -39,11 +41,15 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
 
       async restoreSession() {
         // The keystore can become unreadable, for example after a device restore. The user then signs in again.
-        const json = await services.secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => null)
-        set({ session: json ? (JSON.parse(json) as Session) : null })
+        const json = await services.secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => undefined)
+        const session = json ? (JSON.parse(json) as Session) : null
+        // The failure can be temporary, so nothing is deleted while it is unknown who is signed in.
+        if (json !== undefined) await deleteOtherAccountsData(services, session?.userId).catch(console.warn)
+        set({ session })
       },
 
       async startSession(session) {
+        await markAccount(services, session.userId, { keepsQueue: true })
         await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session))
         set({ session, isExpired: false })
       },

@@ -1,7 +1,14 @@
 import type { Area } from '@/api/areas'
 import type { Services } from '@/services/types'
 
-const getAccountKeyPrefix = (userId: string) => `accounts/${userId}/`
+const ACCOUNTS_KEY_PREFIX = 'accounts/'
+// Outside the account's own prefix, because the marker must be the last key that is deleted.
+const MARKERS_KEY_PREFIX = 'accountMarkers/'
+const SIGNED_OUT_MARKER = 'signedOut'
+const SIGNED_IN_MARKER = 'signedIn'
+
+const getAccountKeyPrefix = (userId: string) => `${ACCOUNTS_KEY_PREFIX}${userId}/`
+const getMarkerKey = (userId: string) => `${MARKERS_KEY_PREFIX}${userId}`
 
 /** Keys under this prefix are deleted when the membership ends or the user signs out. */
 export function getMembershipKeyPrefix(userId: string, membershipId: string): string {
@@ -35,14 +42,40 @@ async function deleteAccountKeys(services: Services, userId: string, matches: (k
   }
 }
 
-export async function deleteAccountData(
-  services: Services,
-  userId: string,
-  { keepsQueue }: { keepsQueue: boolean }
-): Promise<void> {
-  await services.reminders.clearReminders().catch(console.warn)
+interface DeletionOptions {
+  keepsQueue: boolean
+}
+
+/** Records for `deleteOtherAccountsData` that the phone holds the account's data, and whether its queue must remain. */
+export async function markAccount(services: Services, userId: string, { keepsQueue }: DeletionOptions): Promise<void> {
+  const marker = keepsQueue ? SIGNED_IN_MARKER : SIGNED_OUT_MARKER
+  // A full disk must not prevent signing in or out.
+  await services.keyValueStorage.setItem(getMarkerKey(userId), marker).catch(console.warn)
+}
+
+async function deleteStoredData(services: Services, userId: string, { keepsQueue }: DeletionOptions): Promise<void> {
   await services.cacheStorage.removeItem(getCacheKey(userId))
   await deleteAccountKeys(services, userId, (key) => !(keepsQueue && key.includes('/queue/')))
+  await services.keyValueStorage.removeItem(getMarkerKey(userId))
+}
+
+export async function deleteAccountData(services: Services, userId: string, options: DeletionOptions): Promise<void> {
+  await services.reminders.clearReminders().catch(console.warn)
+  await deleteStoredData(services, userId, options)
+}
+
+/** Completes deletions that a killed process interrupted. A queue remains unless its owner signed out. */
+export async function deleteOtherAccountsData(services: Services, signedInUserId: string | undefined): Promise<void> {
+  const userIds = (await services.keyValueStorage.getAllKeys())
+    .filter((key) => key.startsWith(ACCOUNTS_KEY_PREFIX) || key.startsWith(MARKERS_KEY_PREFIX))
+    .map((key) => key.split('/')[1]!)
+    .filter((userId) => userId !== signedInUserId)
+  // Reminders are not stored per account. While a user is signed in, they are that user's.
+  const deleteData = signedInUserId ? deleteStoredData : deleteAccountData
+  for (const userId of new Set(userIds)) {
+    const marker = await services.keyValueStorage.getItem(getMarkerKey(userId))
+    await deleteData(services, userId, { keepsQueue: marker !== SIGNED_OUT_MARKER })
+  }
 }
 
 /** Deletes what the user stored in every membership other than `activeMembershipId`. */
