@@ -28,7 +28,7 @@ function MembershipBanner({ offlineMessage }: SyncBannerProps) {
   if (isOnline && !showsFailures) return null
 
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View style={styles.banner}>
       {!isOnline && <Notice icon="wifi-off" message={offlineMessage ?? t('sync.offline')} />}
       {showsFailures && (
         <Notice

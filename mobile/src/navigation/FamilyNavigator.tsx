@@ -1,6 +1,7 @@
 import { listPermittedScreens } from './familyScreens'
 import { MainTabs } from './MainTabs'
 import { StackNavigator } from './StackNavigator'
+import { SyncAnnouncements } from '@/components/SyncAnnouncements'
 import { usePermissions } from '@/hooks/usePermissions'
 import { PurchaseCompletion } from '@/screens/billing/PurchaseCompletion'
 import { ReminderEffects } from '@/screens/calendar/reminders/ReminderEffects'
@@ -13,6 +14,7 @@ export function FamilyNavigator() {
     <StackNavigator screens={[{ name: 'Tabs', component: MainTabs }, ...screens]}>
       <PurchaseCompletion />
       <NotificationEffects />
+      <SyncAnnouncements />
       {permissions.canView('calendar') && <ReminderEffects />}
     </StackNavigator>
   )

@@ -928,11 +928,15 @@ def upgrade() -> None:
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("week_index", sa.Integer(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by", sa.Uuid(), nullable=True),
         sa.Column("overrides", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("moved_first_date", sa.Date(), nullable=True),
         sa.Column("moved_last_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["deleted_by"], ["users.id"], name=op.f("fk_occurrence_exceptions_deleted_by")),
         sa.ForeignKeyConstraint(
             ["event_id"], ["events.id"], name=op.f("fk_occurrence_exceptions_event_id"), ondelete="CASCADE"
         ),

@@ -1,5 +1,6 @@
 export const sync = {
   offline: "You're offline. Changes will send later.",
+  backOnline: "You're back online.",
   offlineWithoutQueue: "You're offline. Changes here need a connection.",
   failedCount_one: "1 change wasn't sent",
   failedCount_other: "{{count}} changes weren't sent",
