@@ -67,7 +67,8 @@ test('the viewer opens at the chosen photo and moves to the next', async ({ open
   await pressButton(page, 'Timeline')
 
   await pressButton(page, 'Photo 2 of 3')
-  await expect(page.getByAltText('Photo 2 of 3')).toBeInViewport({ ratio: 0.9 })
+  // The thumbnail stays in the document while the full photo fades in.
+  await expect(page.getByAltText('Photo 2 of 3').last()).toBeInViewport({ ratio: 0.9 })
   await pressButton(page, 'Next photo')
 
   await expect(page.getByRole('heading', { name: 'Photo 3 of 3' })).toBeVisible()
