@@ -16,6 +16,7 @@ from porchlight.services import records
 from porchlight.services.expenses.balance import compute_running_balances
 from porchlight.services.filters import build_optional_condition
 from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.query_plans import force_custom_plans
 
 CHILD_ID = bindparam("child_id", type_=Uuid())
 MATCHES_FILTER = and_(
@@ -59,7 +60,9 @@ async def list_expenses(
     connection: AsyncConnection, member: Member, *, expense_filter: ExpenseFilter, page: PageRequest
 ) -> Page[ExpenseRead]:
     paginator = PAGINATOR_BY_STATUS[expense_filter.status]
-    result = await paginator.fetch_page(connection, page, build_filter_parameters(member, expense_filter))
+    # The generic plan of the optional filters sorts all of a family's expenses.
+    async with force_custom_plans(connection):
+        result = await paginator.fetch_page(connection, page, build_filter_parameters(member, expense_filter))
     await add_running_balances(connection, member, result.items)
     return result
 
