@@ -2,6 +2,7 @@ import { createExpense } from '../../mobile/test/sampleExpenses'
 import { addCoparent, addGuardian, createOwner, createRecord, signInDemoUser } from '../../mobile/test/testApi'
 import { fillField, findButton, findText, openTab, pressButton } from '../support/actions'
 import { test } from '../support/fixtures'
+import { captureLoadingAndError } from '../support/queryStates'
 import { captureScreen } from '../support/screenshots'
 
 const LONG_NAMES = ['Alexandria Featherstonehaugh-Cholmondley', 'Maximiliana Wolfeschlegelstein-Bergdorff']
@@ -96,16 +97,8 @@ test('expenses that are empty, then queued offline', async ({ openApp }) => {
 })
 
 test('expenses that are loading, then fail to load', async ({ openApp }) => {
-  const owner = await createOwner()
-  const guardian = await addGuardian(owner)
-  const page = await openApp(guardian)
-  await openTab(page, 'Family')
-  await page.route(/\/expenses/, () => {})
-  await owner.api.patch(`/members/${guardian.userId}/permissions`, { expenses: 'edit' })
-  await openTab(page, 'Expenses')
-  await captureScreen(page, 'expenses-loading')
-  await findButton(page, 'Try again').waitFor()
-  await captureScreen(page, 'expenses-error')
+  const page = await openApp(await createOwner())
+  await captureLoadingAndError(page, 'expenses', { url: /\/expenses/, openScreen: () => openTab(page, 'Expenses') })
 })
 
 test('expenses with extreme values, and view only', async ({ openApp }) => {

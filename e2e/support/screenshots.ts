@@ -14,8 +14,8 @@ async function saveScreenshot(page: Page, fileName: string) {
   await page.screenshot({ path: `screenshots/${fileName}.png` })
 }
 
-async function checkAccessibility(page: Page, name: string) {
-  const { violations } = await new AxeBuilder({ page }).disableRules(INAPPLICABLE_RULES).analyze()
+async function checkAccessibility(axe: AxeBuilder, name: string) {
+  const { violations } = await axe.analyze()
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))
@@ -24,11 +24,13 @@ async function checkAccessibility(page: Page, name: string) {
 
 /** Saves the screen in both themes, and checks it with axe. A main screen is also saved on a small phone and at 200% text. */
 export async function captureScreen(page: Page, name: string, { isMainScreen = false } = {}) {
+  // The theme changes only once the screen has settled: Chromium drops the event if a render reads the theme first.
+  await saveScreenshot(page, `${name}.light`)
+  await checkAccessibility(new AxeBuilder({ page }).disableRules(INAPPLICABLE_RULES), `${name}.light`)
   await page.emulateMedia({ colorScheme: 'dark' })
   await saveScreenshot(page, `${name}.dark`)
+  await checkAccessibility(new AxeBuilder({ page }).withRules('color-contrast'), `${name}.dark`)
   await page.emulateMedia({ colorScheme: 'light' })
-  await saveScreenshot(page, `${name}.light`)
-  await checkAccessibility(page, name)
 
   if (isMainScreen) {
     const viewport = page.viewportSize()!
