@@ -12,5 +12,6 @@ class CountryRead(Schema):
     code: str
     name: str
     currency: str
+    currency_name: str
     has_public_holidays: bool
     regions: list[RegionRead] = Field(description="Empty unless public holidays differ between regions.")

@@ -61,3 +61,9 @@ async def test_countries_list_currency_and_regions_to_a_user_without_a_family(us
 
     assert (countries["GB"]["currency"], countries["GB"]["regions"][0]) == ("GBP", {"code": "ENG", "name": "England"})
     assert (countries["MN"]["currency"], countries["MN"]["hasPublicHolidays"]) == ("MNT", False)
+
+
+async def test_countries_name_their_currency(users):
+    countries = await list_items(await users.create_user(), "/countries")
+
+    assert {country["currencyName"] for country in countries if country["currency"] == "GBP"} == {"British Pound"}

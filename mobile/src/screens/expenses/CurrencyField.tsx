@@ -6,14 +6,13 @@ import type { ExpenseFormInput } from './expenseForm'
 import { countriesQuery } from '@/api/countries'
 import { SelectField } from '@/components/form/SelectField'
 import { useFamily } from '@/hooks/useFamily'
+import { buildCurrencyOptions } from '@/utils/currencies'
 
 export function CurrencyField({ control }: { control: Control<ExpenseFormInput, unknown, unknown> }) {
   const { t } = useTranslation()
   const familyCurrency = useFamily().currency
   const selectedCurrency = useWatch({ control, name: 'currency' })
   const countries = useQuery({ ...countriesQuery, staleTime: Infinity }).data ?? []
-  const otherCurrencies = [selectedCurrency, ...countries.map((country) => country.currency)].filter(Boolean).sort()
-  const options = [...new Set([familyCurrency, ...otherCurrencies])].map((code) => ({ value: code, label: code }))
 
   return (
     <SelectField
@@ -22,7 +21,7 @@ export function CurrencyField({ control }: { control: Control<ExpenseFormInput, 
       label={t('fields.currency')}
       hint={selectedCurrency === familyCurrency ? undefined : t('expenses.form.currencyHint')}
       icon="globe"
-      options={options}
+      options={buildCurrencyOptions(countries, [familyCurrency, selectedCurrency])}
     />
   )
 }

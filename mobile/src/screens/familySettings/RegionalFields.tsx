@@ -9,6 +9,7 @@ import type { CountryRead, RegionRead } from '@/api/schema'
 import { SelectField } from '@/components/form/SelectField'
 import { QueryContent } from '@/components/QueryContent'
 import type { Option } from '@/components/SegmentedControl'
+import { buildCurrencyOptions } from '@/utils/currencies'
 import { deviceCalendar } from '@/utils/locale'
 
 function buildCodeOptions(codes: (string | null | undefined)[]): Option<string>[] {
@@ -71,7 +72,7 @@ function LoadedFields({ form, countries }: { form: FamilyForm; countries: Countr
         name="currency"
         label={t('fields.currency')}
         icon="credit-card"
-        options={buildCodeOptions([currency, ...countries.map((item) => item.currency)].sort())}
+        options={buildCurrencyOptions(countries, [currency])}
       />
       <SelectField
         control={control}

@@ -15,15 +15,17 @@ EXCLUDED_TERRITORY_CODES = frozenset({"AC", "DG", "EA", "EU", "IC", "TA"})
 def list_countries() -> Page[CountryRead]:
     """Return every country, ordered by name, on one page."""
     files = read_country_files()
+    locale = Locale("en", "GB")
     countries = [
         CountryRead(
             code=code,
             name=name,
             currency=currencies[-1],
+            currency_name=locale.currencies[currencies[-1]],
             has_public_holidays=code in files,
             regions=files[code].regions if code in files else [],
         )
-        for code, name in Locale("en", "GB").territories.items()
+        for code, name in locale.territories.items()
         if code not in EXCLUDED_TERRITORY_CODES and (currencies := get_territory_currencies(code))
     ]
     return Page(items=sorted(countries, key=lambda country: country.name), next_cursor=None)
