@@ -15,6 +15,7 @@ export const calendar = {
   handoverTo: 'Handover to {{home}}',
   birthday: '{{name}} turns {{age}}',
   birthdayCaption: 'Birthday',
+  observedHoliday: 'Day in lieu',
   allDay: 'All day',
   fromTime: 'From {{time}}',
   untilTime: 'Until {{time}}',
@@ -68,7 +69,8 @@ export const events = {
 export const calendarFeed = {
   title: 'Calendar subscription',
   introTitle: 'See it in your own calendar',
-  introMessage: 'A personal link shows events and handovers in Apple, Google or Outlook calendar. Notes are left out.',
+  introMessage:
+    'A personal link shows events and handovers in your Apple, Google or Outlook calendar. Notes are left out.',
   create: 'Create my link',
   activeTitle: 'Your link is on',
   lastUsed: 'A calendar last checked it {{time}}',
@@ -90,6 +92,10 @@ export const calendarFeed = {
 export const reminders = {
   title: 'Reminders',
   intro: 'Reminders are for this phone only, and they work offline.',
+  permission: {
+    askMessage: 'Porchlight needs notifications to remind you of handovers and events.',
+    deniedMessage: "Reminders can't appear until you allow them. Today still shows what's coming up.",
+  },
   handovers: 'Before a handover',
   events: 'Before an event',
   allDayHint: 'For an all-day event, the reminder comes the evening before.',

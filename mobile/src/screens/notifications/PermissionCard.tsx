@@ -8,12 +8,14 @@ import { ListRow } from '@/components/ListRow'
 import { showErrorToast } from '@/components/Toast'
 
 interface PermissionCardProps {
+  /** The i18n namespace whose messages say what the permission is for. */
+  purpose?: 'notifications' | 'reminders'
   explainsDenial?: boolean
   style?: StyleProp<ViewStyle>
 }
 
 /** Explains notifications before the system's prompt. After a refusal it appears only with `explainsDenial`. */
-export function PermissionCard({ explainsDenial = false, style }: PermissionCardProps) {
+export function PermissionCard({ purpose = 'notifications', explainsDenial = false, style }: PermissionCardProps) {
   const { t } = useTranslation()
   const { permission, requestPermission } = useNotificationPermission()
 
@@ -23,7 +25,7 @@ export function PermissionCard({ explainsDenial = false, style }: PermissionCard
         <ListRow
           icon="bell"
           title={t('notifications.permission.askTitle')}
-          subtitle={t('notifications.permission.askMessage')}
+          subtitle={t(`${purpose}.permission.askMessage`)}
         />
         <Button
           label={t('notifications.permission.ask')}
@@ -41,7 +43,7 @@ export function PermissionCard({ explainsDenial = false, style }: PermissionCard
         icon="bell-off"
         tone="neutral"
         title={t('notifications.permission.deniedTitle')}
-        subtitle={t('notifications.permission.deniedMessage')}
+        subtitle={t(`${purpose}.permission.deniedMessage`)}
       />
       <Button
         label={t('notifications.permission.openSettings')}

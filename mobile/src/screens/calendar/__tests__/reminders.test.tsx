@@ -33,6 +33,24 @@ async function launchWithEvent(user = owner) {
   await expectTriggerTimes([getTime('15:30')])
 }
 
+async function openReminderSettings() {
+  await openTab('Calendar')
+  await pressButton('Calendar options')
+  await pressButton('Reminders')
+}
+
+it.each([
+  ['undetermined', /needs notifications to remind you/],
+  ['denied', /Reminders can't appear/],
+] as const)('explains what reminders need while the permission is %s', async (permission, expectedText) => {
+  services.notifications.permission = permission
+  await renderApp({ signedInAs: owner, services })
+
+  await openReminderSettings()
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
 it('reschedules when an event moves, also offline', async () => {
   await launchWithEvent()
   await setOnline(services, false)
@@ -46,11 +64,9 @@ it('reschedules when an event moves, also offline', async () => {
   await expectTriggerTimes([getTime('17:30')])
 })
 
-it('follows the chosen notice', async () => {
+it('follows the selected lead time', async () => {
   await launchWithEvent()
-  await openTab('Calendar')
-  await pressButton('Calendar options')
-  await pressButton('Reminders')
+  await openReminderSettings()
 
   await fireEvent.press(within(await screen.findByLabelText('Before an event')).getByRole('radio', { name: '2 hours' }))
 

@@ -43,7 +43,7 @@ export function ReminderSettingsScreen() {
     <Screen header={<ScreenHeader title={t('reminders.title')} />}>
       <ScreenScrollView>
         <Text>{t('reminders.intro')}</Text>
-        <PermissionCard explainsDenial />
+        <PermissionCard purpose="reminders" explainsDenial />
         {settings &&
           (['handovers', 'events'] as const).map((kind) => (
             <Section key={kind} title={t(`reminders.${kind}`)}>
