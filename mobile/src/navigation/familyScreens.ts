@@ -13,6 +13,7 @@ import { historyScreens } from '@/screens/history/routes'
 import { messageScreens } from '@/screens/messages/routes'
 import { notificationScreens } from '@/screens/notifications/routes'
 import { notSentScreens } from '@/screens/notSent/routes'
+import { packingScreens } from '@/screens/packing/routes'
 import { privacyScreens } from '@/screens/privacy/routes'
 import { requestScreens } from '@/screens/requests/routes'
 import { scheduleScreens } from '@/screens/schedule/routes'
@@ -34,6 +35,7 @@ const familyScreens: ScreenDefinition[] = [
   ...messageScreens,
   ...notSentScreens,
   ...notificationScreens,
+  ...packingScreens,
   ...privacyScreens,
   ...requestScreens,
   ...scheduleScreens,

@@ -15,6 +15,7 @@ import type { HistoryRoutes } from '@/screens/history/routes'
 import type { MessageRoutes } from '@/screens/messages/routes'
 import type { NotificationRoutes } from '@/screens/notifications/routes'
 import type { NotSentRoutes } from '@/screens/notSent/routes'
+import type { PackingRoutes } from '@/screens/packing/routes'
 import type { PrivacyRoutes } from '@/screens/privacy/routes'
 import type { RequestRoutes } from '@/screens/requests/routes'
 import type { ScheduleRoutes } from '@/screens/schedule/routes'
@@ -48,6 +49,7 @@ export type RootParamList = {
   MessageRoutes &
   NotSentRoutes &
   NotificationRoutes &
+  PackingRoutes &
   PrivacyRoutes &
   RequestRoutes &
   ScheduleRoutes &
