@@ -1,10 +1,20 @@
 import type { Page } from '@playwright/test'
 
+/** Supplies the scale to `useWindowDimensions` through dev/browserFontScale.ts, and waits for the render. */
+function reportFontScale(page: Page, fontScale: number) {
+  return page.evaluate(async (fontScale) => {
+    document.documentElement.dataset.fontScale = String(fontScale)
+    window.visualViewport!.dispatchEvent(new Event('resize'))
+    await new Promise(requestAnimationFrame)
+  }, fontScale)
+}
+
 /**
  * Imitates the system's text size, which react-native-web ignores. It reads each text's own limit from its React
  * props. Returns the function that restores the sizes.
  */
 export async function scaleText(page: Page, fontScale: number): Promise<() => Promise<void>> {
+  await reportFontScale(page, fontScale)
   const restoreHandle = await page.evaluateHandle((fontScale) => {
     function findScale(element: Element) {
       let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1]
@@ -32,5 +42,8 @@ export async function scaleText(page: Page, fontScale: number): Promise<() => Pr
     return () => changes.forEach(({ element, originalStyle }) => (element.style.cssText = originalStyle))
   }, fontScale)
 
-  return () => restoreHandle.evaluate((restore) => restore())
+  return async () => {
+    await restoreHandle.evaluate((restore) => restore())
+    await reportFontScale(page, 1)
+  }
 }

@@ -2,6 +2,7 @@ import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 
 import { registerApp } from '../registerApp'
+import { reportBrowserFontScale } from './browserFontScale'
 import { createBrowserServices } from './browserServices'
 import { applyBrowserStyles } from './browserStyles'
 import { createDeviceServices } from '@/services/createDeviceServices'
@@ -16,5 +17,8 @@ function createPhoneServices(): Services {
   return { ...createDeviceServices(`http://${hostname}:${API_PORT}`), billing: createFakeStore() }
 }
 
-if (Platform.OS === 'web') applyBrowserStyles()
+if (Platform.OS === 'web') {
+  applyBrowserStyles()
+  reportBrowserFontScale()
+}
 registerApp(Platform.OS === 'web' ? createBrowserServices(API_PORT) : createPhoneServices())

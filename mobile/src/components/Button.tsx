@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Icon, type IconName } from './Icon'
-import { MAX_FONT_SCALE, Text } from './Text'
+import { Text } from './Text'
 import { Touchable } from './Touchable'
 import type { ColorName } from '@/constants/colors'
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
@@ -59,7 +59,7 @@ export function Button(props: ButtonProps) {
         variant="button"
         color={foreground}
         isCentered
-        maxFontSizeMultiplier={props.maxFontScale ?? MAX_FONT_SCALE}
+        maxFontSizeMultiplier={props.maxFontScale}
         style={styles.label}
       >
         {label}

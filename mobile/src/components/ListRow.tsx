@@ -7,11 +7,23 @@ import { Text } from './Text'
 import { Touchable } from './Touchable'
 import type { Tone } from '@/constants/colors'
 import { spacing } from '@/constants/layout'
+import { useFontScale } from '@/hooks/useFontScale'
+
+/** At a font scale of 1. If `trailing` would leave less for the texts, it moves below them. */
+const MIN_TEXT_WIDTH = 130
+/** A longer word, such as an email address, does not fit on one line at the full font scale. */
+const LONG_WORD_PATTERN = /\S{19}/
+const LONG_WORD_MAX_FONT_SCALE = 1.3
+
+function getMaxFontScale(text: string): number | undefined {
+  return LONG_WORD_PATTERN.test(text) ? LONG_WORD_MAX_FONT_SCALE : undefined
+}
 
 interface ListRowProps {
   title: string
   titleLineCount?: number
   subtitle?: string | null
+  /** Omitted with large text, which needs the width. */
   icon?: IconName
   tone?: Tone
   /** Replaces the icon, for example with an avatar. */
@@ -28,17 +40,30 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, titleLineCount, subtitle, icon, tone, leading, trailing, footer, control, isDisabled, onPress } = props
+  const { fontScale, isLargeText } = useFontScale()
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
-      <View style={styles.texts}>
-        <Text variant="rowTitle" color={isDisabled ? 'textTertiary' : undefined} numberOfLines={titleLineCount}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {footer}
+      {leading ?? (icon && !isLargeText && <IconBadge icon={icon} tone={tone} />)}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text
+            variant="rowTitle"
+            color={isDisabled ? 'textTertiary' : undefined}
+            numberOfLines={titleLineCount}
+            maxFontSizeMultiplier={getMaxFontScale(title)}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" maxFontSizeMultiplier={getMaxFontScale(subtitle)}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {footer}
+        </View>
+        {trailing}
       </View>
-      {trailing || (onPress && !control && <Icon name="chevron-right" color="textTertiary" />)}
+      {onPress && !trailing && !control && <Icon name="chevron-right" color="textTertiary" />}
     </>
   )
   if (!onPress) return <View style={styles.row}>{content}</View>
@@ -60,5 +85,13 @@ const styles = StyleSheet.create({
   row: { minHeight: 62, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   controlRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  texts: { flex: 1, gap: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
 })

@@ -13,15 +13,16 @@ interface NoticeProps {
   message: string
   tone?: Tone
   icon?: IconName
+  maxFontScale?: number
   onPress?(): void
 }
 
-export function Notice({ message, tone = 'warning', icon = 'info', onPress }: NoticeProps) {
+export function Notice({ message, tone = 'warning', icon = 'info', maxFontScale, onPress }: NoticeProps) {
   const style = [styles.notice, { backgroundColor: useColors()[`${tone}Tint`] }]
   const content = (
     <>
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="label" color={tone} style={styles.message}>
+      <Text variant="label" color={tone} maxFontSizeMultiplier={maxFontScale} style={styles.message}>
         {message}
       </Text>
       {onPress && <Icon name="chevron-right" size={18} color={tone} />}

@@ -38,8 +38,16 @@ export function Section({ children, ...headerProps }: PropsWithChildren<SectionH
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  header: { minHeight: 28, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs, gap: spacing.sm },
-  title: { flex: 1 },
+  header: {
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    paddingHorizontal: spacing.xs,
+    gap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The negative margin keeps a full touch target without making the header taller.
   action: {
     minHeight: MIN_TOUCH_SIZE,

@@ -5,6 +5,9 @@ import { Touchable } from './Touchable'
 import { elevation, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
 
+/** The segments share one row. */
+const MAX_SEGMENT_FONT_SCALE = 1.4
+
 export interface Option<Value> {
   value: Value
   label: string
@@ -33,7 +36,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
             style={styles.segment}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface, ...elevation.card }]}>
-              <Text variant="label" color={isSelected ? 'textPrimary' : 'textTertiary'} isCentered>
+              <Text
+                variant="label"
+                color={isSelected ? 'textPrimary' : 'textTertiary'}
+                isCentered
+                maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

@@ -9,6 +9,9 @@ import { useIsOnline } from '@/stores/SessionProvider'
 import { MembershipContext } from '@/sync/contexts'
 import { useFilteredWrites } from '@/sync/useWrites'
 
+/** The banner does not scroll, so it must leave room for the content. */
+const MAX_BANNER_FONT_SCALE = 1.4
+
 interface SyncBannerProps {
   offlineMessage?: string
 }
@@ -29,11 +32,14 @@ function MembershipBanner({ offlineMessage }: SyncBannerProps) {
 
   return (
     <View style={styles.banner}>
-      {!isOnline && <Notice icon="wifi-off" message={offlineMessage ?? t('sync.offline')} />}
+      {!isOnline && (
+        <Notice icon="wifi-off" message={offlineMessage ?? t('sync.offline')} maxFontScale={MAX_BANNER_FONT_SCALE} />
+      )}
       {showsFailures && (
         <Notice
           icon="alert-circle"
           message={t('sync.failedCount', { count: failedCount })}
+          maxFontScale={MAX_BANNER_FONT_SCALE}
           onPress={() => navigation.navigate('NotSent')}
         />
       )}

@@ -6,6 +6,7 @@ import { Text } from './Text'
 import { Touchable } from './Touchable'
 import { elevation, radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
+import { useFontScale } from '@/hooks/useFontScale'
 
 export function Tile({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
   return (
@@ -20,8 +21,10 @@ export function Tile({ icon, label, onPress }: { icon: IconName; label: string; 
 
 /** A figure with its caption, such as "Messages / 2 unread". */
 export function SummaryTile({ caption, value, onPress }: { caption: string; value: string; onPress(): void }) {
+  const backgroundColor = useColors().surface
+  const flexBasis = useFontScale().isLargeText ? '100%' : '48%'
   return (
-    <Touchable onPress={onPress} style={[styles.tile, styles.summary, { backgroundColor: useColors().surface }]}>
+    <Touchable onPress={onPress} style={[styles.tile, styles.summary, { backgroundColor, flexBasis }]}>
       <Text variant="caption">{caption}</Text>
       <Text variant="heading">{value}</Text>
     </Touchable>
@@ -47,5 +50,5 @@ const styles = StyleSheet.create({
   },
   // Tiles are equally wide until large text makes a label exceed this. The grid then has fewer columns.
   label: { minWidth: 82 },
-  summary: { flexBasis: '48%', paddingHorizontal: spacing.lg, gap: 0, alignItems: 'flex-start' },
+  summary: { paddingHorizontal: spacing.lg, gap: 0, alignItems: 'flex-start' },
 })
