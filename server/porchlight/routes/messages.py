@@ -9,8 +9,8 @@ from porchlight.routes.access import CurrentCaller, MemberAccess
 from porchlight.routes.dependencies import AppDatabase, AppGateways, PageParameters, ReadConnection, WriteSession
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
-from porchlight.schemas.messages import MessageCreate, MessageRead, ThreadRead
-from porchlight.services.messaging import message_sending, messages, threads
+from porchlight.schemas.messages import MessageContextRead, MessageCreate, MessageRead, ThreadRead
+from porchlight.services.messaging import message_context, message_sending, messages, threads
 
 router = APIRouter(tags=["messages"])
 
@@ -50,6 +50,11 @@ async def send_message(
         database, gateways.push, member, thread_id=thread_id, body=body, idempotency_key=caller.idempotency_key
     )
     return send_create_result(response, result)
+
+
+@router.get("/messages/{message_id}/context")
+async def get_message_context(message_id: UUID, member: Viewer, connection: ReadConnection) -> MessageContextRead:
+    return await message_context.get_message_context(connection, member, message_id=message_id)
 
 
 @router.post("/messages/{message_id}/mark-read", status_code=204)

@@ -37,6 +37,12 @@ class MessageRead(Schema):
         return list(self.read_times)
 
 
+class MessageContextRead(Schema):
+    messages: Annotated[list[MessageRead], Field(description="The message and its nearest neighbours, oldest first.")]
+    has_earlier: bool
+    has_later: bool
+
+
 class ThreadRead(Schema):
     id: UUID
     family_id: UUID
