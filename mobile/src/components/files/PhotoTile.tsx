@@ -10,11 +10,12 @@ import { radii, spacing } from '@/constants/layout'
 interface PhotoTileProps extends FileImageProps {
   /** The photos that the viewer swipes through, `fileUrl` among them. */
   photoUrls?: string[]
-  onLongPress?(): void
+  /** Screen readers offer it under `label`. */
+  longPressAction?: { label: string; run(): void }
 }
 
 /** A thumbnail with its upload state, which opens the full-screen viewer. `style` gives its size. */
-export function PhotoTile({ area, fileUrl, photoUrls = [fileUrl], onLongPress, style }: PhotoTileProps) {
+export function PhotoTile({ area, fileUrl, photoUrls = [fileUrl], longPressAction, style }: PhotoTileProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const initialIndex = photoUrls.indexOf(fileUrl)
@@ -24,7 +25,9 @@ export function PhotoTile({ area, fileUrl, photoUrls = [fileUrl], onLongPress, s
       <Touchable
         aria-label={t('files.photoPosition', { position: initialIndex + 1, count: photoUrls.length })}
         onPress={() => navigation.navigate('PhotoViewer', { area, photoUrls, initialIndex })}
-        onLongPress={onLongPress}
+        onLongPress={longPressAction?.run}
+        accessibilityActions={longPressAction && [{ name: 'longpress', label: longPressAction.label }]}
+        onAccessibilityAction={longPressAction?.run}
         style={StyleSheet.absoluteFill}
       >
         <FileImage area={area} fileUrl={fileUrl} style={styles.image} />

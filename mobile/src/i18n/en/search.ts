@@ -9,5 +9,4 @@ export const search = {
   searchEverywhere: 'Search everything',
   offline: "You're offline. Search needs a connection.",
   messageFrom: 'Message from {{name}}',
-  openConversation: 'Open conversation',
 } as const

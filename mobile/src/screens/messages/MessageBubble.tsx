@@ -25,9 +25,11 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   const { t } = useTranslation()
   const colors = useColors()
 
-  function showDetails(): void {
+  const showDetails = () => onShowDetails(id)
+
+  function handleLongPress(): void {
     void selectionAsync()
-    onShowDetails(id)
+    showDetails()
   }
 
   return (
@@ -35,7 +37,8 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
       {/* Not one accessibility element, so that a screen reader reaches the photo and the links. */}
       <Pressable
         accessible={false}
-        onLongPress={showDetails}
+        onPress={showDetails}
+        onLongPress={handleLongPress}
         style={({ pressed }) => [
           styles.bubble,
           isOwn ? styles.ownBubble : styles.otherBubble,
@@ -48,7 +51,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
           <PhotoTile
             area="messages"
             fileUrl={attachmentUrl}
-            onLongPress={showDetails}
+            longPressAction={{ label: t('messages.details'), run: handleLongPress }}
             style={[styles.photo, text !== '' && styles.captionedPhoto]}
           />
         )}
@@ -56,7 +59,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
           <Text
             color={isOwn ? 'onPrimary' : 'textPrimary'}
             accessibilityHint={t('messages.from', { name: senderName })}
-            accessibilityActions={[{ name: 'longpress', label: t('messages.details') }]}
+            accessibilityActions={[{ name: 'activate', label: t('messages.details') }]}
             onAccessibilityAction={showDetails}
             style={styles.text}
           >

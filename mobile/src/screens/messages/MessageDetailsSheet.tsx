@@ -10,6 +10,7 @@ import { MemberAvatar } from '@/components/MemberAvatar'
 import { Sheet } from '@/components/Sheet'
 import { showErrorToast, showToast } from '@/components/Toast'
 import { useMembers } from '@/hooks/useMembers'
+import { useAccount } from '@/sync/contexts'
 import type { Synced } from '@/sync/types'
 import { formatDateOfInstant, formatTime } from '@/utils/formatDates'
 
@@ -25,6 +26,7 @@ const formatInstant = (instant: string) => `${formatDateOfInstant(instant, 'week
 export function MessageDetailsSheet({ message, thread, onHidden }: MessageDetailsSheetProps) {
   const { t } = useTranslation()
   const { getMemberName } = useMembers()
+  const isOwn = useAccount().userId === message.senderId
   const [isVisible, setIsVisible] = useState(true)
   const { senderId, sentAt, readTimes, readBy, syncStatus, text } = message
   const recipientIds = [...new Set([...readBy, ...thread.readerIds])].filter((userId) => userId !== senderId)
@@ -39,7 +41,7 @@ export function MessageDetailsSheet({ message, thread, onHidden }: MessageDetail
       <View>
         <ListRow
           leading={<MemberAvatar userId={senderId} />}
-          title={t('messages.sentBy', { name: getMemberName(senderId) })}
+          title={isOwn ? t('messages.sentByYou') : t('messages.sentBy', { name: getMemberName(senderId) })}
           subtitle={syncStatus ? t(`sync.status.${syncStatus}`) : formatInstant(sentAt)}
         />
         {recipientIds.map((userId) => (

@@ -2,9 +2,10 @@ import { useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 
-import { buildChatItems, type ChatItem } from './chatItems'
-import { MessageDetailsSheet } from './MessageDetailsSheet'
-import { useChatItemRenderer } from './useChatItemRenderer'
+import type { ChatItem } from './chatItems'
+import { ChatSkeleton } from './ChatSkeleton'
+import { useChatItems } from './useChatItems'
+import { useMessageAnnouncement } from './useMessageAnnouncement'
 import { useReadReceipt } from './useReadReceipt'
 import { useMessages, type ThreadMessages } from '@/api/messages'
 import type { ThreadRead } from '@/api/schema'
@@ -13,9 +14,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { IconButton } from '@/components/IconButton'
 import { QueryContent } from '@/components/QueryContent'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
-import { SkeletonBlock } from '@/components/Skeleton'
 import { elevation, radii, spacing } from '@/constants/layout'
-import { useAccount } from '@/sync/contexts'
 
 /** Within this distance of the end, the list follows new messages and they count as read. */
 const BOTTOM_THRESHOLD_PIXELS = 80
@@ -23,7 +22,7 @@ const BOTTOM_THRESHOLD_PIXELS = 80
 const WINDOW_SIZE = 5
 const SCROLL_ANCHORING = { minIndexForVisible: 0 }
 
-export function MessageList({ thread }: { thread: ThreadRead }) {
+export function MessageList({ thread, canSend }: { thread: ThreadRead; canSend: boolean }) {
   const { t } = useTranslation()
   const result = useMessages(thread.id)
   if (result.data?.length) return <LoadedList {...result} data={result.data} thread={thread} />
@@ -31,7 +30,11 @@ export function MessageList({ thread }: { thread: ThreadRead }) {
     <ScreenScrollView>
       <QueryContent query={result} skeleton={<ChatSkeleton />}>
         {() => (
-          <EmptyState icon="message-circle" title={t('messages.emptyTitle')} message={t('messages.emptyMessage')} />
+          <EmptyState
+            icon="message-circle"
+            title={canSend ? t('messages.emptyTitle') : t('messages.noMessages')}
+            message={t('messages.emptyMessage')}
+          />
         )}
       </QueryContent>
     </ScreenScrollView>
@@ -42,15 +45,11 @@ type LoadedListProps = ThreadMessages & { data: NonNullable<ThreadMessages['data
 
 function LoadedList({ data: messages, hasOlderMessages, isLoadingOlder, loadOlder, thread }: LoadedListProps) {
   const { t } = useTranslation()
-  const { userId } = useAccount()
   const listRef = useRef<FlatList<ChatItem>>(null)
   const [isAtBottom, setIsAtBottom] = useState(true)
-  const [detailsMessageId, setDetailsMessageId] = useState<string>()
-  const renderItem = useChatItemRenderer(thread, setDetailsMessageId)
-  const items = useMemo(
-    () => buildChatItems(messages, (message) => thread.kind === 'family' && message.senderId !== userId).reverse(),
-    [messages, thread.kind, userId]
-  )
+  const { items, renderItem, detailsSheet } = useChatItems(thread, messages)
+  const invertedItems = useMemo(() => [...items].reverse(), [items])
+  useMessageAnnouncement(messages)
   useReadReceipt(messages, { isLatestVisible: isAtBottom })
 
   const latestPendingId = messages.findLast((message) => message.syncStatus === 'pending')?.id
@@ -58,7 +57,6 @@ function LoadedList({ data: messages, hasOlderMessages, isLoadingOlder, loadOlde
     if (latestPendingId) listRef.current?.scrollToOffset({ offset: 0 })
   }, [latestPendingId])
 
-  const detailsMessage = messages.find((message) => message.id === detailsMessageId)
   const olderButton = (
     <Button label={t('messages.loadOlder')} variant="plain" isBusy={isLoadingOlder} onPress={loadOlder} />
   )
@@ -69,8 +67,8 @@ function LoadedList({ data: messages, hasOlderMessages, isLoadingOlder, loadOlde
       <FlatList
         ref={listRef}
         inverted
-        data={items}
-        renderItem={renderItem}
+        data={invertedItems}
+        renderItem={({ item }) => renderItem(item)}
         keyExtractor={(item) => item.key}
         initialNumToRender={24}
         windowSize={WINDOW_SIZE}
@@ -78,7 +76,6 @@ function LoadedList({ data: messages, hasOlderMessages, isLoadingOlder, loadOlde
         onEndReached={loadOlder}
         onScroll={(event) => setIsAtBottom(event.nativeEvent.contentOffset.y <= BOTTOM_THRESHOLD_PIXELS)}
         ListFooterComponent={hasOlderMessages ? olderButton : null}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         testID="message-list"
       />
@@ -91,22 +88,7 @@ function LoadedList({ data: messages, hasOlderMessages, isLoadingOlder, loadOlde
           />
         </View>
       )}
-      {detailsMessage && (
-        <MessageDetailsSheet message={detailsMessage} thread={thread} onHidden={() => setDetailsMessageId(undefined)} />
-      )}
-    </View>
-  )
-}
-
-function ChatSkeleton() {
-  const { t } = useTranslation()
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
-      <SkeletonBlock width="70%" height={68} radius={radii.card} />
-      <View style={styles.ownSkeleton}>
-        <SkeletonBlock width="55%" height={44} radius={radii.card} />
-      </View>
-      <SkeletonBlock width="40%" height={44} radius={radii.card} />
+      {detailsSheet}
     </View>
   )
 }
@@ -120,6 +102,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     ...elevation.floating,
   },
-  skeleton: { flex: 1, justifyContent: 'flex-end', gap: spacing.lg },
-  ownSkeleton: { alignItems: 'flex-end' },
 })

@@ -1,8 +1,6 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
-import { MessageResultSheet } from './MessageResultSheet'
 import { SearchResultRow } from './SearchResultRow'
 import type { Area } from '@/api/areas'
 import type { SearchResultRead } from '@/api/schema'
@@ -22,24 +20,25 @@ interface SearchResultsProps {
   onClearArea(): void
 }
 
+function getDestination({ id, recordType, threadId, date, weekIndex }: SearchResultRead): Destination | undefined {
+  if (threadId) return { name: 'MessageContext', params: { threadId, messageId: id } }
+  if (date && weekIndex !== null)
+    return { name: 'EventDetail', params: { eventId: id, occurrenceDate: date, weekIndex } }
+  return destinationsByRecordType[recordType]?.getDetail(id)
+}
+
 export function SearchResults({ query, area, onClearArea }: SearchResultsProps) {
   const { t } = useTranslation()
   const { canView } = usePermissions()
   const openDestination = useOpenDestination()
   const list = useSearchResults(query, area)
-  const [openMessageId, setOpenMessageId] = useState<string>()
   // The previous query's results stay during a fetch, and an area can be hidden meanwhile.
   const results = list.data?.filter((result) => canView(result.area)) ?? []
-  const openMessage = results.find((result) => result.id === openMessageId)
 
-  function openResult({ id, recordType, date, weekIndex }: SearchResultRead): void {
+  function openResult(result: SearchResultRead): void {
     Keyboard.dismiss()
-    const destination: Destination | undefined =
-      date && weekIndex !== null
-        ? { name: 'EventDetail', params: { eventId: id, occurrenceDate: date, weekIndex } }
-        : destinationsByRecordType[recordType]?.getDetail(id)
-    if (recordType === 'message') setOpenMessageId(id)
-    else if (destination) openDestination(destination)
+    const destination = getDestination(result)
+    if (destination) openDestination(destination)
   }
 
   const emptyState = (
@@ -52,21 +51,16 @@ export function SearchResults({ query, area, onClearArea }: SearchResultsProps) 
   )
 
   return (
-    <>
-      <ScreenList
-        data={results}
-        keyExtractor={(result) => `${result.id}/${result.weekIndex}`}
-        renderItem={({ item, index }) => (
-          <RowCardSegment isFirst={index === 0} isLast={index === results.length - 1}>
-            <SearchResultRow result={item} query={query} onPress={() => openResult(item)} />
-          </RowCardSegment>
-        )}
-        onEndReached={list.loadMore}
-        ListEmptyComponent={<QueryContent query={list}>{() => emptyState}</QueryContent>}
-      />
-      {openMessage && (
-        <MessageResultSheet message={openMessage} query={query} onHidden={() => setOpenMessageId(undefined)} />
+    <ScreenList
+      data={results}
+      keyExtractor={(result) => `${result.id}/${result.weekIndex}`}
+      renderItem={({ item, index }) => (
+        <RowCardSegment isFirst={index === 0} isLast={index === results.length - 1}>
+          <SearchResultRow result={item} query={query} onPress={() => openResult(item)} />
+        </RowCardSegment>
       )}
-    </>
+      onEndReached={list.loadMore}
+      ListEmptyComponent={<QueryContent query={list}>{() => emptyState}</QueryContent>}
+    />
   )
 }

@@ -1,0 +1,70 @@
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
+
+import { useChatItems } from './useChatItems'
+import type { MessageContextRead, ThreadRead } from '@/api/schema'
+import { Button } from '@/components/Button'
+import { Text } from '@/components/Text'
+import { spacing } from '@/constants/layout'
+import { useColors } from '@/hooks/useColors'
+import { formatDateOfInstant } from '@/utils/formatDates'
+
+/** The distance of the anchor from the top of the list, as a fraction of the window's height. */
+const ANCHOR_POSITION = 0.25
+
+interface MessageContextListProps {
+  thread: ThreadRead
+  context: MessageContextRead
+  /** The message that `context` surrounds. The list starts scrolled to it. */
+  anchorId: string
+  highlightedId: string
+  onAnchorChange(messageId: string): void
+}
+
+export function MessageContextList(props: MessageContextListProps) {
+  const { thread, context, anchorId, highlightedId, onAnchorChange } = props
+  const { messages, hasEarlier, hasLater } = context
+  const { t } = useTranslation()
+  const { warningTint } = useColors()
+  const { height } = useWindowDimensions()
+  const scrollViewRef = useRef<ScrollView>(null)
+  const { items, renderItem, detailsSheet } = useChatItems(thread, messages)
+
+  function scrollToAnchor({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, layout.y - height * ANCHOR_POSITION), animated: false })
+  }
+
+  return (
+    <>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        {hasEarlier && (
+          <Button label={t('messages.loadOlder')} variant="plain" onPress={() => onAnchorChange(messages[0]!.id)} />
+        )}
+        {items.map((item) => (
+          <View key={item.key} onLayout={item.key === anchorId ? scrollToAnchor : undefined}>
+            {item.type === 'bubble' && item.key === highlightedId ? (
+              <View style={[styles.highlight, { backgroundColor: warningTint }]}>
+                <Text variant="label" color="warning" role="heading" isCentered>
+                  {t('messages.searchMatch', { date: formatDateOfInstant(item.message.sentAt, 'medium') })}
+                </Text>
+                {renderItem(item)}
+              </View>
+            ) : (
+              renderItem(item)
+            )}
+          </View>
+        ))}
+        {hasLater && (
+          <Button label={t('messages.loadNewer')} variant="plain" onPress={() => onAnchorChange(messages.at(-1)!.id)} />
+        )}
+      </ScrollView>
+      {detailsSheet}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
+  highlight: { gap: spacing.sm, paddingVertical: spacing.sm, marginBottom: spacing.xs },
+})
