@@ -24,5 +24,5 @@ export const timeline = {
   emptyMessage: 'Share the small moments and the practical news, so nobody misses a thing.',
   emptyViewOnlyMessage: 'Photos and news about the children will appear here.',
   needsChild: 'Each child gets a timeline once they have a profile.',
-  olderFailed: 'Older updates need a connection. Try again',
+  olderFailed: "Older updates didn't load. Try again",
 } as const

@@ -71,14 +71,14 @@ function ChildForm({ child }: { child?: ChildRead }) {
         name="allergies"
         label={t('fields.allergies')}
         placeholder={t('children.placeholders.allergies')}
-        onNext={() => setFocus('medication')}
+        multiline
       />
       <TextField
         control={control}
         name="medication"
         label={t('fields.medication')}
         placeholder={t('children.placeholders.medication')}
-        onNext={() => setFocus('school')}
+        multiline
       />
       <TextField
         control={control}

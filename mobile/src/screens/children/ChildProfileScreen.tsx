@@ -9,6 +9,7 @@ import { useChildren, useChildWriter } from '@/api/children'
 import type { ChildRead } from '@/api/schema'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
+import { ProfileSkeleton } from '@/components/ProfileSkeleton'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -33,7 +34,7 @@ export function ChildProfileScreen({ route, navigation }: ScreenProps<'ChildProf
   return (
     <Screen header={<ScreenHeader actions={editButton} />}>
       <ScreenScrollView onRefresh={query.refetch}>
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<ProfileSkeleton />}>
           {(child) => (
             <>
               <ChildIdentity child={child} />

@@ -51,7 +51,14 @@ function ContactForm({ contact, childIds }: { contact?: ContactRead; childIds?: 
         placeholder={t('contacts.rolePlaceholder')}
         onNext={() => setFocus('phone')}
       />
-      <TextField control={control} name="phone" label={t('fields.phone')} inputMode="tel" autoComplete="off" />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('fields.phone')}
+        inputMode="tel"
+        autoComplete="off"
+        onNext={() => setFocus('email')}
+      />
       <TextField
         control={control}
         name="email"

@@ -11,6 +11,7 @@ import { ChildAvatar } from '@/components/ChildAvatar'
 import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
 import { NotesCard } from '@/components/NotesCard'
+import { ProfileSkeleton } from '@/components/ProfileSkeleton'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -35,7 +36,9 @@ export function ContactScreen({ route }: ScreenProps<'Contact'>) {
   return (
     <Screen header={<ScreenHeader actions={menuButton} />}>
       <ScreenScrollView onRefresh={query.refetch}>
-        <QueryContent query={query}>{(contact) => <ContactDetails contact={contact} />}</QueryContent>
+        <QueryContent query={query} skeleton={<ProfileSkeleton />}>
+          {(contact) => <ContactDetails contact={contact} />}
+        </QueryContent>
       </ScreenScrollView>
     </Screen>
   )

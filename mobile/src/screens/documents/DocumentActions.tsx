@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { useFileSharing } from '../files/useFileSharing'
 import { useDocumentWriter } from '@/api/documents'
 import type { DocumentRead } from '@/api/schema'
 import { IconButton } from '@/components/IconButton'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useRecordMenu } from '@/hooks/useRecordMenu'
+import { useFileSharing } from '@/screens/files/useFileSharing'
 
 export function DocumentActions({ document }: { document: DocumentRead }) {
   const { t } = useTranslation()

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { Linking, type StyleProp, type ViewStyle } from 'react-native'
+import { Linking, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 
 import { useNotificationPermission } from './useNotificationPermission'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { showErrorToast } from '@/components/Toast'
+import { spacing } from '@/constants/layout'
 
 interface PermissionCardProps {
   /** The i18n namespace whose messages say what the permission is for. */
@@ -21,7 +22,7 @@ export function PermissionCard({ purpose = 'notifications', explainsDenial = fal
 
   if (permission === 'undetermined') {
     return (
-      <Card style={style}>
+      <Card style={[styles.card, style]}>
         <ListRow
           icon="bell"
           title={t('notifications.permission.askTitle')}
@@ -38,7 +39,7 @@ export function PermissionCard({ purpose = 'notifications', explainsDenial = fal
   }
   if (permission !== 'denied' || !explainsDenial) return null
   return (
-    <Card style={style}>
+    <Card style={[styles.card, style]}>
       <ListRow
         icon="bell-off"
         tone="neutral"
@@ -54,3 +55,8 @@ export function PermissionCard({ purpose = 'notifications', explainsDenial = fal
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  // The row has vertical padding of its own.
+  card: { paddingTop: spacing.xs, gap: spacing.xs },
+})

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { EntryCard } from './EntryCard'
+import { TimelineSkeleton } from './TimelineSkeleton'
 import { useTimelineEntry } from '@/api/timeline'
 import { Button } from '@/components/Button'
 import { QueryContent } from '@/components/QueryContent'
@@ -18,8 +19,8 @@ export function TimelineEntryScreen({ route, navigation }: ScreenProps<'Timeline
 
   return (
     <Screen header={<ScreenHeader title={t('fields.body')} />}>
-      <ScreenScrollView>
-        <QueryContent query={query}>
+      <ScreenScrollView onRefresh={query.refetch}>
+        <QueryContent query={query} skeleton={<TimelineSkeleton />}>
           {(entry) => (
             <>
               <EntryCard entry={entry} onDeleted={navigation.goBack} />

@@ -44,6 +44,12 @@ describe('adding a child', () => {
     expect(await listItems(owner, '/children')).toMatchObject([{ name: 'Mia', birthDate: '2019-03-14', school: null }])
   })
 
+  it.each(['Allergies', 'Medication'])('takes several lines under %s', async (label) => {
+    await openForm()
+
+    expect(await screen.findByLabelText(label)).toHaveProp('multiline', true)
+  })
+
   it('requires a name', async () => {
     await openForm()
 
