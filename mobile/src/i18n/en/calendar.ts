@@ -93,6 +93,7 @@ export const reminders = {
   title: 'Reminders',
   intro: 'Reminders are for this phone only, and they work offline.',
   permission: {
+    askTitle: 'Allow reminders',
     askMessage: 'Porchlight needs notifications to remind you of handovers and events.',
     deniedMessage: "Reminders can't appear until you allow them. Today still shows what's coming up.",
   },

@@ -25,7 +25,7 @@ export function PermissionCard({ purpose = 'notifications', explainsDenial = fal
       <Card style={[styles.card, style]}>
         <ListRow
           icon="bell"
-          title={t('notifications.permission.askTitle')}
+          title={t(`${purpose}.permission.askTitle`)}
           subtitle={t(`${purpose}.permission.askMessage`)}
         />
         <Button
