@@ -1,5 +1,6 @@
 /** What a user does on screen. Each action waits for its control to appear. */
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AppState, type AppStateStatus } from 'react-native'
 
 type Name = string | RegExp
 
@@ -24,6 +25,11 @@ export async function fillField(label: string, text: string) {
 export async function pickDate(label: string, value: string) {
   await pressButton(new RegExp(`^${label}, `))
   await fireEvent.changeText(await screen.findByTestId('date-picker'), value)
+}
+
+/** Notifies every listener that was added since the last `mockClear` of `AppState.addEventListener`. */
+export async function setAppState(state: AppStateStatus) {
+  await act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)))
 }
 
 export async function waitUntilAbsent(text: Name) {

@@ -1,5 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
-
 import { definePagedQuery } from './queries'
 import type { ActivityEntryRead, DeletedRecordRead } from './schema'
 import { usePagedList, type PagedList } from '@/hooks/usePagedList'
@@ -11,9 +9,9 @@ const deletedRecordsQuery = definePagedQuery<DeletedRecordRead>('activity', '/de
 /** Newest first. With `recordId`, the history of that record alone. */
 export function useActivity(recordId?: string): PagedList<ActivityEntryRead> {
   const query = recordId ? definePagedQuery<ActivityEntryRead>('activity', '/activity', { recordId }) : activityQuery
-  return usePagedList(useInfiniteQuery(query))
+  return usePagedList(query)
 }
 
 export function useDeletedRecords(): PagedList<DeletedRecordRead> {
-  return usePagedList(useInfiniteQuery(deletedRecordsQuery))
+  return usePagedList(deletedRecordsQuery)
 }

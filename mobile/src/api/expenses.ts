@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { t } from 'i18next'
 import { useMemo } from 'react'
@@ -72,8 +72,8 @@ function compareNewestFirst(first: ExpenseRead, second: ExpenseRead): number {
 
 /** Until the filter's own pages load, for example offline, the matches among the cached expenses stand in. */
 export function useExpenses(filter: ExpenseFilter): ListResult<ExpenseRead> & { loadMore(): void } {
-  const query = usePagedList(useInfiniteQuery(defineExpensesQuery(filter)))
-  const unfilteredQuery = useInfiniteQuery(defineExpensesQuery(NO_FILTER))
+  const query = usePagedList(defineExpensesQuery(filter))
+  const unfilteredQuery = usePagedList(defineExpensesQuery(NO_FILTER))
   const source = { data: query.data ?? unfilteredQuery.data, error: query.error, refetch: query.refetch }
   const list = useOverlaidList(source, expenseResource.recordType, useOverlayRules())
   const settlementWrites = useWrites('settlement')

@@ -1,12 +1,13 @@
-import { useInfiniteQuery, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
-import { useEffect, useMemo } from 'react'
+import { useMemo } from 'react'
 
 import { listMessages, mergeHistories, type MessageHistory } from './messageHistory'
 import { definePagedQuery, defineQuery, type Page } from './queries'
 import type { MessageCreate, MessageRead, ThreadRead } from './schema'
+import { usePagedList } from '@/hooks/usePagedList'
 import { usePermissions } from '@/hooks/usePermissions'
-import { useAccount, useMembership } from '@/sync/contexts'
+import { useMembership } from '@/sync/contexts'
 import type { QueuedWrite, Synced } from '@/sync/types'
 import { queueUploads } from '@/sync/uploads'
 import type { Loadable } from '@/sync/useOverlaidList'
@@ -90,45 +91,21 @@ export interface ThreadMessages extends Loadable<Synced<MessageRead>[]> {
 
 /** Oldest first, with queued messages last. */
 export function useMessages(threadId: string): ThreadMessages {
-  const { queryClient } = useAccount()
-  const query = useInfiniteQuery(defineMessagesQuery(threadId))
-  const { data: history, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query
+  const { data: storedMessages, error, refetch, ...paging } = usePagedList(defineMessagesQuery(threadId))
   const queuedMessages = useQueuedMessages(threadId)
 
   const data = useMemo(() => {
-    if (!history && queuedMessages.length === 0) return undefined
-    const storedMessages = listMessages(history).reverse()
+    if (!storedMessages) return queuedMessages.length > 0 ? queuedMessages : undefined
     const unstoredMessages = queuedMessages.filter(({ id }) => !storedMessages.some((message) => message.id === id))
-    return [...storedMessages, ...unstoredMessages]
-  }, [history, queuedMessages])
-
-  useEffect(() => () => dropOlderPages(queryClient, threadId), [queryClient, threadId])
-
-  async function loadOlder(): Promise<void> {
-    // The first call joins a refresh that is under way, if there is one, and then loads no page.
-    const { data: result, isError } = await fetchNextPage({ cancelRefetch: false })
-    if (!isError && result?.pages.length === history?.pages.length) await fetchNextPage({ cancelRefetch: false })
-  }
+    return [...storedMessages].reverse().concat(unstoredMessages)
+  }, [storedMessages, queuedMessages])
 
   return {
     data,
     error,
     refetch,
-    hasOlderMessages: hasNextPage,
-    isLoadingOlder: isFetchingNextPage,
-    loadOlder: () => void (hasNextPage && loadOlder()),
+    hasOlderMessages: paging.hasMore,
+    isLoadingOlder: paging.isLoadingMore,
+    loadOlder: paging.loadMore,
   }
-}
-
-/** A refresh requests every cached page, so a closed thread keeps only a few. */
-function dropOlderPages(queryClient: QueryClient, threadId: string): void {
-  const keptPageCount = 3
-  const { queryKey } = defineMessagesQuery(threadId)
-  const history = queryClient.getQueryData(queryKey)
-  if (!history || history.pages.length <= keptPageCount) return
-  const { pages, pageParams } = history
-  queryClient.setQueryData(queryKey, {
-    pages: pages.slice(0, keptPageCount),
-    pageParams: pageParams.slice(0, keptPageCount),
-  })
 }

@@ -4,6 +4,7 @@ import type { AxiosInstance } from 'axios'
 import type { Area } from './areas'
 
 const MAX_PAGE_SIZE = 100
+const MAX_RETAINED_PAGE_COUNT = 5
 
 /** The unit in which cached data is refreshed and purged. Only `account` outlives a membership. */
 export type Scope = Area | 'account' | 'family' | 'notifications' | 'activity' | 'search'
@@ -31,13 +32,20 @@ export function defineFullListQuery<Item>(scope: Scope, path: string, parameters
   return queryOptions<Item[]>({ queryKey: buildQueryKey(scope, path, parameters, 'allPages') })
 }
 
-/** A list that loads page by page, for `useInfiniteQuery`. */
+/** A list that loads page by page, for `usePagedList`. */
 export function definePagedQuery<Item>(scope: Scope, path: string, parameters: QueryParameters = {}) {
   return infiniteQueryOptions<Page<Item>, Error, InfiniteData<Page<Item>>, readonly unknown[], string | null>({
     queryKey: buildQueryKey(scope, path, parameters, 'paged'),
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
   })
+}
+
+/** Keeps the first pages of a paged list. Any other data is returned as it is. */
+export function limitPages(data: unknown): unknown {
+  if (!data || typeof data !== 'object' || !('pageParams' in data)) return data
+  const { pages, pageParams } = data as InfiniteData<unknown>
+  return { pages: pages.slice(0, MAX_RETAINED_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_RETAINED_PAGE_COUNT) }
 }
 
 /** The default `queryFn`: the key describes the request. */

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type QueryClient } from '@tanstack/react-query'
+import type { QueryClient } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { useMemo } from 'react'
 
@@ -14,6 +14,7 @@ import type {
   SwapRequestCreate,
   SwapRequestRead,
 } from './schema'
+import { usePagedList } from '@/hooks/usePagedList'
 import { useMembership } from '@/sync/contexts'
 import { buildQueuedRecord, type OverlayRules } from '@/sync/overlay'
 import type { Synced, WriteRequest } from '@/sync/types'
@@ -73,24 +74,21 @@ export interface RequestList extends ListResult<ParentRequest> {
 
 /** Requests of all kinds, in no particular order. For parents only. */
 export function useRequests(): RequestList {
-  const holidayQuery = useInfiniteQuery(holidayRequestsQuery)
-  const scheduleQuery = useInfiniteQuery(scheduleRequestsQuery)
-  const queries = [holidayQuery, scheduleQuery]
-  const holidayPages = holidayQuery.data?.pages
-  const schedulePages = scheduleQuery.data?.pages
-  const data = useMemo(
-    () =>
-      holidayPages && schedulePages && [...holidayPages, ...schedulePages].flatMap<ParentRequest>((page) => page.items),
-    [holidayPages, schedulePages]
+  const holidays = usePagedList(holidayRequestsQuery)
+  const schedules = usePagedList(scheduleRequestsQuery)
+  const data = useMemo<ParentRequest[] | undefined>(
+    () => holidays.data && schedules.data && [...holidays.data, ...schedules.data],
+    [holidays.data, schedules.data]
   )
-  const error = holidayQuery.error ?? scheduleQuery.error
-  const refetch = () => Promise.all(queries.map((query) => query.refetch()))
+  const error = holidays.error ?? schedules.error
+  const refetch = () => Promise.all([holidays.refetch(), schedules.refetch()])
 
   return {
     ...useOverlaidList({ data, error, refetch }, RECORD_TYPE, overlayRules),
-    hasMore: queries.some((query) => query.hasNextPage),
+    hasMore: holidays.hasMore || schedules.hasMore,
     loadMore() {
-      for (const query of queries) if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
+      holidays.loadMore()
+      schedules.loadMore()
     },
   }
 }

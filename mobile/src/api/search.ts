@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
+import { keepPreviousData } from '@tanstack/react-query'
 
 import type { Area } from './areas'
 import { definePagedQuery } from './queries'
@@ -7,11 +7,9 @@ import { usePagedList, type PagedList } from '@/hooks/usePagedList'
 
 /** The previous results stay until the next ones arrive. None are kept afterwards. */
 export function useSearchResults(query: string, area: Area | undefined): PagedList<SearchResultRead> {
-  return usePagedList(
-    useInfiniteQuery({
-      ...definePagedQuery<SearchResultRead>('search', '/search', { query, area }),
-      placeholderData: keepPreviousData,
-      gcTime: 0,
-    })
-  )
+  return usePagedList({
+    ...definePagedQuery<SearchResultRead>('search', '/search', { query, area }),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  })
 }

@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { t } from 'i18next'
 
@@ -35,7 +34,7 @@ const settlementOverlayRules: OverlayRules<SettlementRead> = {
 }
 
 export function useSettlements(): ListResult<SettlementRead> & { loadMore(): void } {
-  const query = usePagedList(useInfiniteQuery(settlementsQuery))
+  const query = usePagedList(settlementsQuery)
   const list = useOverlaidList(query, SETTLEMENT_WRITE.recordType, settlementOverlayRules)
   return {
     ...list,

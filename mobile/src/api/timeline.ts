@@ -1,11 +1,11 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query'
+import { useQueryClient } from '@tanstack/react-query'
 import { t } from 'i18next'
-import { useEffect, useMemo } from 'react'
+import { useMemo } from 'react'
 
 import { definePagedQuery } from './queries'
 import type { TimelineCategory, TimelineEntryCreate, TimelineEntryRead } from './schema'
 import { useChildNames } from '@/hooks/useChildNames'
-import { limitPages } from '@/sync/cachePersistence'
+import { usePagedList } from '@/hooks/usePagedList'
 import { buildQueuedRecord, type OverlayRules } from '@/sync/overlay'
 import type { RecordResource, RecordWriter } from '@/sync/recordWriter'
 import type { Synced } from '@/sync/types'
@@ -54,7 +54,7 @@ const entryOverlayRules: OverlayRules<TimelineEntryRead> = {
 /** Newest first. A filter that has never loaded shows the matching entries of the unfiltered list meanwhile. */
 export function useTimeline({ childId, category }: TimelineFilter): TimelineResult {
   const { findChild } = useChildNames()
-  const query = useInfiniteQuery(defineTimelineQuery({ childId, category }))
+  const query = usePagedList(defineTimelineQuery({ childId, category }))
   const unfilteredPages = useQueryClient().getQueryData(timelineQuery.queryKey)
   const list = useOverlaidList(
     { ...query, data: query.data ?? unfilteredPages },
@@ -70,30 +70,15 @@ export function useTimeline({ childId, category }: TimelineFilter): TimelineResu
         .sort(compareNewestFirst),
     [list.data, findChild, childId, category]
   )
-  const isComplete = (query.data ?? unfilteredPages)?.pages.at(-1)?.nextCursor === null
+  const isComplete = query.data ? !query.hasMore : unfilteredPages?.pages.at(-1)?.nextCursor === null
 
   return {
     ...list,
     // No match among the loaded pages does not mean that the timeline has none.
     data: entries?.length || isComplete || query.data ? entries : undefined,
     hasMore: !isComplete,
-    // By default, fetching a page cancels a running refresh.
-    loadMore: () => void (isComplete || query.fetchNextPage({ cancelRefetch: false })),
+    loadMore: query.data ? query.loadMore : () => void query.refetch(),
   }
-}
-
-/** A refresh fetches every loaded page again, so the pages of a long scroll are dropped when the caller unmounts. */
-export function useTimelinePageTrimming(): void {
-  const queryClient = useQueryClient()
-  useEffect(
-    () => () => {
-      for (const query of queryClient.getQueryCache().findAll({ queryKey: timelineQuery.queryKey })) {
-        // Unlike setQueryData, this leaves a stale list stale.
-        query.setState({ data: limitPages(query.state.data) })
-      }
-    },
-    [queryClient]
-  )
 }
 
 export function useTimelineEntry(entryId: string): Loadable<Synced<TimelineEntryRead> | null> {

@@ -6,6 +6,9 @@ import { ApiError } from '@/api/errors'
 import { familyQuery } from '@/api/family'
 import type { Scope } from '@/api/queries'
 
+/** A write's response and its change frame arrive within milliseconds of each other, and share one fetch. */
+const BATCH_DELAY_MS = 100
+
 /** Other scopes whose responses a change in the key's scope can alter. */
 const RELATED_SCOPES: Partial<Record<Scope, Scope[]>> = {
   children: ['account', 'calendar', 'timeline', 'wishlist', 'documents'],
@@ -23,12 +26,13 @@ export class ScopeRefresher {
     private readonly queue: WriteQueue
   ) {}
 
-  async refreshScope(scope: Scope): Promise<void> {
+  async refreshScope(scope: Scope, { isImmediate = false } = {}): Promise<void> {
     const acknowledgedWrites = this.queue
       .getWrites()
       .filter((write) => write.scope === scope && write.status === 'acknowledged')
-    const scopes: Scope[] = [scope, ...(RELATED_SCOPES[scope] ?? []), 'activity', 'search']
-    const results = await Promise.all(scopes.map((relatedScope) => this.scheduleFetch(relatedScope)))
+    const scopes: Scope[] = [scope, ...(RELATED_SCOPES[scope] ?? []), 'search']
+    if (scope !== 'notifications') scopes.push('activity')
+    const results = await Promise.all(scopes.map((relatedScope) => this.scheduleFetch(relatedScope, isImmediate)))
     if (acknowledgedWrites.length > 0 && results.every(Boolean)) {
       await this.account.cache.save()
       await this.queue.remove(acknowledgedWrites).catch(console.warn)
@@ -36,16 +40,22 @@ export class ScopeRefresher {
   }
 
   async refreshAll(): Promise<void> {
-    const areas = Object.keys(this.account.queryClient.getQueryData(familyQuery.queryKey)?.permissions ?? {}) as Area[]
+    const permissions = this.account.queryClient.getQueryData(familyQuery.queryKey)?.permissions
+    const areas = Object.keys(permissions ?? {}) as Area[]
     const scopes: Scope[] = [...areas, 'family', 'notifications']
-    await Promise.all(scopes.map((scope) => this.refreshScope(scope)))
+    await Promise.all(scopes.map((scope) => this.refreshScope(scope, { isImmediate: true })))
+    // The refreshed permissions can include an area that was skipped above.
+    await Promise.all(
+      areas.filter((area) => permissions?.[area] === 'none').map((area) => this.scheduleFetch(area, true))
+    )
   }
 
-  /** Every caller gets a fetch that starts after its call. Callers that arrive during one fetch share the next. */
-  private scheduleFetch(scope: Scope): Promise<boolean> {
+  /** Every caller gets a fetch that starts after its call. Callers that arrive before a fetch starts share it. */
+  private scheduleFetch(scope: Scope, isImmediate: boolean): Promise<boolean> {
     const scheduledRefresh = this.nextRefreshes.get(scope)
     if (scheduledRefresh) return scheduledRefresh
-    const refresh = Promise.resolve(this.runningRefreshes.get(scope)).then(() => {
+    const batchDelay = isImmediate ? undefined : new Promise((resolve) => setTimeout(resolve, BATCH_DELAY_MS))
+    const refresh = Promise.all([this.runningRefreshes.get(scope), batchDelay]).then(() => {
       this.nextRefreshes.delete(scope)
       this.runningRefreshes.set(scope, refresh)
       return this.fetchScope(scope)

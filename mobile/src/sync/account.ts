@@ -21,6 +21,8 @@ export interface Account extends Session {
   api: AxiosInstance
   queryClient: QueryClient
   cache: CachePersistence
+  /** True while `startLiveUpdates` waits for the socket before it refreshes every scope. */
+  isRefreshScheduled: boolean
 }
 
 interface AccountOptions {
@@ -55,6 +57,7 @@ export function createAccount({ services, connectivity, session, onUnauthenticat
         networkMode: 'always',
         retry: false,
         refetchOnWindowFocus: false,
+        refetchOnMount: () => !account.isRefreshScheduled,
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -62,7 +65,8 @@ export function createAccount({ services, connectivity, session, onUnauthenticat
   queryClient.setQueryDefaults(familyQuery.queryKey, { queryFn: () => fetchFamily(api) })
   const cache = createCachePersistence(queryClient, services.cacheStorage, getCacheKey(session.userId))
 
-  return { ...session, services, connectivity, api, queryClient, cache }
+  const account: Account = { ...session, services, connectivity, api, queryClient, cache, isRefreshScheduled: false }
+  return account
 }
 
 /** Starts the account's background work. Returns the function that stops it. */

@@ -1,11 +1,12 @@
-import { dehydrate, hydrate, type DehydratedState, type InfiniteData, type QueryClient } from '@tanstack/react-query'
+import { dehydrate, hydrate, type DehydratedState, type QueryClient } from '@tanstack/react-query'
+import { AppState } from 'react-native'
 
+import { limitPages } from '@/api/queries'
 import type { TextStorage } from '@/services/types'
 
 /** Increment when a response changes shape in a way that the screens cannot read. */
 const CACHE_FORMAT_VERSION = 1
 const SAVE_DELAY_MS = 1000
-const MAX_STORED_PAGE_COUNT = 5
 const MAX_CACHE_LENGTH = 4_000_000
 
 type DehydratedQuery = DehydratedState['queries'][number]
@@ -13,15 +14,8 @@ type DehydratedQuery = DehydratedState['queries'][number]
 export interface CachePersistence {
   restore(): Promise<void>
   save(): Promise<void>
-  /** Saves shortly after each change of data. Returns the function that stops all saving. */
+  /** Saves shortly after each change of data, and when the app leaves the foreground. Returns the function that stops all saving. */
   start(): () => void
-}
-
-/** Keeps the first pages of a paged list. Any other data is returned as it is. */
-export function limitPages(data: unknown): unknown {
-  if (!data || typeof data !== 'object' || !('pageParams' in data)) return data
-  const { pages, pageParams } = data as InfiniteData<unknown>
-  return { pages: pages.slice(0, MAX_STORED_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT) }
 }
 
 /** Account queries come first, because an offline launch needs them; then the most recently updated. */
@@ -78,8 +72,12 @@ export function createCachePersistence(queryClient: QueryClient, storage: TextSt
         const hasDataChanged = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')
         if (hasDataChanged) saveTimer ??= setTimeout(save, SAVE_DELAY_MS)
       })
+      const appStateSubscription = AppState.addEventListener('change', (state) => {
+        if (state !== 'active' && saveTimer) void save()
+      })
       return () => {
         isStarted = false
+        appStateSubscription.remove()
         unsubscribe()
         clearTimeout(saveTimer)
         saveTimer = undefined

@@ -5,11 +5,12 @@ import { receiveMessage, receiveReceipt } from './messageSync'
 import type { ServerFrame } from '@/api/socketFrames'
 import { subscribeToReconnect } from '@/stores/connectivity'
 
+/** How long a refresh waits for the socket. A later `ready` frame causes a second refresh. */
+const SOCKET_TIMEOUT_MS = 2000
+
 async function handleFrame(membership: Membership, frame: ServerFrame): Promise<void> {
   const { refresher } = membership
   switch (frame.type) {
-    case 'ready':
-      return refresher.refreshAll()
     case 'message':
       return receiveMessage(membership, frame.message)
     case 'read':
@@ -28,24 +29,48 @@ async function handleFrame(membership: Membership, frame: ServerFrame): Promise<
   }
 }
 
-/** Keeps the socket connected while the device is online, and applies its frames. Returns the stop function. */
+/**
+ * Keeps the socket connected and applies its frames. At launch, on reconnect and on return to the foreground it
+ * refreshes every scope once the socket responds, because from then on each change arrives as a frame.
+ * Returns the stop function.
+ */
 export function startLiveUpdates(membership: Membership): () => void {
-  const { socket, account } = membership
-  const updateConnection = () =>
-    account.connectivity.getState().isDeviceOnline ? socket.connect() : socket.disconnect()
+  const { socket, account, refresher } = membership
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined
+
+  function cancelScheduledRefresh(): void {
+    clearTimeout(refreshTimer)
+    account.isRefreshScheduled = false
+  }
+
+  function refreshAll(): void {
+    cancelScheduledRefresh()
+    void refresher.refreshAll()
+  }
+
+  function connectAndRefresh(): void {
+    if (!account.connectivity.getState().isDeviceOnline) return
+    if (!account.isRefreshScheduled) refreshTimer = setTimeout(refreshAll, SOCKET_TIMEOUT_MS)
+    account.isRefreshScheduled = true
+    socket.connect()
+  }
 
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') updateConnection()
+    if (state === 'active') connectAndRefresh()
   })
   const stopFunctions = [
     () => appStateSubscription.remove(),
-    socket.subscribe((frame) => void handleFrame(membership, frame)),
-    subscribeToReconnect(account.connectivity, updateConnection),
-    account.connectivity.subscribe((state, previousState) => {
-      if (state.isDeviceOnline !== previousState.isDeviceOnline) updateConnection()
+    socket.subscribe((frame) => {
+      if (frame.type === 'ready' || (frame.type === 'pong' && account.isRefreshScheduled)) refreshAll()
+      else void handleFrame(membership, frame)
+    }),
+    subscribeToReconnect(account.connectivity, connectAndRefresh),
+    account.connectivity.subscribe(({ isDeviceOnline }) => {
+      if (!isDeviceOnline) socket.disconnect()
     }),
     () => socket.disconnect(),
+    cancelScheduledRefresh,
   ]
-  updateConnection()
+  connectAndRefresh()
   return () => stopFunctions.forEach((stop) => stop())
 }

@@ -1,5 +1,3 @@
-import { AppState } from 'react-native'
-
 import type { Account } from './account'
 import { startLiveUpdates } from './liveUpdates'
 import { getQueueKeyPrefix } from './localData'
@@ -12,7 +10,6 @@ import { sendUpload, settleUpload } from './uploads'
 import { WriteQueue } from './WriteQueue'
 import { WriteSender } from './WriteSender'
 import { SocketClient } from '@/api/SocketClient'
-import { subscribeToReconnect } from '@/stores/connectivity'
 
 /** Everything that belongs to one membership. It is discarded when the membership ends. */
 export interface Membership {
@@ -60,30 +57,13 @@ export function createMembership(account: Account, membershipId: string): Member
 
 /** Starts sending and refreshing. The queue must be loaded. Returns the function that stops both. */
 export function startMembership(membership: Membership): () => void {
-  const { account, queue, refresher } = membership
+  const { account, queue } = membership
   const sender = new WriteSender({
     queue,
     connectivity: account.connectivity,
     sendWrite: (write) => CHANNEL_HANDLERS[write.channel].sendWrite(membership, write),
     onSettled: (write) => void CHANNEL_HANDLERS[write.channel].settleWrite(membership, write),
   })
-  const stopSender = sender.start()
-  const stopLiveUpdates = startLiveUpdates(membership)
-  const stopFiles = membership.files.start()
-
-  const refreshAll = () => void refresher.refreshAll()
-  const unsubscribeFromReconnect = subscribeToReconnect(account.connectivity, refreshAll)
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') refreshAll()
-    else void account.cache.save()
-  })
-  refreshAll()
-
-  return () => {
-    stopSender()
-    stopLiveUpdates()
-    stopFiles()
-    unsubscribeFromReconnect()
-    appStateSubscription.remove()
-  }
+  const stopFunctions = [sender.start(), startLiveUpdates(membership), membership.files.start()]
+  return () => stopFunctions.forEach((stop) => stop())
 }

@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -25,7 +24,7 @@ import { formatElapsedTime } from '@/utils/formatDates'
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useTranslation()
-  const query = usePagedList(useInfiniteQuery(notificationsQuery))
+  const query = usePagedList(notificationsQuery)
   const notifications = query.data ?? []
   const newIds = useMarkSeen(notifications)
   const settingsButton = (

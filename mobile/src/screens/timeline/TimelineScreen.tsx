@@ -7,7 +7,7 @@ import { getCategoryOptions } from './categories'
 import { EntryCard } from './EntryCard'
 import { TimelineSkeleton } from './TimelineSkeleton'
 import type { TimelineEntryRead } from '@/api/schema'
-import { useTimeline, useTimelinePageTrimming, type TimelineFilter } from '@/api/timeline'
+import { useTimeline, type TimelineFilter } from '@/api/timeline'
 import { ChildCategoryFilter } from '@/components/ChildCategoryFilter'
 import { EmptyState } from '@/components/EmptyState'
 import { FloatingButton } from '@/components/FloatingButton'
@@ -32,7 +32,6 @@ export function TimelineScreen({ route, navigation }: ScreenProps<'Timeline'>) {
   const { t } = useTranslation()
   const [filter, setFilter] = useState<TimelineFilter>({ childId: route.params?.childId })
   const timeline = useTimeline(filter)
-  useTimelinePageTrimming()
   const hasChildren = useChildNames().children.length > 0
   const canAdd = usePermissions().canEdit('timeline') && hasChildren
   const openForm = canAdd ? () => navigation.navigate('TimelineForm', { defaults: filter }) : undefined

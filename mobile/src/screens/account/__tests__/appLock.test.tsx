@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { AppState, type AppStateStatus } from 'react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 
-import { pressButton } from '@test/actions'
+import { pressButton, setAppState } from '@test/actions'
 import type { FakeServices } from '@test/fakeServices'
 import { renderApp, restartApp } from '@test/renderApp'
 import { createUser } from '@test/testApi'
@@ -18,10 +18,6 @@ beforeEach(async () => {
 
 async function switchLockOn() {
   await fireEvent(await screen.findByLabelText('App lock'), 'valueChange', true)
-}
-
-async function setAppState(state: AppStateStatus) {
-  await act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)))
 }
 
 async function returnAfter(durationMs: number) {
