@@ -54,6 +54,10 @@ module.exports = defineConfig([
           paths: [
             { name: 'react-native', importNames: ['Alert'], message: 'Use useDialogs.' },
             {
+              name: 'zod',
+              message: 'Import from zod/v3: the default entry adds 0.6 MB of locales and tools to the bundle.',
+            },
+            {
               name: 'date-fns',
               allowTypeImports: true,
               message: 'Import from date-fns/<function>: Metro bundles all that the index exports.',

@@ -1,3 +1,4 @@
+// First, because form schemas translate their messages when their modules load.
 import '@/i18n'
 
 import { useFonts } from 'expo-font'

@@ -1,7 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill.js'
-import '@formatjs/intl-pluralrules/locale-data/en.js'
-
 import i18next from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
@@ -13,6 +9,7 @@ declare module 'i18next' {
   }
 }
 
+// Hermes has no Intl.PluralRules, so i18next applies its built-in English rule. Another language needs a polyfill.
 void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: { ...en } } },

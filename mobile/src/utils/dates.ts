@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
-import { format } from 'date-fns/format'
+import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
 
 /** A calendar date, `YYYY-MM-DD`. It is never converted through UTC, and it sorts as a string. */
@@ -15,7 +15,7 @@ export function parseDate(date: DateString): Date {
 
 /** Returns the date on the device's clock at `instant`. */
 export function toDateString(instant: Date): DateString {
-  return format(instant, 'yyyy-MM-dd')
+  return lightFormat(instant, 'yyyy-MM-dd')
 }
 
 export function getToday(): DateString {

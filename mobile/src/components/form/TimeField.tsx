@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format'
+import { lightFormat } from 'date-fns/lightFormat'
 import { useState } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 
@@ -20,7 +20,7 @@ export function TimeField<Values extends FieldValues>({ control, name, label, hi
   const value = parseTimeOfDay(field.value)
 
   function confirmTime(pickedTime: Date): void {
-    const time = format(pickedTime, 'HH:mm')
+    const time = lightFormat(pickedTime, 'HH:mm')
     setIsOpen(false)
     field.onChange(time)
     onPick?.(time, field.value)

@@ -1,5 +1,5 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import type { IdentityProof } from './IdentityProofField'
 import { codeSchema, displayNameSchema, enteredPasswordSchema, newPasswordSchema } from '@/screens/auth/authForms'
@@ -9,7 +9,8 @@ import { createOptionalTextSchema, MAX_PHONE_LENGTH } from '@/utils/validation'
 export const identityProofSchema = z.custom<IdentityProof>().transform(({ method, text }, context) => {
   const result = (method === 'password' ? enteredPasswordSchema : codeSchema).safeParse(text)
   if (result.success) return method === 'password' ? { currentPassword: result.data } : { code: result.data }
-  context.addIssue(method === 'unsentCode' ? t('account.codeRequired') : result.error.issues[0]!.message)
+  const message = method === 'unsentCode' ? t('account.codeRequired') : result.error.issues[0]!.message
+  context.addIssue({ code: 'custom', message })
   return z.NEVER
 })
 

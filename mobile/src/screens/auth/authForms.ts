@@ -1,5 +1,5 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { createRequiredTextSchema, TEXT_LIMITS } from '@/utils/validation'
 
@@ -9,26 +9,22 @@ const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, { error: () => t('auth.emailInvalid') })
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, t('auth.emailInvalid'))
 
 export const codeSchema = z
   .string()
-  .overwrite((text) => text.replace(/\D/g, ''))
-  .length(6, { error: () => t('auth.codeInvalid') })
+  .transform((text) => text.replace(/\D/g, ''))
+  .pipe(z.string().length(6, t('auth.codeInvalid')))
 
-export const enteredPasswordSchema = z.string().min(1, { error: () => t('auth.passwordRequired') })
+export const enteredPasswordSchema = z.string().min(1, t('auth.passwordRequired'))
 
 // The server counts code points, not UTF-16 units.
 export const newPasswordSchema = z
   .string()
-  .refine((text) => [...text].length >= PASSWORD_LENGTH.min, {
-    error: () => t('auth.passwordTooShort', { count: PASSWORD_LENGTH.min }),
-  })
-  .refine((text) => [...text].length <= PASSWORD_LENGTH.max, {
-    error: () => t('validation.tooLong', { count: PASSWORD_LENGTH.max }),
-  })
+  .refine((text) => [...text].length >= PASSWORD_LENGTH.min, t('auth.passwordTooShort', { count: PASSWORD_LENGTH.min }))
+  .refine((text) => [...text].length <= PASSWORD_LENGTH.max, t('validation.tooLong', { count: PASSWORD_LENGTH.max }))
 
-export const displayNameSchema = createRequiredTextSchema(TEXT_LIMITS.name, () => t('auth.displayNameRequired'))
+export const displayNameSchema = createRequiredTextSchema(TEXT_LIMITS.name, t('auth.displayNameRequired'))
 
 export const emailFormSchema = z.object({ email: emailSchema })
 export const codeFormSchema = z.object({ code: codeSchema })

@@ -1,11 +1,11 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import type { ChildRead } from '@/api/schema'
 import { createOptionalTextSchema, createRequiredTextSchema, TEXT_LIMITS } from '@/utils/validation'
 
 export const childFormSchema = z.object({
-  name: createRequiredTextSchema(TEXT_LIMITS.name, () => t('children.nameRequired')),
+  name: createRequiredTextSchema(TEXT_LIMITS.name, t('children.nameRequired')),
   photoUrl: z.string().nullable(),
   birthDate: z.string().nullable(),
   primaryHome: z.enum(['A', 'B', 'both']),

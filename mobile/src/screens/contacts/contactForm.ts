@@ -1,5 +1,5 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import type { ContactRead } from '@/api/schema'
 import { toDialableNumber } from '@/utils/phone'
@@ -15,16 +15,14 @@ export function removeInvisibleCharacters(text: string): string {
 }
 
 export const contactFormSchema = z.object({
-  name: createRequiredTextSchema(TEXT_LIMITS.name, () => t('contacts.nameRequired')),
+  name: createRequiredTextSchema(TEXT_LIMITS.name, t('contacts.nameRequired')),
   role: createOptionalTextSchema(TEXT_LIMITS.name).transform((text) => text ?? ''),
   phone: z
     .string()
-    .overwrite(removeInvisibleCharacters)
+    .transform(removeInvisibleCharacters)
     .pipe(createOptionalTextSchema(MAX_PHONE_LENGTH))
-    .refine((phone) => !phone || /\d/.test(phone), { error: () => t('contacts.phoneInvalid') }),
-  email: createOptionalTextSchema(MAX_EMAIL_LENGTH).refine((email) => !email || z.regexes.email.test(email), {
-    error: () => t('contacts.emailInvalid'),
-  }),
+    .refine((phone) => !phone || /\d/.test(phone), t('contacts.phoneInvalid')),
+  email: createOptionalTextSchema(MAX_EMAIL_LENGTH).pipe(z.string().email(t('contacts.emailInvalid')).nullable()),
   childIds: z.array(z.string()),
   notes: createOptionalTextSchema(TEXT_LIMITS.longText),
 })

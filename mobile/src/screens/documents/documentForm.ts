@@ -1,16 +1,15 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
-import { CATEGORIES } from './categories'
-import type { DocumentRead } from '@/api/schema'
+import type { DocumentCategory, DocumentRead } from '@/api/schema'
 import type { StagedFile } from '@/hooks/useFilePicker'
 import { createRequiredTextSchema, TEXT_LIMITS } from '@/utils/validation'
 
 export const documentFormSchema = z.object({
-  file: z.custom<StagedFile | null>().pipe(z.custom<StagedFile>(Boolean, { error: () => t('documents.fileRequired') })),
-  title: createRequiredTextSchema(TEXT_LIMITS.title, () => t('documents.titleRequired')),
+  file: z.custom<StagedFile | null>().pipe(z.custom<StagedFile>(Boolean, t('documents.fileRequired'))),
+  title: createRequiredTextSchema(TEXT_LIMITS.title, t('documents.titleRequired')),
   childId: z.string().nullable(),
-  category: z.enum(CATEGORIES),
+  category: z.custom<DocumentCategory>(),
 })
 
 export type DocumentFormValues = z.input<typeof documentFormSchema>

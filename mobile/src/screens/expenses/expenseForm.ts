@@ -1,9 +1,8 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
-import { CATEGORIES } from './categories'
 import type { ExpenseValues } from '@/api/expenses'
-import type { ExpenseRead } from '@/api/schema'
+import type { ExpenseCategory, ExpenseRead } from '@/api/schema'
 import { formatAmountInput, parseAmount } from '@/utils/amountInput'
 import { addDaysToDate, getToday } from '@/utils/dates'
 import { createOptionalTextSchema, TEXT_LIMITS } from '@/utils/validation'
@@ -17,7 +16,7 @@ const fieldsSchema = z.object({
   amount: z.string(),
   currency: z.string(),
   title: createOptionalTextSchema(TEXT_LIMITS.title),
-  category: z.enum(CATEGORIES),
+  category: z.custom<ExpenseCategory>(),
   childIds: z.array(z.string()),
   payerId: z.string(),
   split: z.enum(['equal', 'own', 'other', 'custom']),

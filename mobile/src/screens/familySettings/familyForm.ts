@@ -1,28 +1,28 @@
 import { getLocales } from 'expo-localization'
 import { t } from 'i18next'
 import type { UseFormReturn } from 'react-hook-form'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import type { FamilyRead } from '@/api/schema'
 import { deviceCalendar } from '@/utils/locale'
 import { createRequiredTextSchema, TEXT_LIMITS } from '@/utils/validation'
 
-const homeLabelSchema = createRequiredTextSchema(TEXT_LIMITS.name, () => t('familySettings.form.homeRequired'))
-const choiceRequired = { error: () => t('familySettings.form.choiceRequired') }
+const homeLabelSchema = createRequiredTextSchema(TEXT_LIMITS.name, t('familySettings.form.homeRequired'))
+const choiceMessage = t('familySettings.form.choiceRequired')
 
 export const familyFormSchema = z
   .object({
-    name: createRequiredTextSchema(TEXT_LIMITS.name, () => t('familySettings.form.nameRequired')),
+    name: createRequiredTextSchema(TEXT_LIMITS.name, t('familySettings.form.nameRequired')),
     homeALabel: homeLabelSchema,
     homeBLabel: homeLabelSchema,
-    countryCode: z.string().length(2, choiceRequired),
+    countryCode: z.string().length(2, choiceMessage),
     regionCode: z.string().transform((code) => code || null),
-    currency: z.string().length(3, choiceRequired),
-    timeZone: z.string().min(1, choiceRequired),
+    currency: z.string().length(3, choiceMessage),
+    timeZone: z.string().min(1, choiceMessage),
   })
   .refine(({ homeALabel, homeBLabel }) => !homeBLabel || homeALabel.toLowerCase() !== homeBLabel.toLowerCase(), {
     path: ['homeBLabel'],
-    error: () => t('familySettings.form.homesAlike'),
+    message: t('familySettings.form.homesAlike'),
   })
 
 type FamilyFormInput = z.input<typeof familyFormSchema>

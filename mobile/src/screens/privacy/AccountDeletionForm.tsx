@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { DELETION_REQUEST_PATH, deletionRequestQuery } from '@/api/privacy'
 import type { DeletionRequestRead, DeletionRequestCreate, UserRead } from '@/api/schema'

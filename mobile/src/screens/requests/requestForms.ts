@@ -1,5 +1,5 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import type { ParentRequest } from '@/api/requests'
 import { countDaysBetween, type DateString } from '@/utils/dates'
@@ -11,7 +11,7 @@ export const noteSchema = createOptionalTextSchema(TEXT_LIMITS.longText)
 
 /** The fields of every kind of request. */
 export const requestFormSchema = z.object({
-  childIds: z.array(z.string()).min(1, { error: () => t('requests.childrenRequired') }),
+  childIds: z.array(z.string()).min(1, t('requests.childrenRequired')),
   note: noteSchema,
 })
 
@@ -19,11 +19,11 @@ export const holidayFormSchema = requestFormSchema
   .extend({ startDate: z.string(), endDate: z.string(), destination: createOptionalTextSchema(TEXT_LIMITS.title) })
   .refine(({ startDate, endDate }) => endDate >= startDate, {
     path: ['endDate'],
-    error: () => t('requests.holiday.endBeforeStart'),
+    message: t('requests.holiday.endBeforeStart'),
   })
   .refine(({ startDate, endDate }) => countDaysBetween(startDate, endDate) < MAX_REQUEST_DAYS, {
     path: ['endDate'],
-    error: () => t('requests.holiday.tooLong', { count: MAX_REQUEST_DAYS }),
+    message: t('requests.holiday.tooLong', { count: MAX_REQUEST_DAYS }),
   })
 
 /** Returns the first date from `startDate` to `endDate` that an approved holiday covers. */

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { DEFAULT_HANDOVER_TIME, handoverOverridesSchema } from './handoverOverrides'
 import { getMonday, rotateSequence, SEQUENCE_BY_TEMPLATE } from './homeSequence'

@@ -1,5 +1,5 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { DEFAULT_HANDOVER_TIME, handoverOverridesSchema, type HandoverOverrideInput } from './handoverOverrides'
 import { MAX_REQUEST_DAYS, requestFormSchema } from '../requests/requestForms'

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import type { z } from 'zod'
+import type { z } from 'zod/v3'
 
 import { getCategoryOptions } from './categories'
 import { getTimelineFormDefaults, MAX_PHOTO_COUNT, timelineFormSchema } from './timelineForm'

@@ -1,21 +1,21 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
-import { CATEGORIES } from './categories'
+import type { TimelineCategory } from '@/api/schema'
 import { createOptionalTextSchema, TEXT_LIMITS } from '@/utils/validation'
 
 export const MAX_PHOTO_COUNT = 4
 
 export const timelineFormSchema = z
   .object({
-    childId: z.string().min(1, { error: () => t('timeline.childRequired') }),
-    category: z.enum(CATEGORIES),
+    childId: z.string().min(1, t('timeline.childRequired')),
+    category: z.custom<TimelineCategory>(),
     body: createOptionalTextSchema(TEXT_LIMITS.longText).transform((text) => text ?? ''),
     photoUrls: z.array(z.string()).max(MAX_PHOTO_COUNT),
   })
   .refine(({ body, photoUrls }) => body || photoUrls.length > 0, {
     path: ['body'],
-    error: () => t('timeline.contentRequired'),
+    message: t('timeline.contentRequired'),
   })
 
 type TimelineFormValues = z.input<typeof timelineFormSchema>

@@ -1,5 +1,5 @@
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { normalizeLink } from './links'
 import type { WishlistItemRead } from '@/api/schema'
@@ -11,17 +11,17 @@ const MAX_LINK_LENGTH = 1990
 
 export function createWishlistFormSchema(currency: string) {
   return z.object({
-    title: createRequiredTextSchema(TEXT_LIMITS.title, () => t('wishlist.titleRequired')),
-    childId: z.string().min(1, { error: () => t('wishlist.childRequired') }),
+    title: createRequiredTextSchema(TEXT_LIMITS.title, t('wishlist.titleRequired')),
+    childId: z.string().min(1, t('wishlist.childRequired')),
     url: createOptionalTextSchema(MAX_LINK_LENGTH).transform((text, context) => {
       const url = text && normalizeLink(text)
-      if (url === undefined) context.addIssue(t('wishlist.linkInvalid'))
+      if (url === undefined) context.addIssue({ code: 'custom', message: t('wishlist.linkInvalid') })
       return url
     }),
     estPrice: z.string().transform((text, context) => {
       if (!text.trim()) return null
       const { amount, error } = parseAmount(text, currency)
-      if (error) context.addIssue(error)
+      if (error) context.addIssue({ code: 'custom', message: error })
       return amount
     }),
   })

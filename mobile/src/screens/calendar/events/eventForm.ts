@@ -1,9 +1,9 @@
 import { addHours } from 'date-fns/addHours'
-import { format } from 'date-fns/format'
+import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
 import { startOfHour } from 'date-fns/startOfHour'
 import { t } from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import type { EventValues } from '@/api/events'
 import type { Occurrence } from '@/sync/occurrenceOverlay'
@@ -15,7 +15,7 @@ const MAX_WEEKLY_DAY_COUNT = 7
 const DEFAULT_START_TIME = '09:00'
 
 const fieldsSchema = z.object({
-  title: createRequiredTextSchema(TEXT_LIMITS.title, () => t('events.titleRequired')),
+  title: createRequiredTextSchema(TEXT_LIMITS.title, t('events.titleRequired')),
   allDay: z.boolean(),
   startDate: z.string(),
   startTime: z.string(),
@@ -37,7 +37,7 @@ export function combineDateAndTime(date: DateString, time: TimeString): Date {
 }
 
 export function splitDateAndTime(instant: Date): [DateString, TimeString] {
-  return [toDateString(instant), format(instant, 'HH:mm')]
+  return [toDateString(instant), lightFormat(instant, 'HH:mm')]
 }
 
 function validateTiming(fields: ParsedFields, context: z.RefinementCtx): void {
