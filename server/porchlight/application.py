@@ -37,6 +37,8 @@ def create_app(settings: Settings, database: Database, gateways: Gateways) -> Fa
         generate_unique_id_function=lambda route: route.name,
         # scripts/write_openapi.py writes the schema to a file; the running server does not publish it.
         openapi_url=None,
+        # OpenTelemetry is not used, and an OTEL_ variable in the environment must not start exporting requests.
+        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
     app.state.settings = settings
     app.state.database = database
