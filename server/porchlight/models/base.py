@@ -6,8 +6,11 @@ from uuid import UUID, uuid4
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from porchlight.clock import get_current_time
+
+SEARCH_TEXT_COLUMN = "search_text"
 
 
 class Base(DeclarativeBase):
@@ -31,6 +34,11 @@ class Base(DeclarativeBase):
             enum.Enum, native_enum=False, length=32, values_callable=lambda members: [item.value for item in members]
         ),
     }
+
+    @classmethod
+    def list_data_columns(cls) -> list[KeyedColumnElement[Any]]:
+        """Return the table's columns without the generated search text, which only search reads."""
+        return [column for column in cls.__table__.columns if column.key != SEARCH_TEXT_COLUMN]
 
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]

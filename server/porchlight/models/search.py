@@ -2,10 +2,11 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Index, Text, func
+from sqlalchemy import Column, ColumnElement, Computed, Index, Text, func
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import InstrumentedAttribute
 
+from porchlight.models.base import SEARCH_TEXT_COLUMN, Base
 from porchlight.models.contacts import Contact
 from porchlight.models.documents import Document
 from porchlight.models.events import Event
@@ -24,21 +25,26 @@ def normalize_text(*values: ColumnElement[Any] | InstrumentedAttribute[Any]) -> 
     return func.normalize_search_text(array(values), type_=Text())
 
 
-SEARCH_TEXTS: dict[SearchedModel, ColumnElement[str]] = {
-    Message: normalize_text(Message.text),
-    TimelineEntry: normalize_text(TimelineEntry.body),
-    Event: normalize_text(Event.title, Event.notes),
-    Document: normalize_text(Document.title),
-    Contact: normalize_text(Contact.name, Contact.role, Contact.phone, Contact.email, Contact.notes),
-    Expense: normalize_text(Expense.title, Expense.category),
-}
-
-for model, search_text in SEARCH_TEXTS.items():
+def add_search_text(model: SearchedModel, *sources: InstrumentedAttribute[Any]) -> Column[str]:
+    """Add an indexed, generated column to the table. The model does not map it, so the ORM never loads it."""
+    column = Column(SEARCH_TEXT_COLUMN, Text(), Computed(normalize_text(*sources), persisted=True))
+    Base.metadata.tables[model.__tablename__].append_column(column)
     Index(
         f"ix_{model.__tablename__}_search_text",
         model.family_id,
-        search_text.label("search_text"),
+        column,
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_ops={SEARCH_TEXT_COLUMN: "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": PENDING_LIST_LIMIT},
     )
+    return column
+
+
+SEARCH_TEXTS: dict[SearchedModel, Column[str]] = {
+    Message: add_search_text(Message, Message.text),
+    TimelineEntry: add_search_text(TimelineEntry, TimelineEntry.body),
+    Event: add_search_text(Event, Event.title, Event.notes),
+    Document: add_search_text(Document, Document.title),
+    Contact: add_search_text(Contact, Contact.name, Contact.role, Contact.phone, Contact.email, Contact.notes),
+    Expense: add_search_text(Expense, Expense.title, Expense.category),
+}

@@ -36,7 +36,9 @@ class CreateResult(NamedTuple, Generic[ValueT]):
 
 def select_records(model: type[Record]) -> RowQuery:
     """Return a query for a family's rows that are not deleted. It takes the parameter `family_id`."""
-    return select(model.__table__).where(model.family_id == bindparam("family_id"), model.deleted_at.is_(None))
+    return select(*model.list_data_columns()).where(
+        model.family_id == bindparam("family_id"), model.deleted_at.is_(None)
+    )
 
 
 async def read_record(

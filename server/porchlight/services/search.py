@@ -1,7 +1,9 @@
 """Finds the records that contain every word of a query, ignoring case and accents."""
 
 import re
+from collections.abc import Sequence
 from datetime import UTC, datetime
+from itertools import zip_longest
 from typing import Any
 from uuid import UUID
 
@@ -56,12 +58,13 @@ FIRST_PAGE_CURSOR = {"cursor_created_at": datetime.max.replace(tzinfo=UTC), "cur
 
 Expression = SQLColumnExpression[Any]
 NULL = null()
+# `LIKE ALL` cannot use the trigram index, so the first words have a condition each.
+INDEXED_PATTERN_NAMES = ("first_pattern", "second_pattern", "third_pattern")
 
 
 def build_match_condition(search_text: Expression) -> ColumnElement[bool]:
-    # Only a single pattern can use the trigram index.
     return and_(
-        search_text.like(bindparam("first_pattern")),
+        *(search_text.like(bindparam(name)) for name in INDEXED_PATTERN_NAMES),
         search_text.like(all_(bindparam("other_patterns", type_=ARRAY(Text())))),
     )
 
@@ -183,7 +186,6 @@ async def search_records(
     words = sorted(set(normalized_query.split()), key=lambda word: (-len(word), word))
     if not words:
         return Page(items=[], next_cursor=None)
-    first_pattern, *other_patterns = map(build_pattern, words)
     parameters = {
         **build_reader_parameters(member),
         **FIRST_PAGE_CURSOR,
@@ -191,12 +193,19 @@ async def search_records(
         "time_zone": member.time_zone,
         "visible_areas": [visible for visible in member.list_visible_areas() if area in (None, visible)],
         "first_word": words[0],
-        "first_pattern": first_pattern,
-        "other_patterns": other_patterns,
+        **build_pattern_parameters(words),
     }
     # A rare word needs the trigram index and a common one a scan by time.
     async with force_custom_plans(connection):
         return await PAGINATOR.fetch_page(connection, page, parameters)
+
+
+def build_pattern_parameters(words: Sequence[str]) -> dict[str, Any]:
+    """Return the parameters of `build_match_condition`. A pattern without a word matches every text."""
+    patterns = [build_pattern(word) for word in words]
+    indexed_count = len(INDEXED_PATTERN_NAMES)
+    indexed_patterns = zip_longest(INDEXED_PATTERN_NAMES, patterns[:indexed_count], fillvalue="%")
+    return {**dict(indexed_patterns), "other_patterns": patterns[indexed_count:]}
 
 
 def build_pattern(word: str) -> str:

@@ -55,6 +55,7 @@ async def test_guardian_finds_only_visible_areas(guardian_client):
         ("O\u2019Brien", "o'brien"),
         ("Swimming", "swim"),
         ("100% \\ cotton", "0% \\"),
+        ("Riverside family dental care team", "team care dental family riverside"),
     ],
 )
 async def test_query_matches(owner_client, name, query):
@@ -68,6 +69,20 @@ async def test_query_does_not_match(owner_client, query):
     await create_record(owner_client, "/contacts", name="Zoe")
 
     assert await search(owner_client, query) == []
+
+
+@pytest.mark.parametrize("query", ["riverside medical", "riverside family clinic", "riverside family dental gp"])
+async def test_one_absent_word_prevents_a_match(owner_client, query):
+    await create_record(owner_client, "/contacts", name="Riverside family dental care")
+
+    assert await search(owner_client, query) == []
+
+
+async def test_edited_record_is_found_by_its_new_text(owner_client):
+    contact = await create_record(owner_client, "/contacts", name="Dr Rao")
+    await patch_record(owner_client, f"/contacts/{contact['id']}", name="Dr Okafor")
+
+    assert await search(owner_client, "okafor", "title") == ["Dr Okafor"]
 
 
 @pytest.mark.parametrize("query", [" ", "a\x00", "a" * 101])

@@ -38,7 +38,7 @@ COLUMN_TITLES = (
 FORMER_MEMBER_NAME = "Former member"
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n", "\uff1d", "\uff0b", "\uff0d", "\uff20")
 
-EXPENSES_QUERY = select(Expense.__table__).where(IS_IN_DATE_RANGE).order_by(*CHRONOLOGICAL_ORDER)
+EXPENSES_QUERY = select(*Expense.list_data_columns()).where(IS_IN_DATE_RANGE).order_by(*CHRONOLOGICAL_ORDER)
 NAMES_QUERY = (
     select(User.id, User.display_name)
     .join(Membership, Membership.user_id == User.id)

@@ -76,7 +76,7 @@ async def get_expense(connection: AsyncConnection, member: Member, *, expense_id
 async def read_written_expense(session: AsyncSession, member: Member, *, expense_id: UUID) -> ExpenseRead:
     """Return the response to a write. The replay of a POST can name a deleted expense."""
     await session.flush()
-    query = select(Expense.__table__, NEXT_REPEAT_DATE).where(
+    query = select(*Expense.list_data_columns(), NEXT_REPEAT_DATE).where(
         Expense.family_id == member.family_id, Expense.id == expense_id
     )
     expense = ExpenseRead.model_validate(dict((await session.execute(query)).mappings().one()))

@@ -80,7 +80,7 @@ def select_readable_records(model: type[Record], member: Member) -> RowQuery:
     omitted_names = {"deleted_at", "deleted_by"}
     if model is WishlistItem and not member.can_view(Area.EXPENSES):
         omitted_names.add("expense_id")
-    columns = [column for column in model.__table__.columns if column.key not in omitted_names]
+    columns = [column for column in model.list_data_columns() if column.key not in omitted_names]
     return select(*columns).where(model.build_read_condition(member)).order_by(model.created_at, model.id)
 
 

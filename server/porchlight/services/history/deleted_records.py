@@ -95,7 +95,7 @@ async def load_records(connection: AsyncConnection, deletions: Sequence[Deletion
     for record_type in {deletion.record_type for deletion in deletions}:
         model = RESTORABLE_MODELS[record_type]
         record_ids = [deletion.id for deletion in deletions if deletion.record_type is record_type]
-        for row in await connection.execute(select(model.__table__).where(model.id.in_(record_ids))):
+        for row in await connection.execute(select(*model.list_data_columns()).where(model.id.in_(record_ids))):
             records_by_key[record_type, row.id] = model(**row._asdict())
     return records_by_key
 

@@ -12,7 +12,7 @@ from porchlight.schemas.messages import MessageRead
 from porchlight.services.records import RowQuery
 
 READABLE_MESSAGES_QUERY = (
-    select(Message.__table__)
+    select(*Message.list_data_columns())
     .join(Thread, Thread.id == Message.thread_id)
     .where(IS_READABLE_THREAD, Message.sent_at >= READABLE_SINCE)
 )

@@ -44,7 +44,11 @@ UNREAD_COUNT = (
     .scalar_subquery()
 )
 LAST_MESSAGE = (
-    select(Message.__table__).where(IS_READABLE_IN_THREAD).order_by(Message.sent_at.desc()).limit(1).lateral()
+    select(*Message.list_data_columns())
+    .where(IS_READABLE_IN_THREAD)
+    .order_by(Message.sent_at.desc())
+    .limit(1)
+    .lateral()
 )
 
 THREADS_QUERY = (
