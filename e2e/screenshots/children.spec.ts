@@ -1,6 +1,17 @@
-import { addCoparent, createOwner, createRecord, patchRecord, signInDemoUser } from '../../mobile/test/testApi'
+import { uploadFile } from '../../mobile/test/sampleFiles'
+import {
+  addCoparent,
+  addGuardian,
+  createOwner,
+  createRecord,
+  patchRecord,
+  signInDemoUser,
+} from '../../mobile/test/testApi'
 import { fillField, findText, openTab, pressButton } from '../support/actions'
+import { createSixChildren, LONG_NAME } from '../support/familyModules'
+import { downloadDemoPhotos } from '../support/files'
 import { test } from '../support/fixtures'
+import { captureLoadingAndError } from '../support/queryStates'
 import { captureScreen } from '../support/screenshots'
 
 test('family and child profile', async ({ openApp }) => {
@@ -49,4 +60,39 @@ test('offline edit that conflicts', async ({ openApp }) => {
   await page.context().setOffline(false)
   await pressButton(page, "1 change wasn't sent")
   await captureScreen(page, 'not-sent', { isMainScreen: true })
+})
+
+test('loading and error', async ({ openApp }) => {
+  const owner = await createOwner()
+  const coparent = await addCoparent(owner)
+  const child = await createRecord(owner, '/children', { name: 'Mia' })
+  await patchRecord(coparent, `/children/${child.id}`, { allergies: 'Peanuts' })
+  const page = await openApp(owner)
+  const url = /\/children(\?|$)/
+  await captureLoadingAndError(page, 'family', { url, openScreen: () => openTab(page, 'Family') })
+  await captureLoadingAndError(page, 'child-profile', {
+    url,
+    async openScreen() {
+      await pressButton(page, /^Notifications/)
+      await pressButton(page, /Mia/)
+    },
+  })
+})
+
+test('extremes, view only', async ({ openApp }) => {
+  const [, photo] = await downloadDemoPhotos()
+  const owner = await createOwner()
+  await createSixChildren(owner, {
+    photoUrl: await uploadFile(owner, photo),
+    birthDate: '2019-03-14',
+    school: LONG_NAME,
+    allergies: 'Peanuts and sesame: use the pen in her bag, then call 999.\nPenicillin: causes a rash.',
+    medication: 'Blue inhaler, two puffs before sport.\nAntihistamine, 5 ml at bedtime from April to August.',
+  })
+
+  const page = await openApp(await addGuardian(owner))
+  await openTab(page, 'Family')
+  await captureScreen(page, 'family-extremes', { isMainScreen: true })
+  await pressButton(page, /^Anastasia/)
+  await captureScreen(page, 'child-profile-extremes', { isMainScreen: true })
 })
