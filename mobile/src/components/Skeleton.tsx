@@ -34,7 +34,23 @@ export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }) {
   )
 }
 
+export function SkeletonFields({ fieldCount }: { fieldCount: number }) {
+  const { t } = useTranslation()
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.fields}>
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <View key={index} style={styles.field}>
+          <SkeletonBlock width="30%" height={14} />
+          <SkeletonBlock height={52} radius={radii.input} />
+        </View>
+      ))}
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  fields: { gap: spacing.lg },
+  field: { gap: spacing.sm },
   lines: { flex: 1, gap: spacing.sm },
 })

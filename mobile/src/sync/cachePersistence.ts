@@ -5,7 +5,7 @@ import { limitPages } from '@/api/queries'
 import type { TextStorage } from '@/services/types'
 
 /** Increment when a response changes shape in a way that the screens cannot read. */
-const CACHE_FORMAT_VERSION = 1
+const CACHE_FORMAT_VERSION = 2
 const SAVE_DELAY_MS = 1000
 const MAX_CACHE_LENGTH = 4_000_000
 

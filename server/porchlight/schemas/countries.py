@@ -13,5 +13,6 @@ class CountryRead(Schema):
     name: str
     currency: str
     currency_name: str
+    time_zones: list[str] = Field(description="IANA names.")
     has_public_holidays: bool
     regions: list[RegionRead] = Field(description="Empty unless public holidays differ between regions.")

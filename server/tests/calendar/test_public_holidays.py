@@ -63,6 +63,12 @@ async def test_countries_list_currency_and_regions_to_a_user_without_a_family(us
     assert (countries["MN"]["currency"], countries["MN"]["hasPublicHolidays"]) == ("MNT", False)
 
 
+async def test_countries_list_their_time_zones(users):
+    countries = {country["code"]: country for country in await list_items(await users.create_user(), "/countries")}
+
+    assert countries["ES"]["timeZones"] == ["Europe/Madrid", "Africa/Ceuta", "Atlantic/Canary"]
+
+
 async def test_countries_name_their_currency(users):
     countries = await list_items(await users.create_user(), "/countries")
 

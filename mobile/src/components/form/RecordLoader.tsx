@@ -4,6 +4,7 @@ import { QueryContent } from '../QueryContent'
 import { Screen } from '../Screen'
 import { ScreenHeader } from '../ScreenHeader'
 import { ScreenScrollView } from '../ScreenScrollView'
+import { SkeletonFields } from '../Skeleton'
 import type { Loadable } from '@/sync/useOverlaidList'
 
 interface RecordLoaderProps<Item> {
@@ -22,7 +23,9 @@ export function RecordLoader<Item>({ query, children }: RecordLoaderProps<Item>)
   return (
     <Screen header={<ScreenHeader />}>
       <ScreenScrollView>
-        <QueryContent query={query}>{() => null}</QueryContent>
+        <QueryContent query={query} skeleton={<SkeletonFields fieldCount={4} />}>
+          {() => null}
+        </QueryContent>
       </ScreenScrollView>
     </Screen>
   )

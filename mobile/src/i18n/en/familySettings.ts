@@ -15,6 +15,8 @@ export const familySettings = {
     countryHint: 'Sets the public holidays on your calendar.',
     countryWithoutHolidays: "We don't have public holidays for this country yet.",
     wholeCountry: 'Whole country',
+    cityTime: '{{city}} time',
+    universalTime: 'Universal time (UTC)',
     timeZoneHint: 'Weekly events and handovers follow this clock.',
     choiceRequired: 'Please choose one.',
   },

@@ -4,31 +4,32 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import type { FamilyForm } from './familyForm'
+import { buildTimeZoneOptions } from './timeZones'
 import { countriesQuery } from '@/api/countries'
 import type { CountryRead, RegionRead } from '@/api/schema'
 import { SelectField } from '@/components/form/SelectField'
 import { QueryContent } from '@/components/QueryContent'
 import type { Option } from '@/components/SegmentedControl'
+import { SkeletonFields } from '@/components/Skeleton'
 import { buildCurrencyOptions } from '@/utils/currencies'
 import { deviceCalendar } from '@/utils/locale'
-
-function buildCodeOptions(codes: (string | null | undefined)[]): Option<string>[] {
-  const distinctCodes = [...new Set(codes)].filter((code): code is string => Boolean(code))
-  return distinctCodes.map((code) => ({ value: code, label: code.replaceAll('_', ' ') }))
-}
 
 const buildNamedOption = ({ code, name }: RegionRead): Option<string> => ({ value: code, label: name })
 
 /** Country, region, currency and time zone. */
 export function RegionalFields({ form }: { form: FamilyForm }) {
   const query = useQuery(countriesQuery)
-  return <QueryContent query={query}>{(countries) => <LoadedFields form={form} countries={countries} />}</QueryContent>
+  return (
+    <QueryContent query={query} skeleton={<SkeletonFields fieldCount={3} />}>
+      {(countries) => <LoadedFields form={form} countries={countries} />}
+    </QueryContent>
+  )
 }
 
 function LoadedFields({ form, countries }: { form: FamilyForm; countries: CountryRead[] }) {
   const { t } = useTranslation()
   const { control, setValue, formState } = form
-  const [countryCode, currency] = useWatch({ control, name: ['countryCode', 'currency'] })
+  const [countryCode, currency, timeZone] = useWatch({ control, name: ['countryCode', 'currency', 'timeZone'] })
   const findCountry = (code: string) => countries.find((country) => country.code === code)
   const country = findCountry(countryCode)
 
@@ -80,7 +81,12 @@ function LoadedFields({ form, countries }: { form: FamilyForm; countries: Countr
         label={t('fields.timeZone')}
         hint={t('familySettings.form.timeZoneHint')}
         icon="clock"
-        options={buildCodeOptions([formState.defaultValues?.timeZone, deviceCalendar.timeZone, 'UTC'])}
+        options={buildTimeZoneOptions([
+          ...(country?.timeZones ?? []),
+          timeZone,
+          formState.defaultValues?.timeZone,
+          deviceCalendar.timeZone,
+        ])}
       />
     </>
   )

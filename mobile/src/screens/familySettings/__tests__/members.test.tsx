@@ -36,6 +36,19 @@ it("saves the owner's changes to the family's details", async () => {
   expect(await screen.findByText('Mill Lane')).toBeOnTheScreen()
 })
 
+it("offers the time zones of the family's country by name", async () => {
+  await owner.api.patch('/family', { countryCode: 'US' })
+  await openFamilySettings(owner)
+  await pressButton('Edit family details')
+  await pressButton('Time zone, London time')
+
+  const picker = await screen.findByTestId('select-picker')
+
+  expect(picker.props.items).toContainEqual(
+    expect.objectContaining({ value: 'America/New_York', label: 'New York time' })
+  )
+})
+
 describe("a guardian's levels", () => {
   it('acceptance check 9: Documents disappears from the open app of a guardian who loses it', async () => {
     const guardian = await addGuardian(owner, { documents: 'view' })
