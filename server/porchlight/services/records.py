@@ -58,26 +58,33 @@ async def create_record(
     session: AsyncSession, member: Member, model: type[RecordT], *, values: Mapping[str, Any]
 ) -> CreateResult[RecordT]:
     """Insert a row with the client's `values["id"]`. A replay returns the stored row, even a deleted one."""
+    if await session.get(model, values["id"]) is None:
+        record = await insert_record(session, member, model, values=values)
+        if record is not None:
+            return CreateResult(record, is_created=True)
+    stored_record = await session.get_one(model, values["id"])
+    if (stored_record.family_id, stored_record.created_by) != (member.family_id, member.user_id):
+        raise ConflictError("id_in_use", f"id {values['id']} belongs to another author's record.")
+    return CreateResult(stored_record, is_created=False)
+
+
+async def insert_record(
+    session: AsyncSession, member: Member, model: type[RecordT], *, values: Mapping[str, Any]
+) -> RecordT | None:
+    """Return None if a concurrent request committed the same id first."""
+    await require_added_children(session, family_id=member.family_id, old_values={}, new_values=values)
     now = get_current_time()
     statement = insert(model).values(
         **values, family_id=member.family_id, created_by=member.user_id, created_at=now, updated_at=now
     )
-    stored_record = await session.get(model, values["id"])
-    if stored_record is None:
-        await require_added_children(session, family_id=member.family_id, old_values={}, new_values=values)
-        record = await session.scalar(statement.on_conflict_do_nothing(index_elements=["id"]).returning(model))
-        if record is not None:
-            await attach_files(session, member, record)
-            changes = compute_changes({}, {name: value for name, value in values.items() if name != "id"})
-            await append_audit_entry(
-                session, describe_record(record), actor_id=member.user_id, action=AuditAction.CREATED, changes=changes
-            )
-            return CreateResult(record, is_created=True)
-        # A concurrent request committed the same id first.
-        stored_record = await session.get_one(model, values["id"])
-    if (stored_record.family_id, stored_record.created_by) != (member.family_id, member.user_id):
-        raise ConflictError("id_in_use", f"id {values['id']} belongs to another author's record.")
-    return CreateResult(stored_record, is_created=False)
+    record = await session.scalar(statement.on_conflict_do_nothing(index_elements=["id"]).returning(model))
+    if record is not None:
+        await attach_files(session, member, record)
+        changes = compute_changes({}, {name: value for name, value in values.items() if name != "id"})
+        await append_audit_entry(
+            session, describe_record(record), actor_id=member.user_id, action=AuditAction.CREATED, changes=changes
+        )
+    return record
 
 
 async def lock_record(

@@ -1,13 +1,16 @@
+import asyncio
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, delete, func, select
 
 from porchlight.models.base import Base
+from porchlight.models.family import Family
 from tests.support.clock import advance_clock
 from tests.support.deletions import run_deletions_after
 from tests.support.files import upload_file
-from tests.support.records import generate_id
+from tests.support.locks import wait_for_blocked_backend
+from tests.support.records import generate_id, get_error
 
 
 async def get_due_time(client):
@@ -90,6 +93,29 @@ async def test_no_row_or_file_remains(settings, database, job_context, users, de
     # The demo's store transaction id contains the family's id.
     assert await list_referencing_tables(database, row_ids) == ["store_transactions"]
     assert not (settings.media_directory / str(family_id)).exists()
+
+
+@pytest.mark.parametrize(
+    ("path", "has_idempotency_key", "expected_error"),
+    [
+        ("/contacts", False, (403, "membership_required")),
+        ("/contacts", True, (403, "membership_required")),
+        ("/calendar-feed", False, (403, "membership_required")),
+        ("/timeline-entries", False, (404, "not_found")),
+    ],
+)
+async def test_write_that_waited_for_the_deletion_is_refused(
+    database, owner_client, child, path, has_idempotency_key, expected_error
+):
+    body = {"id": generate_id(), "name": "Dentist", "childId": child["id"], "body": "Lost a tooth"}
+    headers = {"Idempotency-Key": generate_id()} if has_idempotency_key else {}
+
+    async with database.begin() as session:
+        await session.execute(delete(Family).where(Family.id == owner_client.family_id))
+        request = asyncio.create_task(owner_client.post(path, json=body, headers=headers))
+        await wait_for_blocked_backend(database)
+
+    assert get_error(await request) == expected_error
 
 
 async def test_files_are_deleted_after_a_storage_failure(monkeypatch, settings, gateways, job_context, owner_client):
