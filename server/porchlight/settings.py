@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import ByteSize, SecretStr
 from pydantic_settings import BaseSettings
 
 
@@ -13,3 +13,4 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     media_directory: Path
     secret_key: SecretStr
+    family_storage_limit: ByteSize = ByteSize(20 * 1000**3)

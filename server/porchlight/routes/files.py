@@ -4,7 +4,7 @@ from fastapi import APIRouter, Response
 from fastapi.responses import FileResponse
 
 from porchlight.routes.access import CurrentMember
-from porchlight.routes.dependencies import AppDatabase, AppGateways, ReadConnection
+from porchlight.routes.dependencies import AppDatabase, AppGateways, AppSettings, ReadConnection
 from porchlight.routes.responses import send_create_result
 from porchlight.routes.upload_form import UPLOAD_REQUEST_BODY, UploadForm
 from porchlight.schemas.files import FileRead, FileSize
@@ -17,10 +17,15 @@ DOWNLOAD_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 @router.post("", status_code=201, openapi_extra={"requestBody": UPLOAD_REQUEST_BODY})
 async def upload_file(
-    member: CurrentMember, upload: UploadForm, database: AppDatabase, gateways: AppGateways, response: Response
+    member: CurrentMember,
+    upload: UploadForm,
+    database: AppDatabase,
+    settings: AppSettings,
+    gateways: AppGateways,
+    response: Response,
 ) -> FileRead:
     result = await uploads.upload_file(
-        database, gateways.file_storage, member, file_id=upload.file_id, content=upload.content
+        database, settings, gateways.file_storage, member, file_id=upload.file_id, content=upload.content
     )
     return send_create_result(response, result)
 

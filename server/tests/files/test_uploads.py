@@ -5,7 +5,7 @@ import tempfile
 
 import pytest
 
-from tests.support.files import PDF_CONTENT, encode_image, post_file
+from tests.support.files import PDF_CONTENT, encode_image, post_file, upload_file
 from tests.support.records import generate_id, get_error
 
 MEBIBYTE = 1024 * 1024
@@ -24,6 +24,11 @@ async def stream_pdf(*, mebibyte_count, on_chunk):
 
 def raise_disk_full(*_arguments, **_keywords):
     raise OSError(errno.ENOSPC, "No space left on device")
+
+
+@pytest.fixture
+def two_file_limit(monkeypatch, settings):
+    monkeypatch.setattr(settings, "family_storage_limit", 2 * len(PDF_CONTENT))
 
 
 async def test_upload_is_named_by_the_clients_id(owner_client):
@@ -67,6 +72,37 @@ async def test_other_types_are_unsupported(owner_client, content):
 )
 async def test_limit_is_20_mebibytes(owner_client, size_bytes, expected):
     assert get_error(await post_file(owner_client, PDF_CONTENT.ljust(size_bytes))) == expected
+
+
+@pytest.mark.usefixtures("two_file_limit")
+async def test_storage_limit_counts_the_files_of_every_member(owner_client, coparent_client):
+    for client in (owner_client, coparent_client):
+        await upload_file(client, PDF_CONTENT)
+
+    assert get_error(await post_file(owner_client, PDF_CONTENT)) == (409, "storage_limit_reached")
+
+
+@pytest.mark.usefixtures("two_file_limit")
+async def test_storage_limit_ignores_other_families(owner_client, other_family_client):
+    await upload_file(other_family_client)
+
+    assert (await post_file(owner_client, PDF_CONTENT)).status_code == 201
+
+
+@pytest.mark.usefixtures("two_file_limit")
+async def test_concurrent_uploads_cannot_exceed_the_storage_limit(owner_client, list_stored_paths):
+    responses = await asyncio.gather(*(post_file(owner_client, PDF_CONTENT) for _ in range(5)))
+
+    assert sorted(response.status_code for response in responses) == [201, 201, 409, 409, 409]
+    assert len(list_stored_paths()) == 2
+
+
+@pytest.mark.usefixtures("two_file_limit")
+async def test_replay_succeeds_at_the_storage_limit(owner_client):
+    file_id = generate_id()
+    await post_file(owner_client, 2 * PDF_CONTENT, file_id=file_id)
+
+    assert (await post_file(owner_client, 2 * PDF_CONTENT, file_id=file_id)).status_code == 200
 
 
 async def test_reading_stops_at_the_limit(owner_client):

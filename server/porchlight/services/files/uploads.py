@@ -11,45 +11,55 @@ import filetype
 import structlog
 from filetype.types.archive import Pdf
 from filetype.types.image import Heic, Jpeg, Png
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.clock import get_current_time
-from porchlight.database import Database
+from porchlight.database import Database, Executor
 from porchlight.errors import (
     ApiError,
     ConflictError,
     FileTooLargeError,
-    MembershipRequiredError,
     ServiceUnavailableError,
     UnsupportedFileTypeError,
 )
 from porchlight.gateways.file_storage import FileStorage
-from porchlight.models.family import Membership
 from porchlight.models.files import File, MimeType
 from porchlight.permissions import Member
 from porchlight.schemas.files import FileRead
-from porchlight.services.family.members import IS_ACTIVE
+from porchlight.services.family.members import lock_family_as_member
 from porchlight.services.files.file_attachments import UNATTACHED_FILE_LIFETIME
 from porchlight.services.files.heic import erase_heic_metadata
 from porchlight.services.files.images import PILLOW_FORMATS, sanitize_image
 from porchlight.services.records import CreateResult
+from porchlight.settings import Settings
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 SIGNATURE_BYTES = 512
 SIGNATURE_MATCHERS = (Jpeg(), Png(), Heic(), Pdf())
+USAGE_QUERY = select(
+    select(func.coalesce(func.sum(File.size_bytes), 0))
+    .where(File.family_id == bindparam("family_id"))
+    .scalar_subquery(),
+    exists().where(File.id == bindparam("file_id")),
+)
 
 logger = structlog.get_logger()
 
 
 async def upload_file(
-    database: Database, storage: FileStorage, member: Member, *, file_id: UUID, content: BinaryIO
+    database: Database, settings: Settings, storage: FileStorage, member: Member, *, file_id: UUID, content: BinaryIO
 ) -> CreateResult[FileRead]:
     """The content is durable before the transaction starts, so no connection is held for decoding or disk I/O."""
+    async with database.connect() as connection:
+        await require_free_storage(connection, settings, member, file_id=file_id)
     file = await store_content(storage, member, file_id=file_id, content=content)
     try:
         async with database.begin() as session:
+            # Concurrent uploads can all pass the first check, which only saves the work of a refused one.
+            await lock_family_as_member(session, member)
+            await require_free_storage(session, settings, member, file_id=file_id)
             stored_file = await insert_file(session, member, file)
     except ApiError:
         # After any other error the transaction may have committed, so the content must remain.
@@ -59,6 +69,15 @@ async def upload_file(
     if not is_created:
         await delete_content(storage, file)
     return CreateResult(FileRead.model_validate(stored_file), is_created)
+
+
+async def require_free_storage(executor: Executor, settings: Settings, member: Member, *, file_id: UUID) -> None:
+    """The file that reaches the limit is accepted, and so is the replay of a stored `file_id`."""
+    result = await executor.execute(USAGE_QUERY, {"family_id": member.family_id, "file_id": file_id})
+    used_bytes, is_stored = result.one()
+    if used_bytes >= settings.family_storage_limit and not is_stored:
+        detail = f"The family's files have {used_bytes} bytes; the limit is {settings.family_storage_limit}."
+        raise ConflictError("storage_limit_reached", detail)
 
 
 async def store_content(storage: FileStorage, member: Member, *, file_id: UUID, content: BinaryIO) -> File:
@@ -94,9 +113,6 @@ async def store_content(storage: FileStorage, member: Member, *, file_id: UUID, 
 
 async def insert_file(session: AsyncSession, member: Member, file: File) -> File:
     """Return the stored row, which for the uploader's replay of an id is the earlier one."""
-    membership_query = select(Membership.id).where(Membership.id == member.membership_id, IS_ACTIVE)
-    if await session.scalar(membership_query.with_for_update(read=True, key_share=True)) is None:
-        raise MembershipRequiredError("The caller's membership ended during the upload.")
     values = {column.key: getattr(file, column.key) for column in File.__table__.columns}
     await session.execute(insert(File).values(values).on_conflict_do_nothing())
     stored_file = await session.get_one(File, file.id)
