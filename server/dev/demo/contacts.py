@@ -16,7 +16,8 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
         ("Tom Whitfield", "Football coach", "07700 900215", None, [demo.leo_id], "Text him if Leo can't come."),
         ("Hannah Cole", "Babysitter", "07700 900964", None, both_ids, "Free on most Friday evenings."),
     )
-    for name, role, phone, email, child_ids, notes in contacts:
+    for days_ago, (name, role, phone, email, child_ids, notes) in zip((197, 196, 120, 112, 19), contacts, strict=True):
+        await demo.backdater.set_days_ago(days_ago)
         body = ContactCreate(
             id=uuid4(), name=name, role=role, phone=phone, email=email, child_ids=child_ids, notes=notes
         )

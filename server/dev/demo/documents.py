@@ -16,7 +16,9 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
         (demo.coparent, demo.leo_id, "medical", "Asthma plan", "JPEG", ["Blue inhaler: two puffs before sport."]),
         (demo.owner, demo.mia_id, "medical", "Allergy action plan", "PDF", ["Mia Harper", "Allergic to peanuts."]),
     )
-    for uploader, child_id, category, title, image_format, lines in documents:
+    for days_ago, document in zip((135, 96, 33, 11), documents, strict=True):
+        uploader, child_id, category, title, image_format, lines = document
+        await demo.backdater.set_days_ago(days_ago)
         file_url = await upload_picture(session, demo, uploader, draw_paper(title, lines, image_format=image_format))
         body = DocumentCreate(
             id=uuid4(), title=title, category=DocumentCategory(category), child_id=child_id, file_url=file_url

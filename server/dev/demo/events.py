@@ -57,7 +57,12 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
     school_closure = EventCreate(
         id=uuid4(), title="School closed for training", all_day=True, start_date=training_day, end_date=training_day
     )
-    for body in (swimming, library, school_closure):
-        await create_event(session, demo.owner, body=body)
-    for body in (football, dentist):
-        await create_event(session, demo.coparent, body=body)
+    for days_ago, author, body in (
+        (55, demo.owner, swimming),
+        (52, demo.coparent, football),
+        (16, demo.owner, school_closure),
+        (6, demo.coparent, dentist),
+        (3, demo.owner, library),
+    ):
+        await demo.backdater.set_days_ago(days_ago)
+        await create_event(session, author, body=body)

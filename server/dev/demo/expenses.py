@@ -34,6 +34,7 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
         values: dict[str, Any] = {"title": title, "amount": amount, "category": category, "child_ids": child_ids}
         values |= {"date": demo.today - timedelta(days=days_ago), "payer_id": payer.user_id, "repeat": repeat}
         body = ExpenseCreate(id=uuid4(), currency="GBP", **values)
+        await demo.backdater.set_days_ago(days_ago)
         await create_expense(session, payer if payer.is_parent else alex, body=body)
         return body.id
 
@@ -47,6 +48,7 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
     ]
     balances = await compute_subset_balances(session, sam, expense_ids=settled_ids)
     settlement = SettlementCreate(id=uuid4(), expense_ids=settled_ids, expected_balances=balances)
+    await demo.backdater.set_days_ago(24)
     await create_settlement(session, sam, body=settlement)
 
     await add_expense(alex, 9, "After-school club", "64.00", "school", both, repeat="monthly")
@@ -54,18 +56,22 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
     await add_expense(june, 5, "Cinema tickets", "18.50", "activities", both)
     boots_id = await add_expense(sam, 2, "Winter boots", "40.00", "clothing", leo)
     question = QuestionCreate(id=uuid4(), text="What size did you get? I'll pick up wellies to match.")
+    # The question's own time is inside a JSON column, which is not backdated.
+    await demo.backdater.set_age(timedelta())
     await ask_question(session, alex, expense_id=boots_id, body=question)
     await add_wishlist_items(session, demo, boots_expense_id=boots_id)
 
 
 async def add_wishlist_items(session: AsyncSession, demo: DemoFamily, *, boots_expense_id: UUID) -> None:
-    async def add_item(author: Member, child_id: UUID, **values: str) -> UUID:
+    async def add_item(author: Member, days_ago: int, child_id: UUID, **values: str) -> UUID:
         body = WishlistItemCreate.model_validate({"id": uuid4(), "child_id": child_id, **values})
+        await demo.backdater.set_days_ago(days_ago)
         await wishlist.create_item(session, author, body=body)
         return body.id
 
-    boots_id = await add_item(demo.owner, demo.leo_id, title="Winter boots", est_price="35.00")
+    boots_id = await add_item(demo.owner, 21, demo.leo_id, title="Winter boots", est_price="35.00")
+    await demo.backdater.set_days_ago(2)
     await wishlist.mark_bought(session, demo.coparent, item_id=boots_id, expense_id=boots_expense_id)
-    await add_item(demo.coparent, demo.leo_id, title="Dinosaur encyclopedia", est_price="14.99")
-    await add_item(demo.coparent, demo.mia_id, title="Watercolour set")
-    await add_item(demo.owner, demo.mia_id, title="20-inch bike", est_price="160.00", url="example.com/bike")
+    await add_item(demo.coparent, 14, demo.leo_id, title="Dinosaur encyclopedia", est_price="14.99")
+    await add_item(demo.coparent, 10, demo.mia_id, title="Watercolour set")
+    await add_item(demo.owner, 4, demo.mia_id, title="20-inch bike", est_price="160.00", url="example.com/bike")

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.demo.backdating import Backdater
 from porchlight.clock import get_current_date, get_current_time
 from porchlight.jobs.runner import JobContext
 from porchlight.models.accounts import User
@@ -41,6 +42,7 @@ DEMO_ACCOUNTS = (
 @dataclass(frozen=True)
 class DemoFamily:
     context: JobContext
+    backdater: Backdater
     today: date
     owner: Member
     coparent: Member
@@ -69,9 +71,11 @@ async def create_demo_family(session: AsyncSession, context: JobContext, *, emai
         school="Oakfield Primary",
         clothing_sizes="Age 6 clothes, shoe size 12",
     )
+    backdater = Backdater(session, time_zone=DEMO_TIME_ZONE)
+    await backdater.set_days_ago(199)
     for child in (mia, leo):
         await create_child(session, owner, body=child)
-    return DemoFamily(context, today, owner, coparent, guardian, mia.id, leo.id)
+    return DemoFamily(context, backdater, today, owner, coparent, guardian, mia.id, leo.id)
 
 
 async def create_members(session: AsyncSession, *, email_domain: str) -> list[Member]:

@@ -35,8 +35,10 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
     await add_pattern_and_swap(session, demo, monday=monday)
     await add_holidays(session, demo, monday=monday)
     for name, is_regular, is_packed in PACKING_ITEMS:
+        await demo.backdater.set_days_ago(170 if is_regular else 7)
         body = PackingItemCreate(id=uuid4(), name=name, is_regular=is_regular)
         await packing_items.create_item(session, demo.owner, body=body)
+        await demo.backdater.set_age(timedelta(hours=4))
         patch = PackingItemPatch(is_packed=is_packed, updated_at=get_current_time())
         await packing_items.update_item(session, demo.owner, item_id=body.id, body=patch)
 
@@ -55,7 +57,9 @@ async def add_pattern_and_swap(session: AsyncSession, demo: DemoFamily, *, monda
             for day_index in (4, 11)
         ],
     )
+    await demo.backdater.set_days_ago(192)
     await schedule_requests.create_request(session, demo.owner, body=pattern)
+    await demo.backdater.set_days_ago(191)
     await schedule_requests.change_status(session, demo.coparent, request_id=pattern.id, status=RequestStatus.APPROVED)
 
     saturday = monday - timedelta(weeks=4) + timedelta(days=5)
@@ -66,7 +70,9 @@ async def add_pattern_and_swap(session: AsyncSession, demo: DemoFamily, *, monda
         nights=[SwapNight(date=saturday + timedelta(days=offset), home=Home.B) for offset in (0, 1)],
         note="My sister is visiting and would love to see them.",
     )
+    await demo.backdater.set_days_ago(38)
     await schedule_requests.create_request(session, demo.coparent, body=swap)
+    await demo.backdater.set_days_ago(37)
     await schedule_requests.change_status(
         session, demo.owner, request_id=swap.id, status=RequestStatus.APPROVED, note="Of course."
     )
@@ -87,12 +93,17 @@ async def add_holidays(session: AsyncSession, demo: DemoFamily, *, monday: date)
         await holiday_requests.create_request(session, member, body=body)
         return body
 
+    await demo.backdater.set_days_ago(80)
     withdrawn = await request_holiday(demo.owner, "Bath", day_offsets=(-56, -54))
+    await demo.backdater.set_days_ago(77)
     await holiday_requests.change_status(session, demo.owner, request_id=withdrawn.id, status=RequestStatus.WITHDRAWN)
+    await demo.backdater.set_days_ago(13)
     approved = await request_holiday(demo.owner, "Whitby", day_offsets=(26, 28))
+    await demo.backdater.set_days_ago(12)
     await holiday_requests.change_status(
         session, demo.coparent, request_id=approved.id, status=RequestStatus.APPROVED, note="Have a lovely time."
     )
+    await demo.backdater.set_days_ago(1)
     await request_holiday(
         demo.coparent,
         "Lake District",

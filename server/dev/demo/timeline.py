@@ -1,13 +1,11 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.family import DemoFamily
 from dev.demo.pictures import AUTUMN, MEADOW, SEA, SUNSET, draw_landscape, upload_picture
-from porchlight.clock import get_current_time
-from porchlight.models.timeline import TimelineCategory, TimelineEntry
+from porchlight.models.timeline import TimelineCategory
 from porchlight.schemas.timeline import TimelineEntryCreate
 from porchlight.services.timeline import create_entry
 
@@ -23,12 +21,9 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
         (2, sam, mia_id, "milestone", "First length without floats! She wants to show everyone.", (SEA, SUNSET)),
     )
     for age_hours, author, child_id, category, text, palettes in entries:
+        await demo.backdater.set_age(timedelta(hours=age_hours))
         photo_urls = [await upload_picture(session, demo, author, draw_landscape(palette)) for palette in palettes]
         body = TimelineEntryCreate(
             id=uuid4(), child_id=child_id, category=TimelineCategory(category), body=text, photo_urls=photo_urls
         )
         await create_entry(session, author, body=body)
-        created_at = get_current_time() - timedelta(hours=age_hours)
-        await session.execute(
-            update(TimelineEntry).filter_by(id=body.id).values(created_at=created_at, updated_at=created_at)
-        )
