@@ -1,10 +1,12 @@
 import asyncio
 from datetime import UTC, datetime, timedelta
+from pkgutil import iter_modules
 
 import pytest
 import time_machine
 from sqlalchemy import select
 
+from porchlight import jobs
 from porchlight.jobs import purge_records
 from porchlight.jobs.runner import Job, run_job
 from porchlight.models.audit import AuditEntry
@@ -20,6 +22,12 @@ async def deleted_child(owner_client, child):
 async def run_purge_after(job_context, *, days):
     with time_machine.travel(datetime.now(UTC) + timedelta(days=days)):
         await run_job(purge_records.job, job_context)
+
+
+def test_every_job_is_scheduled():
+    module_names = {module.name for module in iter_modules(jobs.__path__)} - {"runner"}
+
+    assert {job.name for job in jobs.get_jobs()} == module_names
 
 
 async def test_job_is_skipped_while_another_run_holds_its_lock(job_context):

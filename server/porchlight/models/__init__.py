@@ -1,5 +1,28 @@
 """SQLAlchemy tables. Importing this package registers all of them with `Base.metadata`."""
 
-from porchlight.discovery import import_submodules
-
-import_submodules(__name__, __path__)
+from porchlight.models import (  # noqa: F401
+    accounts,
+    audit,
+    calendar_feeds,
+    children,
+    contacts,
+    documents,
+    events,
+    expenses,
+    family,
+    files,
+    idempotency,
+    invites,
+    messages,
+    notifications,
+    packing_items,
+    privacy,
+    public_holidays,
+    purchases,
+    queued_mails,
+    requests,
+    search,
+    sign_in,
+    timeline,
+    wishlist,
+)
