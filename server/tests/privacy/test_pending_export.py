@@ -1,4 +1,4 @@
-"""What holds between the end of a co-parent's membership and the writing of their export."""
+"""Behaviour between the end of a co-parent's membership and the writing of their export."""
 
 import asyncio
 from errno import ENOSPC
@@ -64,6 +64,16 @@ async def test_access_ends_before_the_export_is_built(monkeypatch, open_socket, 
     finally:
         can_build.set()
         await removal
+
+
+async def test_slow_export_continues_after_the_response(monkeypatch, owner_client, coparent_client):
+    monkeypatch.setattr(pending, "MAX_WAIT_SECONDS", 0)
+
+    await owner_client.delete(f"/members/{coparent_client.user_id}")
+    [running_export] = pending.RUNNING_EXPORTS
+    await running_export
+
+    assert len(await list_items(coparent_client, "/me/stored-exports")) == 1
 
 
 @pytest.mark.usefixtures("pending_export")

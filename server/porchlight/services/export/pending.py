@@ -1,7 +1,9 @@
 """Writes a former co-parent's archive once their departure has committed, also after a crash in between."""
 
+import asyncio
 from uuid import UUID
 
+import structlog
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +19,12 @@ from porchlight.services.export.snapshots import open_snapshot, save_snapshot
 from porchlight.services.export.stored import store_export
 from porchlight.services.family.members import list_active_members
 
+MAX_WAIT_SECONDS = 8
+# The event loop keeps only weak references to its tasks.
+RUNNING_EXPORTS: set[asyncio.Task[None]] = set()
+
+logger = structlog.get_logger()
+
 
 async def schedule_export(
     session: AsyncSession, database: Database, storage: FileStorage, coparent: Member, *, is_removed: bool
@@ -26,7 +34,23 @@ async def schedule_export(
     session.add(export)
     await session.flush()
     await save_snapshot(session, export)
-    run_after_commit(session, lambda: complete_export(database, storage, export_id=export.id))
+    run_after_commit(session, lambda: start_export(database, storage, export_id=export.id))
+
+
+async def start_export(database: Database, storage: FileStorage, *, export_id: UUID) -> None:
+    """A large family's archive takes longer than the app's request timeout, so it continues after the response."""
+    task = asyncio.create_task(attempt_export(database, storage, export_id=export_id))
+    RUNNING_EXPORTS.add(task)
+    task.add_done_callback(RUNNING_EXPORTS.discard)
+    await asyncio.wait([task], timeout=MAX_WAIT_SECONDS)
+
+
+async def attempt_export(database: Database, storage: FileStorage, *, export_id: UUID) -> None:
+    """A failure is logged, and the export stays pending for the job `complete_exports`."""
+    try:
+        await complete_export(database, storage, export_id=export_id)
+    except Exception:
+        logger.exception("export_failed", export_id=str(export_id))
 
 
 async def complete_export(database: Database, storage: FileStorage, *, export_id: UUID) -> None:
