@@ -4,6 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from random import Random
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import insert, text
 
@@ -11,8 +12,10 @@ from dev.benchmark_data.family_rows import FamilyRows, FamilySize
 from dev.demo.family import DEMO_PASSWORD
 from porchlight.database import Database
 from porchlight.models.base import Base
+from porchlight.permissions import Member
 from porchlight.services.accounts.auth_sessions import issue_token
 from porchlight.services.accounts.passwords import hash_password
+from porchlight.services.family.memberships import get_active_member
 from porchlight.settings import Settings
 
 SMALL_FAMILY_COUNT = 2000
@@ -23,6 +26,7 @@ TEN_YEARS = FamilySize(day_count=3650, message_count=50_000, record_count=5000, 
 
 @dataclass(frozen=True)
 class BenchmarkFamily:
+    family_id: UUID
     owner_email: str
     owner_token: str
     coparent_token: str
@@ -66,6 +70,7 @@ async def seed_families(
             owner_id, coparent_id = family.parent_ids
             families.append(
                 BenchmarkFamily(
+                    family_id=family.family_id,
                     owner_email=f"{owner_id}@example.com",
                     owner_token=await issue_token(session, settings, user_id=owner_id),
                     coparent_token=await issue_token(session, settings, user_id=coparent_id),
@@ -77,3 +82,8 @@ async def seed_families(
     async with database.connect() as connection:
         await connection.execute(text("VACUUM ANALYZE"))
     return families
+
+
+async def load_owner(database: Database, family: BenchmarkFamily) -> Member:
+    async with database.connect() as connection:
+        return await get_active_member(connection, family_id=family.family_id, user_id=UUID(family.owner_id))

@@ -1,5 +1,6 @@
 """The table rows of one generated family."""
 
+from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -14,10 +15,14 @@ from porchlight.models.audit import AuditEntry
 from porchlight.models.base import Base
 from porchlight.models.children import Child
 from porchlight.models.contacts import Contact
+from porchlight.models.documents import Document
 from porchlight.models.events import Event
 from porchlight.models.expenses import Expense, ExpenseCategory, Settlement
 from porchlight.models.family import Family, Membership
+from porchlight.models.files import FILE_URL_PREFIX, File, FileAttachment
 from porchlight.models.messages import Message, ReadPosition, Thread
+from porchlight.models.packing_items import PackingItem
+from porchlight.models.purchases import Purchase, StoreTransaction
 from porchlight.models.record import Record
 from porchlight.models.requests import ParentRequest
 from porchlight.models.timeline import TimelineCategory, TimelineEntry
@@ -31,7 +36,8 @@ WORDS = (  # noqa: SIM905
     "party birthday trip weekend morning evening pickup late early thanks please tomorrow today reading piano club "
     "temperature medicine uniform teacher friend park library holiday train tickets café recital"
 ).split()
-UNSETTLED_PERIOD = timedelta(days=60)
+SETTLEMENT_INTERVAL_DAYS = 30
+FILE_SIZE_BYTES = 400_000
 UNREAD_COUNT = 3
 
 
@@ -43,6 +49,12 @@ class FamilySize:
     record_count: int
     # Each weekly series runs for one year.
     series_count: int
+    unsettled_day_count: int = 60
+
+
+def get_shared_storage_key(family_id: UUID) -> str:
+    """All generated files of a family have this key. A benchmark that reads them saves its content first."""
+    return f"{family_id}/generated"
 
 
 class FamilyRows:
@@ -59,6 +71,7 @@ class FamilyRows:
 
     def generate_rows(self) -> Rows:
         yield from self._generate_members()
+        yield from self._generate_purchase()
         yield from self._generate_messages()
         yield from self._generate_events()
         yield from self._generate_expenses()
@@ -70,6 +83,11 @@ class FamilyRows:
         for time in self._list_times(self._size.record_count // 25):
             yield from self._build_record(Contact, time, name=self._generate_text(2), role="Friend", child_ids=[])
             yield from self._build_record(WishlistItem, time, child_id=self.child_ids[0], title=self._generate_text(3))
+            yield from self._build_record_with_file(
+                Document, time, title="Letter", category="school", mime_type="image/jpeg", size_bytes=FILE_SIZE_BYTES
+            )
+        for time in self._list_times(self._size.record_count // 4):
+            yield from self._build_record(PackingItem, time, name="Boots", is_regular=False, packed_at=time)
 
     def _generate_members(self) -> Rows:
         for user_id, role in zip(self.parent_ids, ("owner", "coparent"), strict=True):
@@ -82,6 +100,12 @@ class FamilyRows:
         for child_id in self.child_ids:
             values = {"name": "Child", "primary_home": "both", "birth_date": self._created_at.date()}
             yield from self._build_record(Child, self._created_at, id=child_id, **values)
+
+    def _generate_purchase(self) -> Rows:
+        provider_ref = f"fake:{self.family_id}"
+        yield StoreTransaction, {"provider_ref": provider_ref, "is_refunded": False, "changed_at": self._created_at}
+        values = {"platform": "ios", "status": "paid", "created_at": self._created_at}
+        yield Purchase, self._build_row(buyer_id=self.parent_ids[0], provider_ref=provider_ref, **values)
 
     def _generate_messages(self) -> Rows:
         times = self._list_times(self._size.message_count)
@@ -104,15 +128,23 @@ class FamilyRows:
             yield from self._build_record(Event, time, **values, **timing, **repeat)
 
     def _generate_expenses(self) -> Rows:
-        settlement = self._build_row(expense_ids=[], balances=[], created_by=self.parent_ids[0])
-        yield Settlement, settlement
+        """Each has a receipt. The parents settle once a month."""
+        settlements: defaultdict[int, dict[str, Any]] = defaultdict(
+            lambda: self._build_row(expense_ids=[], balances=[], created_by=self.parent_ids[0])
+        )
         for time in self._list_times(self._size.record_count):
             payer_id, counterparty_id = self._random.sample(self.parent_ids, 2)
             amount = Decimal(self._random.randint(100, 20_000)) / 100
-            is_settled = time < self._now - UNSETTLED_PERIOD
-            yield from self._build_record(
+            expense_id, age_days = self._generate_id(), (self._now - time).days
+            settlement = None
+            if age_days > self._size.unsettled_day_count:
+                settlement = settlements[age_days // SETTLEMENT_INTERVAL_DAYS]
+                settlement["expense_ids"].append(expense_id)
+                settlement["created_at"] = time
+            yield from self._build_record_with_file(
                 Expense,
                 time,
+                id=expense_id,
                 title=self._generate_text(2),
                 amount=amount,
                 currency="GBP",
@@ -124,9 +156,11 @@ class FamilyRows:
                 paid_by_guardian=False,
                 counterparty_id=counterparty_id,
                 owed_amount=compute_owed_amount(amount, currency="GBP", payer_share_pct=50),
-                settlement_id=settlement["id"] if is_settled else None,
-                settled_at=time if is_settled else None,
+                settlement_id=settlement["id"] if settlement else None,
+                settled_at=time if settlement else None,
             )
+        for settlement in settlements.values():
+            yield Settlement, settlement
 
     def _generate_requests(self) -> Rows:
         """One pattern a year and one holiday every two months, all approved."""
@@ -147,6 +181,20 @@ class FamilyRows:
                 handover_time="17:30",
                 handover_overrides=[],
             )
+
+    def _build_record_with_file(self, model: type[Record], time: datetime, **values: object) -> Rows:
+        file = self._build_row(
+            uploaded_by=self.parent_ids[0],
+            mime_type="image/jpeg",
+            size_bytes=FILE_SIZE_BYTES,
+            storage_key=get_shared_storage_key(self.family_id),
+            created_at=time,
+        )
+        values = {"id": self._generate_id(), model.file_fields[0].name: f"{FILE_URL_PREFIX}{file['id']}", **values}
+        attachment = {"file_id": file["id"], "record_type": model.record_type, "record_id": values["id"]}
+        yield File, file
+        yield FileAttachment, {"family_id": self.family_id, **attachment}
+        yield from self._build_record(model, time, **values)
 
     def _build_record(self, model: type[Record], time: datetime, **values: object) -> Rows:
         author_id = self.parent_ids[0]

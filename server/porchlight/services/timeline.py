@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from itertools import product
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from porchlight.schemas.base import Page
 from porchlight.schemas.timeline import TimelineEntryCreate, TimelineEntryPatch, TimelineEntryRead
 from porchlight.services import records
 from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.query_plans import force_custom_plans
 from porchlight.services.records import CreateResult
 
 DELETED_CHILD_IDS = select(Child.id).where(Child.family_id == bindparam("family_id"), Child.deleted_at.is_not(None))
@@ -44,7 +46,9 @@ async def list_entries(
     category: TimelineCategory | None = None,
 ) -> Page[TimelineEntryRead]:
     parameters = {"family_id": member.family_id, "child_id": child_id, "category": category}
-    return await PAGINATORS[child_id is not None, category is not None].fetch_page(connection, page, parameters)
+    # The generic plan expects few entries in a category, and so sorts all of them.
+    async with force_custom_plans(connection) if category else nullcontext():
+        return await PAGINATORS[child_id is not None, category is not None].fetch_page(connection, page, parameters)
 
 
 async def get_entry(connection: AsyncConnection, member: Member, *, entry_id: UUID) -> TimelineEntryRead:
