@@ -16,6 +16,11 @@ def round_down(amount: Decimal, currency: str) -> Decimal:
     return amount.quantize(get_minor_unit(currency), ROUND_DOWN)
 
 
+def format_amount(amount: Decimal, currency: str) -> str:
+    """A currency code and no digit grouping, so that the amount reads the same in every locale."""
+    return f"{round_down(amount, currency)} {currency}"
+
+
 def compute_owed_amount(amount: Decimal, *, currency: str, payer_share_pct: int) -> Decimal:
     """Return the other parent's share. The payer absorbs the rounding remainder."""
     return round_down(amount * (100 - payer_share_pct) / 100, currency)

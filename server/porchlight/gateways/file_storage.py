@@ -31,7 +31,7 @@ class FileStorage(Protocol):
         """Delete every key that starts with `prefix` and a slash. Succeeds also if there is none."""
 
     async def delete_partial_files(self, *, modified_before: datetime) -> None:
-        """Delete what a process left behind when it was killed during `save`."""
+        """Delete the temporary files of processes that were killed during `save`."""
 
 
 class DiskFileStorage:

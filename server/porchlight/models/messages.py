@@ -45,7 +45,7 @@ class Thread(Base):
     last_sent_at: Mapped[datetime | None]
 
 
-# Who may read what, given access to the area. These expressions take the parameters of `build_reader_parameters`.
+# Read conditions for a member with access to the area. They take the parameters of `build_reader_parameters`.
 READER_ID = bindparam("reader_id", type_=Uuid())
 BEFORE_ANY_MESSAGE = literal_column("'-infinity'::timestamptz", DateTime(timezone=True))
 IS_FAMILY_THREAD = Thread.kind == ThreadKind.FAMILY

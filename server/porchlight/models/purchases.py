@@ -24,7 +24,7 @@ class StoreTransaction(Base):
 
 
 class Purchase(Base):
-    """A family's hold on a store transaction. Deleting the family frees the transaction for another one."""
+    """Assigns a store transaction to a family. Deleting the family frees the transaction for another one."""
 
     __tablename__ = "purchases"
     __table_args__ = (

@@ -7,6 +7,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from porchlight.dates import format_date
 from porchlight.models.family import Home
 from porchlight.models.record import Record
 from porchlight.permissions import Area, Audience
@@ -61,7 +62,7 @@ class ParentRequest(Record):
     handover_overrides: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB)
 
     def get_label(self) -> str:
-        start = f"{self.start_date.day} {self.start_date:%b %Y}"
+        start = format_date(self.start_date)
         match self.kind:
             case RequestKind.HOLIDAY:
                 return f"Holiday from {start}: {self.destination}" if self.destination else f"Holiday from {start}"

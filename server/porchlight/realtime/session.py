@@ -1,4 +1,4 @@
-"""The life of one socket: authentication, then one frame at a time."""
+"""Serves one socket: authentication, then one frame at a time."""
 
 import asyncio
 from contextlib import suppress

@@ -1,6 +1,3 @@
-import logging
-import re
-
 from fastapi import APIRouter, Request, Response
 
 from porchlight.routes.access import CurrentMember
@@ -12,24 +9,8 @@ from porchlight.services.calendar import feed_content, feeds
 router = APIRouter(prefix="/calendar-feed", tags=["calendar"])
 
 
-FEED_PATH_PATTERN = re.compile(r"/calendar-feed/.+")
-
-
 class IcsResponse(Response):
     media_type = "text/calendar"
-
-
-def redact_feed_token(record: logging.LogRecord) -> bool:
-    """Calendar apps cannot send a header, so the token is in the path, which the access log would record."""
-    if isinstance(record.args, tuple):
-        record.args = tuple(
-            FEED_PATH_PATTERN.sub("/calendar-feed/{token}.ics", value) if isinstance(value, str) else value
-            for value in record.args
-        )
-    return True
-
-
-logging.getLogger("uvicorn.access").addFilter(redact_feed_token)
 
 
 @router.get("")

@@ -1,16 +1,10 @@
-from typing import Literal
-
 from fastapi import APIRouter
 from sqlalchemy import select
 
 from porchlight.routes.dependencies import ReadConnection
-from porchlight.schemas.base import Schema
+from porchlight.schemas.health import HealthRead
 
 router = APIRouter(prefix="/health", tags=["health"])
-
-
-class HealthRead(Schema):
-    status: Literal["ok"] = "ok"
 
 
 @router.get("")

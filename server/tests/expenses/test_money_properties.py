@@ -4,8 +4,8 @@ from decimal import Decimal
 from hypothesis import given
 from hypothesis import strategies as st
 
+from porchlight.dates import add_months
 from porchlight.money import compute_owed_amount, divide_amount, get_minor_unit
-from porchlight.services.expenses.series import add_months
 
 minor_unit_counts = st.integers(1, 10_000_000)
 currencies = st.sampled_from(["GBP", "JPY", "KWD"])

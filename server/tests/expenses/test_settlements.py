@@ -93,6 +93,14 @@ async def test_history_names_who_settled_and_who_undid(owner_client, coparent_cl
     assert (settlement["createdBy"], settlement["undoneBy"]) == (coparent_client.user_id, owner_client.user_id)
 
 
+async def test_notification_states_the_amount_in_its_currency(owner_client, coparent_client):
+    await create_expense(owner_client, "1001", currency="JPY")
+
+    await settle_up(owner_client)
+
+    assert (await list_items(coparent_client, "/notifications"))[0]["body"] == "500 JPY"
+
+
 async def test_replay_does_not_revive_an_undone_settlement(owner_client, expense, balances):
     settlement = await settle_up(owner_client)
     await owner_client.delete(f"/settlements/{settlement['id']}")

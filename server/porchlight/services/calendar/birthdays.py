@@ -1,9 +1,9 @@
-from calendar import monthrange
 from datetime import date
 
 from sqlalchemy import bindparam, select
 
 from porchlight.database import Executor
+from porchlight.dates import add_months
 from porchlight.models.children import Child
 from porchlight.permissions import Area, Member
 from porchlight.schemas.calendar import BirthdayRead
@@ -24,11 +24,6 @@ async def list_birthdays(executor: Executor, member: Member, *, start_date: date
         for child_id, birth_date in await executor.execute(BIRTH_DATES_QUERY, {"family_id": member.family_id})
         if birth_date is not None
         for year in range(max(start_date.year, birth_date.year + 1), end_date.year + 1)
-        if start_date <= (birthday := get_birthday(birth_date, year=year)) <= end_date
+        if start_date <= (birthday := add_months(birth_date, 12 * (year - birth_date.year))) <= end_date
     ]
     return sorted(birthdays, key=lambda birthday: birthday.date)
-
-
-def get_birthday(birth_date: date, *, year: int) -> date:
-    """In a common year, a birthday on 29 February falls on 28 February."""
-    return date(year, birth_date.month, min(birth_date.day, monthrange(year, birth_date.month)[1]))

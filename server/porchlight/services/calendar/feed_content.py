@@ -1,4 +1,4 @@
-"""Builds the ICS document of a subscription. Notes never leave for a third party's calendar."""
+"""Builds the ICS document of a subscription. It omits notes, because a third party stores it."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass
@@ -6,18 +6,17 @@ from datetime import timedelta
 from uuid import UUID
 
 from babel.lists import format_list
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from porchlight.clock import get_current_date, get_current_time
-from porchlight.models.children import Child
-from porchlight.models.family import Family, Home
+from porchlight.models.family import Home
 from porchlight.permissions import Area, Member
 from porchlight.schemas.events import OccurrenceRead
 from porchlight.schemas.schedule import HandoverRead
 from porchlight.services.calendar.date_range import MAX_RANGE_DAYS, get_calendar
 from porchlight.services.calendar.feeds import resolve_subscriber
 from porchlight.services.calendar.ics import IcsEvent, serialize_calendar
+from porchlight.services.family.details import get_family
 
 CALENDAR_NAME = "Porchlight"
 PAST_DAYS = 34
@@ -44,21 +43,19 @@ async def list_feed_events(connection: AsyncConnection, member: Member) -> list[
     start_date = get_current_date(member.time_zone) - timedelta(days=PAST_DAYS)
     end_date = start_date + timedelta(days=MAX_RANGE_DAYS - 1)
     calendar = await get_calendar(connection, member, start_date=start_date, end_date=end_date)
-    labels = await load_labels(connection, family_id=member.family_id)
+    labels = await load_labels(connection, member)
     return [
         *(convert_occurrence(occurrence, labels) for occurrence in calendar.occurrences),
         *(convert_handover(handover, labels) for handover in calendar.handovers),
     ]
 
 
-async def load_labels(connection: AsyncConnection, *, family_id: UUID) -> FamilyLabels:
-    homes = await connection.execute(select(Family.home_a_label, Family.home_b_label).where(Family.id == family_id))
-    children = await connection.execute(
-        select(Child.id, Child.name)
-        .where(Child.family_id == family_id, Child.deleted_at.is_(None))
-        .order_by(Child.created_at)
+async def load_labels(connection: AsyncConnection, member: Member) -> FamilyLabels:
+    family = await get_family(connection, member)
+    return FamilyLabels(
+        homes={Home.A: family.home_a_label, Home.B: family.home_b_label},
+        children={child.id: child.name for child in family.children},
     )
-    return FamilyLabels(homes=dict(zip(Home, homes.one(), strict=True)), children=dict(children.all()))
 
 
 def convert_occurrence(occurrence: OccurrenceRead, labels: FamilyLabels) -> IcsEvent:

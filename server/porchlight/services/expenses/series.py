@@ -1,7 +1,6 @@
 """Monthly repeats."""
 
-from calendar import monthrange
-from datetime import date, timedelta
+from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
@@ -9,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from porchlight.clock import get_current_date, get_current_time
 from porchlight.database import Database
+from porchlight.dates import add_months
 from porchlight.errors import ActionForbiddenError, InvalidInputError, NotFoundError
 from porchlight.models.audit import AuditAction
 from porchlight.models.expenses import SPLIT_FIELDS, Expense, ExpenseSeries
@@ -35,12 +35,6 @@ LATEST_EXPENSES = (
 SERIES_PAGINATOR = Paginator(
     select(LATEST_EXPENSES).where(LATEST_EXPENSES.c.rank == 1), ExpenseRead, sort_keys=("next_repeat_date", "id")
 )
-
-
-def add_months(start_date: date, month_count: int) -> date:
-    """A day that the resulting month lacks becomes that month's last day."""
-    year, month_index = divmod(start_date.year * 12 + start_date.month - 1 + month_count, 12)
-    return date(year, month_index + 1, min(start_date.day, monthrange(year, month_index + 1)[1]))
 
 
 async def list_running_series(connection: AsyncConnection, member: Member, *, page: PageRequest) -> Page[ExpenseRead]:

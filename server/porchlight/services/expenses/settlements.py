@@ -11,6 +11,7 @@ from porchlight.clock import get_current_time
 from porchlight.errors import ActionForbiddenError, ConflictError, NotFoundError
 from porchlight.models.audit import AuditAction
 from porchlight.models.expenses import Expense, Settlement
+from porchlight.money import format_amount
 from porchlight.permissions import Area, Member
 from porchlight.schemas.base import Page
 from porchlight.schemas.expenses import ExpenseFilter, ExpenseStatus
@@ -125,11 +126,12 @@ async def assign_expenses(session: AsyncSession, settlement: Settlement, *, is_s
 async def audit_settlement(
     session: AsyncSession, member: Member, settlement: Settlement, *, action: AuditAction
 ) -> None:
+    balances = map(Balance.model_validate, settlement.balances)
     subject = AuditSubject(
         family_id=settlement.family_id,
         record_type="settlement",
         record_id=settlement.id,
-        label=", ".join(f"{balance['amount']} {balance['currency']}" for balance in settlement.balances) or None,
+        label=", ".join(format_amount(item.amount, item.currency) for item in balances) or None,
         area=Area.EXPENSES,
     )
     changes = compute_changes({}, {"balances": settlement.balances, "expense_count": len(settlement.expense_ids)})

@@ -9,6 +9,7 @@ from sqlalchemy import Date, cast, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.clock import get_current_date
+from porchlight.dates import add_months
 from porchlight.models.events import Event
 from porchlight.permissions import Member
 from porchlight.schemas.events import OccurrenceRead
@@ -16,7 +17,6 @@ from porchlight.schemas.family import FamilyRead
 from porchlight.schemas.schedule import HandoverRead
 from porchlight.services.calendar.occurrences import list_occurrences
 from porchlight.services.calendar.recurrence import DAY, Timing
-from porchlight.services.expenses.series import add_months
 from porchlight.services.export.tables import select_readable_records, stream_rows
 from porchlight.services.schedule.resolver import resolve_schedule
 

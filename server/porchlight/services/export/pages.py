@@ -7,7 +7,6 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from jinja2 import Environment, PackageLoader, StrictUndefined
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.clock import get_current_time
@@ -15,7 +14,7 @@ from porchlight.models.documents import Document
 from porchlight.models.expenses import Expense
 from porchlight.models.messages import Message, Thread
 from porchlight.models.timeline import TimelineEntry
-from porchlight.money import round_down
+from porchlight.money import format_amount
 from porchlight.permissions import Area, Member
 from porchlight.schemas.family import FamilyRead
 from porchlight.services.expenses import csv_export
@@ -24,6 +23,7 @@ from porchlight.services.export.archive import Archive
 from porchlight.services.export.calendar_page import build_calendar_values
 from porchlight.services.export.tables import select_readable_records, stream_rows
 from porchlight.services.messaging.message_access import select_readable_messages
+from porchlight.templating import TEMPLATES
 
 PAGE_TITLES = {
     Area.MESSAGES: "Messages",
@@ -33,18 +33,9 @@ PAGE_TITLES = {
     Area.DOCUMENTS: "Documents",
 }
 
-TEMPLATES = Environment(
-    loader=PackageLoader(__package__),
-    autoescape=True,
-    enable_async=True,
-    undefined=StrictUndefined,
-    trim_blocks=True,
-    lstrip_blocks=True,
-)
-
 
 class PageFormatter:
-    """Puts ids and instants into words for the templates."""
+    """Formats ids and instants for the templates."""
 
     def __init__(self, family: FamilyRead, file_names: Mapping[str, str]) -> None:
         self.names = {member.user_id: member.display_name for member in family.members if member.display_name}
@@ -82,7 +73,7 @@ async def write_pages(
     }
 
     async def write_page(name: str, **values: Any) -> None:  # noqa: ANN401
-        template = TEMPLATES.get_template(f"{name}.html")
+        template = TEMPLATES.get_template(f"export/{name}.html")
         await archive.write_document(f"{name}.html", template.generate_async(shared_values | values))
 
     await write_page("index", title="Your copy")
@@ -106,7 +97,7 @@ async def build_page_values(session: AsyncSession, member: Member, family: Famil
                 "expenses": stream_rows(session, query),
                 "column_titles": csv_export.COLUMN_TITLES,
                 "format_cells": partial(csv_export.format_cells, time_zone=member.time_zone),
-                "round_down": round_down,
+                "format_amount": format_amount,
             }
         case _:
             return build_calendar_values(session, member, family)

@@ -42,7 +42,7 @@ async def store_export(
         StoredExport(user_id=export.user_id, storage_key=storage_key, size_bytes=size_bytes, expires_at=expires_at)
     )
     email = (await get_user(session, user_id=export.user_id)).email
-    expiry_date = mails.format_date(expires_at, time_zone)
+    expiry_date = mails.format_local_date(expires_at, time_zone)
     queue_mail(session, mails.build_departure_mail(email, is_removed=export.is_removed, expiry_date=expiry_date))
 
 

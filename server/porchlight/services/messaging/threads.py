@@ -1,4 +1,4 @@
-"""The inbox. A thread is created when a member who can read it first lists their threads."""
+"""Lists threads. A thread is created when a member who can read it first lists their threads."""
 
 from collections.abc import Iterable, Sequence
 from typing import Any

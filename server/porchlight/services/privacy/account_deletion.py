@@ -32,7 +32,7 @@ from porchlight.services.mail_queue import queue_mail
 from porchlight.services.privacy import family_deletion, mails
 from porchlight.settings import Settings
 
-# A family that is founded during this period adds its notice, and the sum must stay within 30 days.
+# A family that is created during this period adds its notice, and the sum must stay within 30 days.
 CANCELLATION_PERIOD = family_deletion.NOTICE_PERIOD
 
 IS_RECEIVED = DeletionRequest.status == DeletionStatus.RECEIVED
@@ -56,7 +56,7 @@ async def request_deletion(
     statement = insert(DeletionRequest).values(user_id=caller.user_id, due_at=due_at).on_conflict_do_nothing()
     if await session.scalar(statement.returning(DeletionRequest.id)) is not None:
         email = (await get_user(session, user_id=caller.user_id)).email
-        due_date = mails.format_date(due_at, member.time_zone if member else "UTC")
+        due_date = mails.format_local_date(due_at, member.time_zone if member else "UTC")
         queue_mail(session, mails.build_deletion_received_mail(email, due_date=due_date))
     request = await find_request(session, user_id=caller.user_id)
     assert request is not None

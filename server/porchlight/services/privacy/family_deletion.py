@@ -42,7 +42,7 @@ async def start_notice(session: AsyncSession, family: Family) -> datetime:
         return family.deletion_due_at
     due_at = get_current_time() + NOTICE_PERIOD
     await set_due_time(session, family, due_at=due_at)
-    due_date = mails.format_date(due_at, family.time_zone)
+    due_date = mails.format_local_date(due_at, family.time_zone)
     await email_other_members(session, family, partial(mails.build_family_notice_mail, due_date=due_date))
     return due_at
 

@@ -3,16 +3,16 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from porchlight.dates import format_date
 from porchlight.gateways.mailer import Mail
 
 
-def format_date(instant: datetime, time_zone: str) -> str:
-    local_time = instant.astimezone(ZoneInfo(time_zone))
-    return f"{local_time.day} {local_time:%B %Y}"
+def format_local_date(instant: datetime, time_zone: str) -> str:
+    return format_date(instant.astimezone(ZoneInfo(time_zone)))
 
 
 def build_departure_mail(email: str, *, is_removed: bool, expiry_date: str) -> Mail:
-    opening = "The owner has removed you from your family" if is_removed else "You have left your family"
+    opening = "The owner has ended your access to the family" if is_removed else "You have left the family"
     return Mail(
         to=email,
         subject="Your copy of your Porchlight records",

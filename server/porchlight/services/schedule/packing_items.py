@@ -1,4 +1,4 @@
-"""The handover bag. `isPacked` is derived from `packed_at` and the schedule, so no job has to reset it."""
+"""The packing list. `isPacked` is derived from `packed_at` and the schedule, so no job has to reset it."""
 
 from datetime import datetime, timedelta
 from typing import NamedTuple

@@ -1,5 +1,5 @@
-{% extends "base.html" %}
-{% from "photo.html" import show_photo %}
+{% extends "export/base.html" %}
+{% from "export/photo.html" import show_photo %}
 {% block content %}
 {% for message in messages %}
 {% if loop.changed(message.thread_id) %}

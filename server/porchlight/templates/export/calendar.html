@@ -1,4 +1,4 @@
-{% extends "base.html" %}
+{% extends "export/base.html" %}
 {% block content %}
 {% macro show_event(event, shows_repeat=false) %}
 <article>

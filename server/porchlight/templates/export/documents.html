@@ -1,4 +1,4 @@
-{% extends "base.html" %}
+{% extends "export/base.html" %}
 {% block content %}
 {% for document in documents %}
 <article>

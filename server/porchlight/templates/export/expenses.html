@@ -1,16 +1,21 @@
-{% extends "base.html" %}
+{% extends "export/base.html" %}
+{% block style %}
+  @page { size: landscape; }
+  body { max-width: 76rem; }
+  td:first-child, td:nth-last-child(2) { white-space: nowrap; }
+{% endblock %}
 {% block content %}
-<style>@page { size: landscape; } body { max-width: 76rem; } td:first-child, td:nth-last-child(2) { white-space: nowrap; }</style>
 <h2>Balance</h2>
 {% for balance in balances %}
-<p>
+<article>
   {{ formatter.get_member_name(balance.debtor_id) }} owes {{ formatter.get_member_name(balance.creditor_id) }}
-  {{ round_down(balance.amount, balance.currency) }} {{ balance.currency }}
-</p>
+  {{ format_amount(balance.amount, balance.currency) }}
+</article>
 {% else %}
-<p>Nothing is owed.</p>
+<article>Nothing is owed.</article>
 {% endfor %}
 <h2>All expenses</h2>
+<div class="table" tabindex="0">
 <table>
 <thead><tr>{% for column_title in column_titles %}<th>{{ column_title }}</th>{% endfor %}<th>Receipt</th></tr></thead>
 <tbody>
@@ -23,4 +28,5 @@
 {% endfor %}
 </tbody>
 </table>
+</div>
 {% endblock %}
