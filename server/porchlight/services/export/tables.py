@@ -53,7 +53,8 @@ def build_family_queries(member: Member) -> dict[str, RowQuery]:
     }
     entries = activity.ENTRIES_QUERY.params(activity.build_entry_parameters(member))
     queries[AuditEntry.__tablename__] = entries.order_by(AuditEntry.created_at)
-    queries[Notification.__tablename__] = inbox.NOTIFICATIONS_QUERY.params(inbox.build_listing_parameters(member))
+    notifications = inbox.NOTIFICATIONS_QUERY.params(inbox.build_listing_parameters(member))
+    queries[Notification.__tablename__] = notifications.order_by(Notification.created_at)
     queries[File.__tablename__] = select(
         File.id, File.uploaded_by, File.mime_type, File.size_bytes, File.width, File.height, File.created_at
     ).where(build_readable_file_condition(member))
