@@ -42,6 +42,7 @@ export const errors = {
   file_missing: 'This file is no longer on your phone. Please discard it and add it again.',
   download_failed: "We couldn't download this. Check your connection and try again.",
   storage_unavailable: "Porchlight can't store files just now. Please try again later.",
+  storage_limit_reached: "Your family's storage is full. Deleted photos and documents free their space after 30 days.",
   unsupported_file_type: 'Please choose a PDF, JPG, PNG or HEIC file.',
 
   expense_settled: 'This expense is settled. Undo the settlement to change it.',
