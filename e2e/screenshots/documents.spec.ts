@@ -1,15 +1,22 @@
 import type { Buffer } from 'node:buffer'
 
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 
 import { createPdfContent, uploadFile } from '../../mobile/test/sampleFiles'
 import { addGuardian, createOwner, createRecord, signInDemoUser } from '../../mobile/test/testApi'
 import { fillField, findButton, findText, pressButton } from '../support/actions'
 import { createSixChildren, LONG_NAME, openModule } from '../support/familyModules'
 import { chooseFiles, downloadDemoPhotos } from '../support/files'
-import { test } from '../support/fixtures'
+import { expect, test } from '../support/fixtures'
 import { captureLoadingAndError } from '../support/queryStates'
 import { captureScreen } from '../support/screenshots'
+
+const MAX_BLANK_SCREENSHOT_BYTES = 5000
+
+/** Chromium's PDF viewer fires no event after painting, so this polls until the frame is no longer blank. */
+async function waitForPdfPage(frame: Locator) {
+  await expect.poll(async () => (await frame.screenshot()).length).toBeGreaterThan(MAX_BLANK_SCREENSHOT_BYTES)
+}
 
 async function attachFile(page: Page, name: string, content: Buffer) {
   await pressButton(page, 'Add a PDF or photo')
@@ -24,7 +31,7 @@ test('list and viewers', async ({ openApp }) => {
   await captureScreen(page, 'document', { isMainScreen: true })
   await pressButton(page, 'Back')
   await pressButton(page, /^Allergy action plan/)
-  await page.getByTitle('Allergy action plan').waitFor()
+  await waitForPdfPage(page.getByTitle('Allergy action plan'))
   await captureScreen(page, 'document-pdf')
   await pressButton(page, 'Back')
   await page.context().setOffline(true)

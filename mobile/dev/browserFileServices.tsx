@@ -59,7 +59,8 @@ const addressBook: AddressBook = {
 }
 
 function PdfViewer({ uri, title }: PdfViewerProps) {
-  return <iframe src={uri} title={title} style={{ flex: 1, border: 0 }} />
+  const src = `${uri.split('#')[0]}#toolbar=0&view=FitH`
+  return <iframe src={src} title={title} style={{ flex: 1, border: 0 }} />
 }
 
 export const browserFileServices = { fileStore: browserFileStore, filePicker, sharing, addressBook, PdfViewer }

@@ -1,6 +1,8 @@
 import { lightColors } from '@/constants/colors'
 
 const RULES = [
+  // A view parked below the screen would make the document scrollable, which a phone's window never is.
+  '#root { overflow: clip; position: relative }',
   // On a phone, a multiline input starts at one line and grows with its text.
   'textarea { field-sizing: content }',
   // react-native-web ignores `thumbColor` while a switch is on.
