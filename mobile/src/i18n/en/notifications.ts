@@ -25,7 +25,7 @@ export const notifications = {
   quietHoursDetail: 'No alerts or emails. The bell still lists everything.',
   quietStart: 'From',
   quietEnd: 'Until',
-  quietTimeZone: "In your family's time zone, {{timeZone}}.",
+  quietTimeZone: "In your family's time zone ({{city}}).",
   kindsTitle: 'Tell me about',
   kinds: {
     messages: 'Messages',

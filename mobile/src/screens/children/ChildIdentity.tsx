@@ -24,7 +24,7 @@ export function ChildIdentity({ child }: { child: Synced<ChildRead> }) {
   return (
     <View style={styles.identity}>
       <ChildAvatar childId={child.id} size={88} />
-      <Text variant="title" role="heading" isCentered>
+      <Text variant="title" role="heading" isCentered maxFontSizeMultiplier={1.3}>
         {child.name}
       </Text>
       {child.birthDate && (

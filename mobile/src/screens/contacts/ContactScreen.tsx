@@ -51,7 +51,7 @@ function ContactDetails({ contact }: { contact: Synced<ContactRead> }) {
     <>
       <View style={styles.identity}>
         <Avatar name={name} tone="primary" size={88} />
-        <Text variant="title" role="heading" isCentered>
+        <Text variant="title" role="heading" isCentered maxFontSizeMultiplier={1.3}>
           {name}
         </Text>
         {role ? <Text isCentered>{role}</Text> : null}

@@ -14,7 +14,6 @@ import { PermissionCard } from '@/screens/notifications/PermissionCard'
 
 export function InboxScreen() {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const threadsResult = useThreads()
   // A family without other members consists of its owner, who can invite.
   const isAlone = useMembers().activeMembers.length === 1
@@ -24,28 +23,30 @@ export function InboxScreen() {
       <ScreenScrollView onRefresh={threadsResult.refetch}>
         <QueryContent query={threadsResult}>
           {(threads) => (
-            <RowCard>
-              {threads.map((thread) => (
-                <ThreadRow key={thread.id} thread={thread} />
-              ))}
-            </RowCard>
+            <>
+              <RowCard>
+                {threads.map((thread) => (
+                  <ThreadRow key={thread.id} thread={thread} />
+                ))}
+              </RowCard>
+              {isAlone ? <InvitePrompt /> : <PermissionCard />}
+            </>
           )}
         </QueryContent>
-        {isAlone ? (
-          <EmptyState
-            icon="message-circle"
-            title={t('messages.aloneTitle')}
-            message={t('messages.aloneMessage')}
-            action={{
-              label: t('messages.invite'),
-              icon: 'user-plus',
-              onPress: () => navigation.navigate('FamilySettings'),
-            }}
-          />
-        ) : (
-          <PermissionCard />
-        )}
       </ScreenScrollView>
     </Screen>
+  )
+}
+
+function InvitePrompt() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <EmptyState
+      icon="message-circle"
+      title={t('messages.aloneTitle')}
+      message={t('messages.aloneMessage')}
+      action={{ label: t('messages.invite'), icon: 'user-plus', onPress: () => navigation.navigate('FamilySettings') }}
+    />
   )
 }

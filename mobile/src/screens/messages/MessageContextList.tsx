@@ -26,7 +26,7 @@ export function MessageContextList(props: MessageContextListProps) {
   const { thread, context, anchorId, highlightedId, onAnchorChange } = props
   const { messages, hasEarlier, hasLater } = context
   const { t } = useTranslation()
-  const { warningTint } = useColors()
+  const { primaryTint } = useColors()
   const { height } = useWindowDimensions()
   const scrollViewRef = useRef<ScrollView>(null)
   const { items, renderItem, detailsSheet } = useChatItems(thread, messages)
@@ -44,8 +44,8 @@ export function MessageContextList(props: MessageContextListProps) {
         {items.map((item) => (
           <View key={item.key} onLayout={item.key === anchorId ? scrollToAnchor : undefined}>
             {item.type === 'bubble' && item.key === highlightedId ? (
-              <View style={[styles.highlight, { backgroundColor: warningTint }]}>
-                <Text variant="label" color="warning" role="heading" isCentered>
+              <View style={[styles.highlight, { backgroundColor: primaryTint }]}>
+                <Text variant="label" color="primary" role="heading" isCentered maxFontSizeMultiplier={1.4}>
                   {t('messages.searchMatch', { date: formatDateOfInstant(item.message.sentAt, 'medium') })}
                 </Text>
                 {renderItem(item)}

@@ -16,7 +16,7 @@ export function QuietHoursFields({
   onChange,
 }: QuietHours & { onChange(changes: Partial<QuietHours>): void }) {
   const { t } = useTranslation()
-  const { timeZone } = useFamily()
+  const city = useFamily().timeZone.split('/').at(-1)!.replaceAll('_', ' ')
   const { control } = useForm<QuietHours>({ values: { quietStart, quietEnd } })
 
   return (
@@ -33,7 +33,7 @@ export function QuietHoursFields({
           </View>
         ))}
       </View>
-      <Text variant="caption">{t('notifications.quietTimeZone', { timeZone: timeZone.replaceAll('_', ' ') })}</Text>
+      <Text variant="caption">{t('notifications.quietTimeZone', { city })}</Text>
     </View>
   )
 }

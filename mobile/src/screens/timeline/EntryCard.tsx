@@ -37,7 +37,9 @@ export const EntryCard = memo(function EntryCard({ entry, onDeleted }: EntryCard
         <ChildAvatar childId={entry.childId} />
         <View style={styles.summary}>
           <View style={styles.names}>
-            <Text variant="rowTitle">{formatChildNames([entry.childId])}</Text>
+            <Text variant="rowTitle" maxFontSizeMultiplier={1.5}>
+              {formatChildNames([entry.childId])}
+            </Text>
             <Text variant="caption">{byline}</Text>
           </View>
           {entry.category !== 'general' && (
