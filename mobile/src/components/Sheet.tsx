@@ -4,6 +4,7 @@ import Modal from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { LockGuard } from './LockGuard'
 import { Text } from './Text'
 import { radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
@@ -47,24 +48,27 @@ export function Sheet({ isVisible, title, onClose, onHidden, children }: PropsWi
       avoidKeyboard
       style={styles.modal}
     >
-      <View onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor: colors.surface }]}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
-      </View>
+      <LockGuard style={styles.guard}>
+        <View onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor: colors.surface }]}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+        </View>
+      </LockGuard>
     </Modal>
   )
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  guard: { justifyContent: 'flex-end' },
   sheet: { maxHeight: '88%', borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   content: { padding: spacing.xl, gap: spacing.md },
 })

@@ -9,6 +9,7 @@ import { PendingDestinationOpener } from './PendingDestination'
 import type { RootParamList } from './routes'
 import type { ScreenDefinition } from './screenDefinition'
 import { DialogProvider } from '@/components/Dialog'
+import { LockGuard } from '@/components/LockGuard'
 import { darkColors, lightColors, type Colors } from '@/constants/colors'
 
 const Stack = createNativeStackNavigator<RootParamList>()
@@ -23,6 +24,14 @@ function buildTheme(baseTheme: Theme, { primary, background, surface, textPrimar
 const lightTheme = buildTheme(DefaultTheme, lightColors)
 const darkTheme = buildTheme(DarkTheme, darkColors)
 
+function renderLayout({ children }: PropsWithChildren) {
+  return <DialogProvider>{children}</DialogProvider>
+}
+
+function renderModalLayout(props: PropsWithChildren) {
+  return <LockGuard>{renderLayout(props)}</LockGuard>
+}
+
 /** The first of `screens` is the initial route. `children` mount once navigation is ready, so they can navigate. */
 export function StackNavigator({ screens, children }: PropsWithChildren<{ screens: ScreenDefinition[] }>) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
@@ -36,15 +45,13 @@ export function StackNavigator({ screens, children }: PropsWithChildren<{ screen
 
   return (
     <NavigationContainer theme={theme} onReady={handleReady} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation }}
-        screenLayout={({ children: screen }) => <DialogProvider>{screen}</DialogProvider>}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         {screens.map(({ name, component, isModal }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
+            layout={isModal ? renderModalLayout : renderLayout}
             options={isModal ? { presentation: 'fullScreenModal' } : {}}
           />
         ))}

@@ -1,10 +1,12 @@
-import { createContext, useEffect, useRef, useState, type PropsWithChildren } from 'react'
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppState, StyleSheet, View } from 'react-native'
+import { AppState } from 'react-native'
 
 import { LockOverlay } from './LockOverlay'
 import { ApiError } from '@/api/errors'
-import { useRequiredContext } from '@/hooks/useRequiredContext'
+import { LockGuard } from '@/components/LockGuard'
+import { useAction } from '@/hooks/useAction'
+import { AppLockContext } from '@/hooks/useAppLock'
 import { useServices } from '@/services/context'
 
 /** Its value is the id of the user who enabled the lock, so another account on the phone starts without it. */
@@ -15,21 +17,6 @@ const GRACE_PERIOD_MS = 60_000
 /** `covered` lasts from entering the background until the length of the absence is known. */
 type LockStatus = 'loading' | 'disabled' | 'unlocked' | 'covered' | 'locked'
 
-interface AppLockSetting {
-  isEnabled: boolean
-  /** Whether the lock covers the app now. */
-  isHidden: boolean
-  /** Asks the user to authenticate first, and changes nothing if they cancel. */
-  setEnabled(isEnabled: boolean): Promise<void>
-}
-
-const AppLockContext = createContext<AppLockSetting | null>(null)
-
-export function useAppLock(): AppLockSetting {
-  return useRequiredContext(AppLockContext, 'AppLockContext')
-}
-
-/** Hides `children` while locked. They stay mounted, so an open form keeps its input. */
 export function AppLock({ userId, children }: PropsWithChildren<{ userId: string }>) {
   const { t } = useTranslation()
   const { deviceLock, keyValueStorage } = useServices()
@@ -70,9 +57,9 @@ export function AppLock({ userId, children }: PropsWithChildren<{ userId: string
     return !(await deviceLock.isAvailable()) || deviceLock.authenticate(t('account.appLock.prompt'))
   }
 
-  async function unlock(): Promise<void> {
+  const unlock = useAction(async () => {
     if (await authenticate()) setStatus('unlocked')
-  }
+  })
 
   async function setEnabled(shouldEnable: boolean): Promise<void> {
     if (shouldEnable && !(await deviceLock.isAvailable())) {
@@ -86,16 +73,8 @@ export function AppLock({ userId, children }: PropsWithChildren<{ userId: string
   if (status === 'loading') return null
 
   return (
-    <AppLockContext value={{ isEnabled, isHidden, setEnabled }}>
-      <View aria-hidden={isHidden} collapsable={false} style={[styles.content, isHidden && styles.hidden]}>
-        {children}
-      </View>
-      {isHidden && <LockOverlay isLocked={status === 'locked'} onUnlock={unlock} />}
+    <AppLockContext value={{ isEnabled, isHidden, isLocked: status === 'locked', unlock, setEnabled }}>
+      <LockGuard cover={<LockOverlay />}>{children}</LockGuard>
     </AppLockContext>
   )
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  hidden: { opacity: 0 },
-})

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { useAppLock } from './AppLock'
 import { useProfile } from '@/api/family'
 import { RowCard } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
@@ -9,6 +8,7 @@ import { ErrorNotice } from '@/components/Notice'
 import { Section } from '@/components/Section'
 import { SwitchRow } from '@/components/SwitchRow'
 import { useAction } from '@/hooks/useAction'
+import { useAppLock } from '@/hooks/useAppLock'
 
 export function SecuritySection() {
   const { t } = useTranslation()

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 
-import { pressButton, setAppState } from '@test/actions'
+import { fillField, pressButton, setAppState } from '@test/actions'
 import type { FakeServices } from '@test/fakeServices'
 import { renderApp, restartApp } from '@test/renderApp'
 import { createUser } from '@test/testApi'
@@ -58,6 +58,27 @@ describe('while enabled', () => {
     await setAppState('background')
 
     expect(screen.queryByText('Signed-in devices')).not.toBeOnTheScreen()
+  })
+
+  it('repeats the lock inside a modal screen, which iOS can present above the overlay', async () => {
+    await pressButton(/Robin/)
+    await screen.findByLabelText('Your name')
+
+    await returnAfter(61_000)
+
+    const [modal] = screen.container.queryAll(({ props }) => props.stackPresentation === 'fullScreenModal')
+    expect(within(modal!).getByText(LOCKED_TITLE, { includeHiddenElements: true })).toBeOnTheScreen()
+  })
+
+  it("keeps a form's input until the user authenticates", async () => {
+    await pressButton(/Robin/)
+    await fillField('Your name', 'Robyn')
+    await returnAfter(61_000)
+
+    services.deviceLock.state.acceptsUser = true
+    await pressButton('Unlock')
+
+    expect(await screen.findByDisplayValue('Robyn')).toBeOnTheScreen()
   })
 
   it('opens without a prompt after a short absence', async () => {
