@@ -6,6 +6,7 @@ import { PreferencesSection } from './PreferencesSection'
 import { SecuritySection } from './SecuritySection'
 import { SignOutButton } from './SignOutButton'
 import { useProfile } from '@/api/family'
+import { useDeletionRequest } from '@/api/privacy'
 import { Avatar } from '@/components/Avatar'
 import { RowCard } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
@@ -15,21 +16,25 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { Section } from '@/components/Section'
+import { SkeletonRows } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { FamilyContext } from '@/hooks/useFamily'
 import type { ScreenProps } from '@/navigation/routes'
+import { formatDateOfInstant } from '@/utils/formatDates'
 
 const AVATAR_SIZE = 52
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation()
   const profile = useProfile()
+  const deletionRequest = useDeletionRequest()
+  const deletionDueAt = deletionRequest.data?.dueAt
   const hasFamily = use(FamilyContext) !== null
 
   return (
     <Screen offlineMessage={t('sync.offlineWithoutQueue')} header={<ScreenHeader title={t('modules.account')} />}>
-      <ScreenScrollView>
-        <QueryContent query={profile}>
+      <ScreenScrollView onRefresh={() => Promise.all([profile.refetch(), deletionRequest.refetch()])}>
+        <QueryContent query={profile} skeleton={<SkeletonRows rowCount={1} />}>
           {({ id, displayName, email }) => (
             <RowCard>
               <ListRow
@@ -65,8 +70,11 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
             />
             <ListRow
               icon="trash-2"
-              tone="neutral"
+              tone={deletionDueAt ? 'warning' : 'neutral'}
               title={t('account.deleteAccount')}
+              subtitle={
+                deletionDueAt && t('deletion.accountDueTitle', { date: formatDateOfInstant(deletionDueAt, 'medium') })
+              }
               onPress={() => navigation.navigate('DeleteAccount')}
             />
           </RowCard>

@@ -145,6 +145,16 @@ describe('deleting the account', () => {
     expect((await coparent.api.get('/me/deletion-request')).data).toBeNull()
   })
 
+  it('shows its date under Account', async () => {
+    const user = await createUser('Robin', 'correct horse')
+    await user.api.post('/me/deletion-request', { currentPassword: 'correct horse' })
+    await renderApp({ signedInAs: user })
+
+    await pressButton('Account')
+
+    expect(await screen.findByText(/Your account will be deleted on/)).toBeOnTheScreen()
+  })
+
   it('refuses an incorrect password, without a family too', async () => {
     await renderApp({ signedInAs: await createUser('Robin', 'correct horse') })
     await pressButton('Account')
