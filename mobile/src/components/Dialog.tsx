@@ -1,3 +1,4 @@
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics'
 import { createContext, useMemo, useRef, useState, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
@@ -78,6 +79,11 @@ function DialogSheet({ request, onFinish }: { request: DialogRequest; onFinish(v
     setIsVisible(false)
   }
 
+  function selectOption({ value, isDestructive }: DialogOption<unknown>): void {
+    if (isDestructive) void impactAsync(ImpactFeedbackStyle.Medium)
+    close(value)
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -86,13 +92,13 @@ function DialogSheet({ request, onFinish }: { request: DialogRequest; onFinish(v
       onHidden={() => onFinish(chosenValue.current)}
     >
       {request.message ? <Text>{request.message}</Text> : null}
-      {request.options.map(({ value, label, icon, isDestructive }) => (
+      {request.options.map((option) => (
         <Button
-          key={label}
-          label={label}
-          icon={icon}
-          variant={isDestructive ? 'danger' : defaultVariant}
-          onPress={() => close(value)}
+          key={option.label}
+          label={option.label}
+          icon={option.icon}
+          variant={option.isDestructive ? 'danger' : defaultVariant}
+          onPress={() => selectOption(option)}
         />
       ))}
       <Button label={request.cancelLabel ?? t('common.cancel')} variant="plain" isCompact onPress={() => close()} />

@@ -1,6 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form'
 
 import { Field, type FieldProps } from './Field'
+import { getReturnKeyProps } from './returnKey'
 import { TextInput, type TextInputProps } from './TextInput'
 
 type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string> &
@@ -15,7 +16,6 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name })
-  const nextKeyProps = onNext && ({ returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext } as const)
 
   return (
     <Field label={label} hint={hint} error={error?.message}>
@@ -29,7 +29,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
         }}
         onBlur={onBlur}
         hasError={Boolean(error)}
-        {...nextKeyProps}
+        {...(!inputProps.multiline && getReturnKeyProps(onNext))}
         {...inputProps}
       />
     </Field>

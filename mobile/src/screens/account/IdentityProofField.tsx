@@ -6,6 +6,7 @@ import type { UserRead } from '@/api/schema'
 import { useRequestCode } from '@/api/signIn'
 import { Button } from '@/components/Button'
 import { Field, type FieldProps } from '@/components/form/Field'
+import { getReturnKeyProps } from '@/components/form/returnKey'
 import { TextInput } from '@/components/form/TextInput'
 import { ErrorNotice } from '@/components/Notice'
 import { spacing } from '@/constants/layout'
@@ -27,6 +28,7 @@ type IdentityProofFieldProps<Values extends FieldValues> = Pick<
   'control' | 'name'
 > & {
   email: string
+  onNext?(): void
 }
 
 /** Confirms a sensitive action with the current password or a fresh emailed code. */
@@ -34,11 +36,15 @@ export function IdentityProofField<Values extends FieldValues>({
   control,
   name,
   email,
+  onNext,
 }: IdentityProofFieldProps<Values>) {
   const { t } = useTranslation()
   const requestCode = useRequestCode()
   const passwordInputProps = usePasswordInputProps('current-password')
-  const { field, fieldState } = useController({ control, name })
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name })
   const { method, text }: IdentityProof = field.value
   const label = method === 'password' ? t('account.currentPassword') : t('auth.code')
   const hints = {
@@ -61,10 +67,12 @@ export function IdentityProofField<Values extends FieldValues>({
         ) : (
           <TextInput
             key={method}
+            ref={ref}
             label={label}
             value={text}
             hasError={fieldState.invalid}
             onChangeText={(value) => field.onChange({ method, text: value })}
+            {...getReturnKeyProps(onNext)}
             {...(method === 'code' ? codeInputProps : passwordInputProps)}
           />
         )}

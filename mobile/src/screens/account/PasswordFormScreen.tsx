@@ -35,7 +35,12 @@ function PasswordForm({ profile }: { profile: UserRead }) {
       form={form}
       onSubmit={({ proof, password }) => savePassword({ ...proof, password })}
     >
-      <IdentityProofField control={form.control} name="proof" email={profile.email} />
+      <IdentityProofField
+        control={form.control}
+        name="proof"
+        email={profile.email}
+        onNext={() => form.setFocus('password')}
+      />
       <TextField
         control={form.control}
         name="password"

@@ -36,6 +36,7 @@ function ProfileForm({ profile }: { profile: UserRead }) {
         label={t('auth.displayName')}
         hint={t('auth.displayNameHint')}
         icon="user"
+        autoComplete="given-name"
         autoCapitalize="words"
         onNext={() => form.setFocus('phone')}
       />

@@ -21,7 +21,14 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
 
   return (
     <StepScreen title={t('auth.resetTitle')} message={t('auth.codeSent', { email })}>
-      <TextField control={form.control} name="code" label={t('auth.code')} autoFocus {...codeInputProps} />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('auth.code')}
+        autoFocus
+        onNext={() => form.setFocus('password')}
+        {...codeInputProps}
+      />
       <TextField
         control={form.control}
         name="password"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Card } from '@/components/Card'
 import { Chip } from '@/components/Chip'
+import { ChipRow } from '@/components/ChipRow'
 import { IconButton } from '@/components/IconButton'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
@@ -22,11 +23,11 @@ export function FamilyDetailsCard() {
     <Card style={styles.card}>
       <View style={styles.details}>
         <Text variant="heading">{family.name}</Text>
-        <View style={styles.homes}>
+        <ChipRow>
           {Object.values(homes).map(({ label, tone }) => (
             <Chip key={tone} icon="home" label={label} tone={tone} />
           ))}
-        </View>
+        </ChipRow>
       </View>
       {isOwner && (
         <IconButton
@@ -43,5 +44,4 @@ export function FamilyDetailsCard() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1, gap: spacing.sm },
-  homes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 })

@@ -35,7 +35,6 @@ export function FamilyFields({ form }: { form: FamilyForm }) {
         hint={t('familySettings.form.homeHint')}
         icon="home"
         autoCapitalize="words"
-        returnKeyType="done"
       />
       <RegionalFields form={form} />
     </>

@@ -16,11 +16,12 @@ import { useFamily } from '@/hooks/useFamily'
 import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
-import { useAccount } from '@/sync/contexts'
+import { useAccount, useMembership } from '@/sync/contexts'
 import { formatDateOfInstant } from '@/utils/formatDates'
 
 export function MemberScreen({ route }: ScreenProps<'Member'>) {
   const { t } = useTranslation()
+  const { refresher } = useMembership()
   const member = useMembers().activeMembers.find(({ userId }) => userId === route.params.userId)
 
   return (
@@ -28,7 +29,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>) {
       offlineMessage={t('sync.offlineWithoutQueue')}
       header={<ScreenHeader title={member && t(`familySettings.roles.${member.role}`)} />}
     >
-      <ScreenScrollView>
+      <ScreenScrollView onRefresh={() => refresher.refreshScope('family')}>
         {member ? (
           <MemberDetails member={member} />
         ) : (

@@ -5,6 +5,7 @@ import { Text } from '@/components/Text'
 import { radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
 import { useFieldFormatter } from '@/hooks/useFieldFormatter'
+import { useFontScale } from '@/hooks/useFontScale'
 import type { QueuedWrite } from '@/sync/types'
 
 /** What the user entered, selectable so that it can be copied. A conflicting field shows both versions. */
@@ -32,8 +33,9 @@ export function WriteValues({ write }: { write: QueuedWrite }) {
 }
 
 function Version({ caption, text }: { caption: string; text: string }) {
+  const flexBasis = useFontScale().isLargeText ? '100%' : 0
   return (
-    <View style={[styles.version, { backgroundColor: useColors().background }]}>
+    <View style={[styles.version, { backgroundColor: useColors().background, flexBasis }]}>
       <Text variant="caption">{caption}</Text>
       <Text selectable>{text}</Text>
     </View>
@@ -42,6 +44,6 @@ function Version({ caption, text }: { caption: string; text: string }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  versions: { flexDirection: 'row', gap: spacing.sm },
-  version: { flex: 1, padding: spacing.md, borderRadius: radii.input },
+  versions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  version: { flexGrow: 1, padding: spacing.md, borderRadius: radii.input },
 })

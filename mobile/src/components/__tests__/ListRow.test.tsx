@@ -1,0 +1,12 @@
+import { render, screen } from '@testing-library/react-native'
+
+import { ListRow } from '../ListRow'
+
+it.each([
+  ['Trusted guardian', 2],
+  ['wilhelmina@example.com', 1.3],
+])('limits the font scale of the subtitle "%s" to %d', async (subtitle, expectedScale) => {
+  await render(<ListRow title="June" subtitle={subtitle} />)
+
+  expect(screen.getByText(subtitle)).toHaveProp('maxFontSizeMultiplier', expectedScale)
+})
