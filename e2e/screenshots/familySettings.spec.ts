@@ -80,6 +80,8 @@ test('family details and leaving', async ({ openApp }) => {
   await captureScreen(page, 'family-form', { isMainScreen: true })
   await pressButton(page, /^Country, /)
   await captureScreen(page, 'family-form-country')
+  await page.mouse.click(195, 200)
+  await findText(page, 'Done').waitFor({ state: 'hidden' })
 
   const guardianPage = await openApp(await signInDemoUser('june'))
   await openTab(guardianPage, 'Family')

@@ -11,8 +11,8 @@ import { useFontScale } from '@/hooks/useFontScale'
 
 /** At a font scale of 1. If `trailing` would leave less for the texts, it moves below them. */
 const MIN_TEXT_WIDTH = 130
-/** A longer word, such as an email address, does not fit on one line at the full font scale. */
-const LONG_WORD_PATTERN = /\S{19}/
+/** A word this long, such as an email address, does not fit on one line at the full font scale. */
+const LONG_WORD_PATTERN = /[^\s-]{15}/
 const LONG_WORD_MAX_FONT_SCALE = 1.3
 
 function getMaxFontScale(text: string): number | undefined {

@@ -34,7 +34,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   return (
     <Screen offlineMessage={t('sync.offlineWithoutQueue')} header={<ScreenHeader title={t('modules.account')} />}>
       <ScreenScrollView onRefresh={() => Promise.all([profile.refetch(), deletionRequest.refetch()])}>
-        <QueryContent query={profile} skeleton={<SkeletonRows rowCount={1} />}>
+        <QueryContent query={profile} isSection skeleton={<SkeletonRows rowCount={1} />}>
           {({ id, displayName, email }) => (
             <RowCard>
               <ListRow

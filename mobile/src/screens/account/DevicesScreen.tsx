@@ -34,16 +34,18 @@ export function DevicesScreen() {
         <ErrorNotice error={signOut.error} />
         <QueryContent query={query}>
           {(devices) => (
-            <RowCard>
-              {devices.map((device) => (
-                <DeviceRow key={device.id} device={device} onSignOut={() => signOut.run(device)} />
-              ))}
-            </RowCard>
+            <>
+              <RowCard>
+                {devices.map((device) => (
+                  <DeviceRow key={device.id} device={device} onSignOut={() => signOut.run(device)} />
+                ))}
+              </RowCard>
+              <Text variant="caption" style={styles.hint}>
+                {t('account.devices.hint')}
+              </Text>
+            </>
           )}
         </QueryContent>
-        <Text variant="caption" style={styles.hint}>
-          {t('account.devices.hint')}
-        </Text>
       </ScreenScrollView>
     </Screen>
   )

@@ -22,7 +22,9 @@ export function FamilyDetailsCard() {
   return (
     <Card style={styles.card}>
       <View style={styles.details}>
-        <Text variant="heading">{family.name}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.3}>
+          {family.name}
+        </Text>
         <ChipRow>
           {Object.values(homes).map(({ label, tone }) => (
             <Chip key={tone} icon="home" label={label} tone={tone} />

@@ -12,6 +12,7 @@ import { Card } from '@/components/Card'
 import { ListRow } from '@/components/ListRow'
 import { QueryContent } from '@/components/QueryContent'
 import { Section } from '@/components/Section'
+import { SkeletonRows } from '@/components/Skeleton'
 import { useFamily } from '@/hooks/useFamily'
 
 export function InvitePanel() {
@@ -22,7 +23,9 @@ export function InvitePanel() {
   return (
     <Section title={t('familySettings.invites.title')}>
       {unlocked ? (
-        <QueryContent query={query}>{(invites) => <Invites invites={invites} />}</QueryContent>
+        <QueryContent query={query} isSection skeleton={<SkeletonRows rowCount={2} />}>
+          {(invites) => <Invites invites={invites} />}
+        </QueryContent>
       ) : (
         <LockedCard />
       )}

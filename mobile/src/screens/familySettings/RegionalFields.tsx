@@ -20,7 +20,7 @@ const buildNamedOption = ({ code, name }: RegionRead): Option<string> => ({ valu
 export function RegionalFields({ form }: { form: FamilyForm }) {
   const query = useQuery(countriesQuery)
   return (
-    <QueryContent query={query} skeleton={<SkeletonFields fieldCount={3} />}>
+    <QueryContent query={query} isSection skeleton={<SkeletonFields fieldCount={3} />}>
       {(countries) => <LoadedFields form={form} countries={countries} />}
     </QueryContent>
   )

@@ -30,7 +30,9 @@ export function DeleteAccountScreen() {
         {!request && (
           <>
             <ExportFirstButton />
-            <QueryContent query={profile}>{(user) => <AccountDeletionForm profile={user} />}</QueryContent>
+            <QueryContent query={profile} isSection>
+              {(user) => <AccountDeletionForm profile={user} />}
+            </QueryContent>
           </>
         )}
       </ScreenScrollView>

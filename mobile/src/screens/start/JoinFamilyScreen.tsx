@@ -46,6 +46,7 @@ function JoinForm({ linkedCode }: { linkedCode: string | undefined }) {
         returnKeyType="join"
         onChangeText={extractPastedCode}
         onSubmitEditing={() => submission.run()}
+        maxFontSizeMultiplier={1.4}
         style={codeInputStyle}
       />
       <SubmitButton label={t('start.joinSubmit')} action={submission} />
