@@ -1,6 +1,8 @@
 import { lightColors } from '@/constants/colors'
 
 const RULES = [
+  // The phones' pickers inset their own text and arrow.
+  'select { border-inline: 12px solid transparent !important }',
   // A view parked below the screen would make the document scrollable, which a phone's window never is.
   '#root { overflow: clip; position: relative }',
   // On a phone, a multiline input starts at one line and grows with its text.
