@@ -6,9 +6,11 @@ export class PermissionDeniedError extends Error {
   }
 }
 
-export async function requirePermission(
+export async function requirePermission<Response extends { granted: boolean }>(
   permission: DevicePermission,
-  request: () => Promise<{ granted: boolean }>
-): Promise<void> {
-  if (!(await request()).granted) throw new PermissionDeniedError(permission)
+  request: () => Promise<Response>
+): Promise<Response> {
+  const response = await request()
+  if (!response.granted) throw new PermissionDeniedError(permission)
+  return response
 }

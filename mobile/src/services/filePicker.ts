@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto'
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, FileMode, Paths } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
@@ -8,6 +9,7 @@ import {
   requestMediaLibraryPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker'
+import { Platform } from 'react-native'
 
 import { requirePermission } from './devicePermissions'
 import type { FilePicker } from './types'
@@ -30,6 +32,12 @@ async function launchLibrary(maxCount: number): Promise<ImagePickerResult> {
   })
 }
 
+async function copyToCache(uri: string): Promise<File> {
+  const copy = new File(Paths.cache, randomUUID())
+  await new File(uri).copy(copy)
+  return copy
+}
+
 function readSignature(file: File): Uint8Array {
   const handle = file.open(FileMode.ReadOnly)
   try {
@@ -47,12 +55,14 @@ export const filePicker: FilePicker = {
   },
 
   async pickDocument() {
+    // On Android the picker copies on the main thread, to a directory that expo-file-system cannot read in Expo Go.
+    const copyToCacheDirectory = Platform.OS !== 'android'
     // Android reports HEIC files as image/heif.
-    const { assets } = await getDocumentAsync({ type: [...MIME_TYPES, 'image/heif'], copyToCacheDirectory: true })
+    const { assets } = await getDocumentAsync({ type: [...MIME_TYPES, 'image/heif'], copyToCacheDirectory })
     if (!assets?.[0]) return undefined
     const { uri, name } = assets[0]
-    const file = new File(uri)
-    return { uri, name, sizeBytes: file.size, signature: readSignature(file) }
+    const file = copyToCacheDirectory ? new File(uri) : await copyToCache(uri)
+    return { uri: file.uri, name, sizeBytes: file.size, signature: readSignature(file) }
   },
 
   async compressImage(uri, mimeType) {

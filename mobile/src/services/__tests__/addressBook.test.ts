@@ -37,3 +37,11 @@ it('names the denied permission', async () => {
 
   await expect(addressBook.pickEntry()).rejects.toMatchObject({ permission: 'contacts' })
 })
+
+it('names the permission if limited access excludes the picked contact', async () => {
+  jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted: true, accessPrivileges: 'limited' } as never)
+  const getDetails = () => Promise.reject(new Error('Contact not found'))
+  jest.mocked(Contact.presentPicker).mockResolvedValue({ getDetails } as never)
+
+  await expect(addressBook.pickEntry()).rejects.toMatchObject({ permission: 'contacts' })
+})

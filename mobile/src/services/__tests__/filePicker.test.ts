@@ -1,10 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { ImageManipulator } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
+import { Platform } from 'react-native'
 
 import { filePicker } from '../filePicker'
 
 const mockDeleteFile = jest.fn()
+const mockCopyFile = jest.fn()
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-image-picker')
@@ -16,9 +18,14 @@ jest.mock('expo-file-system', () => ({
   FileMode: { ReadOnly: 'r' },
   Paths: { cache: { uri: 'file:///cache/' } },
   File: class {
+    uri: string
     size = 1234
+    copy = mockCopyFile
     delete = mockDeleteFile
     open = () => ({ readBytes: (length: number) => new Uint8Array(length), close() {} })
+    constructor(parent: string | { uri: string }, name = '') {
+      this.uri = (typeof parent === 'string' ? parent : parent.uri) + name
+    }
   },
 }))
 
@@ -56,6 +63,18 @@ it('describes a document by its size on disk and its first bytes', async () => {
     sizeBytes: 1234,
     signature: new Uint8Array(12),
   })
+})
+
+it("returns a copy in the cache directory, and never the user's own document", async () => {
+  jest.mocked(getDocumentAsync).mockImplementation(async (options) => {
+    const uri = options?.copyToCacheDirectory ? 'file:///cache/a' : 'content://documents/1'
+    return { assets: [{ uri, name: 'Scan.pdf' }] } as never
+  })
+
+  const document = await filePicker.pickDocument()
+
+  expect(document?.uri).toMatch(/^file:\/\/\/cache\/./)
+  expect(mockCopyFile).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0)
 })
 
 it.each([
