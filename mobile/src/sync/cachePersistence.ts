@@ -1,4 +1,4 @@
-import { dehydrate, hydrate, type DehydratedState, type QueryClient } from '@tanstack/react-query'
+import { dehydrate, hydrate, type DehydratedState, type QueryClient, type QueryKey } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
 import { limitPages } from '@/api/queries'
@@ -18,6 +18,9 @@ export interface CachePersistence {
   start(): () => void
 }
 
+/** Search results change with each keystroke, and are not kept. */
+const isPersisted = (query: { queryKey: QueryKey }) => query.queryKey[0] !== 'search'
+
 /** Account queries come first, because an offline launch needs them; then the most recently updated. */
 function compareByPriority(first: DehydratedQuery, second: DehydratedQuery): number {
   const isAccountQuery = (query: DehydratedQuery) => Number(query.queryKey[0] === 'account')
@@ -27,7 +30,7 @@ function compareByPriority(first: DehydratedQuery, second: DehydratedQuery): num
 function serializeCache(queryClient: QueryClient): string {
   const { queries } = dehydrate(queryClient, {
     // The default omits a query whose last refetch failed, which is every query while offline.
-    shouldDehydrateQuery: (query) => query.state.data !== undefined && query.queryKey[0] !== 'search',
+    shouldDehydrateQuery: (query) => query.state.data !== undefined && isPersisted(query),
     serializeData: limitPages,
   })
 
@@ -70,7 +73,7 @@ export function createCachePersistence(queryClient: QueryClient, storage: TextSt
       isStarted = true
       const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
         const hasDataChanged = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')
-        if (hasDataChanged) saveTimer ??= setTimeout(save, SAVE_DELAY_MS)
+        if (hasDataChanged && isPersisted(event.query)) saveTimer ??= setTimeout(save, SAVE_DELAY_MS)
       })
       const appStateSubscription = AppState.addEventListener('change', (state) => {
         if (state !== 'active' && saveTimer) void save()
