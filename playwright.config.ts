@@ -1,7 +1,8 @@
-import { execSync } from 'node:child_process'
 import { existsSync } from 'node:fs'
 
 import { defineConfig } from '@playwright/test'
+
+import { findChromiumPath } from './scripts/chromium'
 
 if (existsSync('.env')) process.loadEnvFile('.env')
 
@@ -32,7 +33,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH || execSync('command -v chromium', { encoding: 'utf8' }).trim(),
+      executablePath: findChromiumPath(),
       args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
     },
   },

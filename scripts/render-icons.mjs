@@ -1,7 +1,7 @@
 // Renders the app icon and splash images from the mark: `node scripts/render-icons.mjs`.
-import { execSync } from 'node:child_process'
-
 import { chromium } from '@playwright/test'
+
+import { findChromiumPath } from './chromium.js'
 
 const SIZE = 1024
 
@@ -31,8 +31,7 @@ const images = {
   'notification-icon': drawMark({ scale: 1.1, haloColor: 'none', groundColor: 'none' }),
 }
 
-const executablePath = process.env.CHROMIUM_PATH || execSync('command -v chromium', { encoding: 'utf8' }).trim()
-const browser = await chromium.launch({ executablePath })
+const browser = await chromium.launch({ executablePath: findChromiumPath() })
 const page = await browser.newPage({ viewport: { width: SIZE, height: SIZE } })
 for (const [name, content] of Object.entries(images)) {
   await page.setContent(`<body style="margin:0"><svg viewBox="0 0 240 240" display="block">${content}</svg></body>`)

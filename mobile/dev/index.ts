@@ -2,6 +2,7 @@ import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 
 import { registerApp } from '../registerApp'
+import { stubBrowserBackHandler } from './browserBackHandler'
 import { reportBrowserFontScale } from './browserFontScale'
 import { createBrowserServices } from './browserServices'
 import { applyBrowserStyles } from './browserStyles'
@@ -20,5 +21,6 @@ function createPhoneServices(): Services {
 if (Platform.OS === 'web') {
   applyBrowserStyles()
   reportBrowserFontScale()
+  stubBrowserBackHandler()
 }
 registerApp(Platform.OS === 'web' ? createBrowserServices(API_PORT) : createPhoneServices())
