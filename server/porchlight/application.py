@@ -18,12 +18,16 @@ from porchlight.services.mail_queue import send_committed_mails
 from porchlight.services.notifications.delivery import send_pending_pushes
 from porchlight.settings import Settings
 
+# At the default of 700, the collector runs during most requests and promotes their objects.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 def create_app(settings: Settings, database: Database, gateways: Gateways) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         # Modules, schemas and statements live as long as the process, so the collector need not scan them.
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         async with schedule_jobs(get_jobs(), JobContext(settings, database, gateways)):
             yield
         await database.close()

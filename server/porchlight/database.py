@@ -11,7 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, async_sessionm
 
 from porchlight.database_outages import handle_outages
 
-POOL_SIZE = 10
+READ_POOL_SIZE = 20
+WRITE_POOL_SIZE = 10
 # In seconds. Without these, a request waits indefinitely when the network drops packets.
 CONNECTION_TIMEOUTS = {"timeout": 5, "command_timeout": 60}
 AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
@@ -38,7 +39,7 @@ class Database:
         engine_url = build_asyncpg_url(database_url)
         self._read_engine = create_async_engine(
             engine_url,
-            pool_size=POOL_SIZE,
+            pool_size=READ_POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,
             connect_args=CONNECTION_TIMEOUTS,
@@ -48,7 +49,7 @@ class Database:
         )
         self._write_engine = create_async_engine(
             engine_url,
-            pool_size=POOL_SIZE,
+            pool_size=WRITE_POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,
             connect_args=CONNECTION_TIMEOUTS,
@@ -65,7 +66,7 @@ class Database:
         self._commit_listeners.append(listener)
 
     def connect(self) -> AsyncConnection:
-        """Return an autocommit connection, for use with `async with`."""
+        """Return an autocommit connection, which `async with` or `await` opens."""
         return self._read_engine.connect()
 
     def connect_for_write(self) -> AsyncConnection:

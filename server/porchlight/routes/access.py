@@ -1,12 +1,15 @@
 """The dependencies with which an operation declares who may call it."""
 
+from contextlib import AbstractAsyncContextManager, nullcontext
 from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.openapi.models import HTTPBearer
 from fastapi.security.base import SecurityBase
 from fastapi.security.utils import get_authorization_scheme_param
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from porchlight.database import Database
 from porchlight.errors import InvalidInputError, MembershipRequiredError
 from porchlight.permissions import Area, Audience, Caller, Level, Member
 from porchlight.services.accounts.auth_sessions import decode_auth_session_id, resolve_caller
@@ -22,8 +25,16 @@ class BearerAuthentication(SecurityBase):
         _, token = get_authorization_scheme_param(request.headers.get("Authorization"))
         auth_session_id = decode_auth_session_id(request.app.state.settings, token)
         idempotency_key = get_idempotency_key(request)
-        async with request.app.state.database.connect() as connection:
+        async with open_authentication_connection(request) as connection:
             return await resolve_caller(connection, auth_session_id=auth_session_id, idempotency_key=idempotency_key)
+
+
+def open_authentication_connection(request: Request) -> AbstractAsyncContextManager[AsyncConnection]:
+    """Share the operation's `ReadConnection`. Any other operation holds a connection only while it authenticates."""
+    if hasattr(request.state, "read_connection"):
+        return nullcontext(request.state.read_connection)
+    database: Database = request.app.state.database
+    return database.connect()
 
 
 def get_idempotency_key(request: Request) -> str | None:

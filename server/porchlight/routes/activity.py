@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from porchlight.routes.access import CurrentMember
 from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
-from porchlight.schemas.activity import ActivityEntryRead, DeletedRecordRead, RestorableType
+from porchlight.schemas.activity import ActivityEntryRead, ActivityPageRequest, DeletedRecordRead, RestorableType
 from porchlight.schemas.base import Page
 from porchlight.services.history import activity, deleted_records
 
@@ -14,12 +14,9 @@ router = APIRouter(tags=["activity"])
 
 @router.get("/activity")
 async def list_activity(
-    member: CurrentMember,
-    page: PageParameters,
-    connection: ReadConnection,
-    record_id: Annotated[UUID | None, Query(alias="recordId")] = None,
+    connection: ReadConnection, member: CurrentMember, page: Annotated[ActivityPageRequest, Query()]
 ) -> Page[ActivityEntryRead]:
-    return await activity.list_entries(connection, member, page=page, record_id=record_id)
+    return await activity.list_entries(connection, member, page=page)
 
 
 @router.post("/activity/{entry_id}/restore", status_code=204)
@@ -29,7 +26,7 @@ async def restore_from_activity_entry(entry_id: UUID, member: CurrentMember, ses
 
 @router.get("/deleted-records")
 async def list_deleted_records(
-    member: CurrentMember, page: PageParameters, connection: ReadConnection
+    connection: ReadConnection, member: CurrentMember, page: PageParameters
 ) -> Page[DeletedRecordRead]:
     return await deleted_records.list_deleted_records(connection, member, page=page)
 

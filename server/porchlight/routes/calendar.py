@@ -15,7 +15,7 @@ router = APIRouter(prefix="/calendar", tags=["calendar"])
 async def get_calendar(
     start_date: Annotated[CalendarDate, Query(alias="startDate")],
     end_date: Annotated[CalendarDate, Query(alias="endDate")],
-    member: CalendarViewer,
     connection: ReadConnection,
+    member: CalendarViewer,
 ) -> CalendarRead:
     return await date_range.get_calendar(connection, member, start_date=start_date, end_date=end_date)

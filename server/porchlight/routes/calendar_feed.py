@@ -14,7 +14,7 @@ class IcsResponse(Response):
 
 
 @router.get("")
-async def get_calendar_feed_status(member: CalendarViewer, connection: ReadConnection) -> CalendarFeedStatus:
+async def get_calendar_feed_status(connection: ReadConnection, member: CalendarViewer) -> CalendarFeedStatus:
     return await feeds.get_feed_status(connection, member)
 
 

@@ -18,7 +18,7 @@ Parent = Annotated[Member, Depends(MemberAccess(Area.CHILDREN, audience=Audience
 
 
 @router.get("")
-async def list_children(member: Viewer, page: PageParameters, connection: ReadConnection) -> Page[ChildRead]:
+async def list_children(connection: ReadConnection, member: Viewer, page: PageParameters) -> Page[ChildRead]:
     return await children.list_children(connection, member, page=page)
 
 
@@ -28,7 +28,7 @@ async def create_child(body: ChildCreate, member: Parent, session: WriteSession,
 
 
 @router.get("/{child_id}")
-async def get_child(child_id: UUID, member: Viewer, connection: ReadConnection) -> ChildRead:
+async def get_child(child_id: UUID, connection: ReadConnection, member: Viewer) -> ChildRead:
     return await children.get_child(connection, member, child_id=child_id)
 
 

@@ -18,7 +18,7 @@ Editor = Annotated[Member, Depends(MemberAccess(Area.CONTACTS, Level.EDIT))]
 
 
 @router.get("")
-async def list_contacts(member: Viewer, page: PageParameters, connection: ReadConnection) -> Page[ContactRead]:
+async def list_contacts(connection: ReadConnection, member: Viewer, page: PageParameters) -> Page[ContactRead]:
     return await contacts.list_contacts(connection, member, page=page)
 
 
@@ -28,7 +28,7 @@ async def create_contact(body: ContactCreate, member: Editor, session: WriteSess
 
 
 @router.get("/{contact_id}")
-async def get_contact(contact_id: UUID, member: Viewer, connection: ReadConnection) -> ContactRead:
+async def get_contact(contact_id: UUID, connection: ReadConnection, member: Viewer) -> ContactRead:
     return await contacts.get_contact(connection, member, contact_id=contact_id)
 
 

@@ -9,5 +9,5 @@ router = APIRouter(prefix="/dashboard", tags=["dashboard"])
 
 
 @router.get("")
-async def get_dashboard(member: CurrentMember, connection: ReadConnection) -> DashboardRead:
+async def get_dashboard(connection: ReadConnection, member: CurrentMember) -> DashboardRead:
     return await dashboard.get_dashboard(connection, member)

@@ -9,7 +9,7 @@ router = APIRouter(prefix="/me/deletion-request", tags=["privacy"])
 
 
 @router.get("")
-async def get_deletion_request(caller: CurrentCaller, connection: ReadConnection) -> DeletionRequestRead | None:
+async def get_deletion_request(connection: ReadConnection, caller: CurrentCaller) -> DeletionRequestRead | None:
     return await account_deletion.find_request(connection, user_id=caller.user_id)
 
 

@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from porchlight.database import Database
 from porchlight.gateways import Gateways
 from porchlight.routes.access import CurrentCaller
+from porchlight.schemas.base import PageRequest
 from porchlight.services.idempotency import store_idempotency_key
-from porchlight.services.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
 from porchlight.settings import Settings
 
 
@@ -31,8 +31,12 @@ async def get_gateways(connection: HTTPConnection) -> Gateways:
 
 
 async def open_read_connection(request: Request) -> AsyncIterator[AsyncConnection]:
-    async with request.app.state.database.connect() as connection:
+    # `async with` would close it in a new task, which costs 5% of a list request.
+    connection = request.state.read_connection = await request.app.state.database.connect()
+    try:
         yield connection
+    finally:
+        await connection.close()
 
 
 async def open_anonymous_session(request: Request) -> AsyncIterator[AsyncSession]:
@@ -47,18 +51,11 @@ async def open_write_session(request: Request, caller: CurrentCaller) -> AsyncIt
         yield session
 
 
-async def parse_page_request(
-    cursor: Annotated[str | None, Query(max_length=4096)] = None,
-    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
-) -> PageRequest:
-    return PageRequest(cursor, limit)
-
-
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppDatabase = Annotated[Database, Depends(get_database)]
 AppGateways = Annotated[Gateways, Depends(get_gateways)]
-# Declare it after the caller or member: authentication takes a connection from the same pool.
+# Declare it before the caller or member, so that authentication shares it instead of taking a second connection.
 ReadConnection = Annotated[AsyncConnection, Depends(open_read_connection, scope="function")]
 WriteSession = Annotated[AsyncSession, Depends(open_write_session, scope="function")]
 AnonymousWriteSession = Annotated[AsyncSession, Depends(open_anonymous_session, scope="function")]
-PageParameters = Annotated[PageRequest, Depends(parse_page_request)]
+PageParameters = Annotated[PageRequest, Query()]

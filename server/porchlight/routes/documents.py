@@ -18,7 +18,7 @@ Editor = Annotated[Member, Depends(MemberAccess(Area.DOCUMENTS, Level.EDIT))]
 
 
 @router.get("")
-async def list_documents(member: Viewer, page: PageParameters, connection: ReadConnection) -> Page[DocumentRead]:
+async def list_documents(connection: ReadConnection, member: Viewer, page: PageParameters) -> Page[DocumentRead]:
     return await documents.list_documents(connection, member, page=page)
 
 
@@ -30,7 +30,7 @@ async def create_document(
 
 
 @router.get("/{document_id}")
-async def get_document(document_id: UUID, member: Viewer, connection: ReadConnection) -> DocumentRead:
+async def get_document(document_id: UUID, connection: ReadConnection, member: Viewer) -> DocumentRead:
     return await documents.get_document(connection, member, document_id=document_id)
 
 

@@ -14,7 +14,7 @@ router = APIRouter(prefix="/events", tags=["events"])
 
 
 @router.get("")
-async def list_events(member: CalendarViewer, page: PageParameters, connection: ReadConnection) -> Page[EventRead]:
+async def list_events(connection: ReadConnection, member: CalendarViewer, page: PageParameters) -> Page[EventRead]:
     return await events.list_events(connection, member, page=page)
 
 
@@ -26,7 +26,7 @@ async def create_event(
 
 
 @router.get("/{event_id}")
-async def get_event(event_id: UUID, member: CalendarViewer, connection: ReadConnection) -> EventRead:
+async def get_event(event_id: UUID, connection: ReadConnection, member: CalendarViewer) -> EventRead:
     return await events.get_event(connection, member, event_id=event_id)
 
 

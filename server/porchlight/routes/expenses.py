@@ -4,13 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
-from porchlight.routes.expense_dependencies import Editor, FilterParameters, Parent, Viewer
+from porchlight.routes.expense_dependencies import Editor, Parent, Viewer
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
 from porchlight.schemas.expenses import (
     AnswerCreate,
     DateRange,
     ExpenseCreate,
+    ExpensePageRequest,
     ExpensePatch,
     ExpenseRead,
     QuestionCreate,
@@ -28,9 +29,9 @@ class CsvResponse(Response):
 
 @router.get("")
 async def list_expenses(
-    member: Viewer, expense_filter: FilterParameters, page: PageParameters, connection: ReadConnection
+    connection: ReadConnection, member: Viewer, page: Annotated[ExpensePageRequest, Query()]
 ) -> Page[ExpenseRead]:
-    return await queries.list_expenses(connection, member, expense_filter=expense_filter, page=page)
+    return await queries.list_expenses(connection, member, page=page)
 
 
 @router.post("", status_code=201)
@@ -39,20 +40,20 @@ async def create_expense(body: ExpenseCreate, member: Editor, session: WriteSess
 
 
 @router.get("/balance")
-async def get_balance(member: Viewer, connection: ReadConnection) -> BalanceList:
+async def get_balance(connection: ReadConnection, member: Viewer) -> BalanceList:
     return await balance.get_balance(connection, member)
 
 
 @router.get("/summary")
 async def summarize_spending(
-    member: Viewer, dates: Annotated[DateRange, Query()], connection: ReadConnection
+    connection: ReadConnection, member: Viewer, dates: Annotated[DateRange, Query()]
 ) -> SpendingSummary:
     return await summary.summarize_spending(connection, member, start_date=dates.start_date, end_date=dates.end_date)
 
 
 @router.get("/export", response_class=CsvResponse)
 async def export_expenses(
-    member: Viewer, dates: Annotated[DateRange, Query()], connection: ReadConnection
+    connection: ReadConnection, member: Viewer, dates: Annotated[DateRange, Query()]
 ) -> CsvResponse:
     content = await csv_export.export_expenses(connection, member, start_date=dates.start_date, end_date=dates.end_date)
     filename = f"expenses-{dates.start_date}-to-{dates.end_date}.csv"
@@ -60,7 +61,7 @@ async def export_expenses(
 
 
 @router.get("/series")
-async def list_expense_series(member: Viewer, page: PageParameters, connection: ReadConnection) -> Page[ExpenseRead]:
+async def list_expense_series(connection: ReadConnection, member: Viewer, page: PageParameters) -> Page[ExpenseRead]:
     return await series.list_running_series(connection, member, page=page)
 
 
@@ -70,7 +71,7 @@ async def stop_expense_series(series_id: UUID, member: Parent, session: WriteSes
 
 
 @router.get("/{expense_id}")
-async def get_expense(expense_id: UUID, member: Viewer, connection: ReadConnection) -> ExpenseRead:
+async def get_expense(expense_id: UUID, connection: ReadConnection, member: Viewer) -> ExpenseRead:
     return await queries.get_expense(connection, member, expense_id=expense_id)
 
 

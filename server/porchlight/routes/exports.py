@@ -34,20 +34,20 @@ async def download_export(caller: CurrentCaller, database: AppDatabase, gateways
 
 
 @router.get("/export/files")
-async def measure_export_files(member: CurrentMember, connection: ReadConnection) -> ExportFilesRead:
+async def measure_export_files(connection: ReadConnection, member: CurrentMember) -> ExportFilesRead:
     return await downloads.measure_files(connection, member)
 
 
 @router.get("/stored-exports")
 async def list_stored_exports(
-    caller: CurrentCaller, page: PageParameters, connection: ReadConnection
+    connection: ReadConnection, caller: CurrentCaller, page: PageParameters
 ) -> Page[StoredExportRead]:
     return await stored.list_exports(connection, user_id=caller.user_id, page=page)
 
 
 @router.get("/stored-exports/{export_id}", response_class=ZipResponse)
 async def download_stored_export(
-    export_id: UUID, caller: CurrentCaller, connection: ReadConnection, gateways: AppGateways
+    export_id: UUID, connection: ReadConnection, caller: CurrentCaller, gateways: AppGateways
 ) -> Response:
     storage_key = await stored.get_storage_key(connection, user_id=caller.user_id, export_id=export_id)
     return send_stored_export(gateways.file_storage.get_path(storage_key))

@@ -16,7 +16,7 @@ async def create_family(body: FamilyCreate, caller: CurrentCaller, session: Writ
 
 
 @router.get("")
-async def get_family(member: CurrentMember, connection: ReadConnection) -> FamilyRead:
+async def get_family(connection: ReadConnection, member: CurrentMember) -> FamilyRead:
     return await details.get_family(connection, member)
 
 

@@ -33,8 +33,8 @@ async def upload_file(
 @router.get("/{file_id}", response_class=FileResponse)
 async def download_file(
     file_id: UUID,
-    member: CurrentMember,
     connection: ReadConnection,
+    member: CurrentMember,
     gateways: AppGateways,
     size: FileSize = FileSize.ORIGINAL,
 ) -> FileResponse:

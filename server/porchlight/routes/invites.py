@@ -12,7 +12,7 @@ router = APIRouter(prefix="/invites", tags=["family"])
 
 
 @router.get("")
-async def list_invites(member: CurrentOwner, page: PageParameters, connection: ReadConnection) -> Page[InviteRead]:
+async def list_invites(connection: ReadConnection, member: CurrentOwner, page: PageParameters) -> Page[InviteRead]:
     return await invites.list_invites(connection, member, page=page)
 
 

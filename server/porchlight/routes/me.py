@@ -12,7 +12,7 @@ router = APIRouter(prefix="/me", tags=["accounts"])
 
 
 @router.get("")
-async def get_profile(caller: CurrentCaller, connection: ReadConnection) -> UserRead:
+async def get_profile(connection: ReadConnection, caller: CurrentCaller) -> UserRead:
     return await profile.get_user(connection, user_id=caller.user_id)
 
 
@@ -30,7 +30,7 @@ async def change_password(
 
 @router.get("/sessions")
 async def list_devices(
-    caller: CurrentCaller, page: PageParameters, connection: ReadConnection
+    connection: ReadConnection, caller: CurrentCaller, page: PageParameters
 ) -> Page[AuthSessionRead]:
     return await devices.list_devices(connection, caller, page=page)
 

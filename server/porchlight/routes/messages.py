@@ -6,10 +6,10 @@ from fastapi import APIRouter, Depends, Query, Response
 from porchlight.clock import get_current_time
 from porchlight.permissions import Area, Level, Member
 from porchlight.routes.access import CurrentCaller, MemberAccess
-from porchlight.routes.dependencies import AppDatabase, AppGateways, PageParameters, ReadConnection, WriteSession
+from porchlight.routes.dependencies import AppDatabase, AppGateways, ReadConnection, WriteSession
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
-from porchlight.schemas.messages import MessageContextRead, MessageCreate, MessageRead, ThreadRead
+from porchlight.schemas.messages import MessageContextRead, MessageCreate, MessagePageRequest, MessageRead, ThreadRead
 from porchlight.services.messaging import message_context, message_sending, messages, threads
 
 router = APIRouter(tags=["messages"])
@@ -19,21 +19,15 @@ Editor = Annotated[Member, Depends(MemberAccess(Area.MESSAGES, Level.EDIT))]
 
 
 @router.get("/threads")
-async def list_threads(member: Viewer, connection: ReadConnection) -> Page[ThreadRead]:
+async def list_threads(connection: ReadConnection, member: Viewer) -> Page[ThreadRead]:
     return await threads.list_threads(connection, member)
 
 
 @router.get("/threads/{thread_id}/messages")
 async def list_messages(
-    thread_id: UUID,
-    member: Viewer,
-    page: PageParameters,
-    connection: ReadConnection,
-    after_message_id: Annotated[UUID | None, Query(alias="afterMessageId")] = None,
+    thread_id: UUID, connection: ReadConnection, member: Viewer, page: Annotated[MessagePageRequest, Query()]
 ) -> Page[MessageRead]:
-    return await messages.list_messages(
-        connection, member, thread_id=thread_id, after_message_id=after_message_id, page=page
-    )
+    return await messages.list_messages(connection, member, thread_id=thread_id, page=page)
 
 
 @router.post("/threads/{thread_id}/messages", status_code=201)
@@ -53,7 +47,7 @@ async def send_message(
 
 
 @router.get("/messages/{message_id}/context")
-async def get_message_context(message_id: UUID, member: Viewer, connection: ReadConnection) -> MessageContextRead:
+async def get_message_context(message_id: UUID, connection: ReadConnection, member: Viewer) -> MessageContextRead:
     return await message_context.get_message_context(connection, member, message_id=message_id)
 
 

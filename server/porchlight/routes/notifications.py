@@ -17,13 +17,13 @@ router = APIRouter(tags=["notifications"])
 
 @router.get("/notifications")
 async def list_notifications(
-    member: CurrentMember, page: PageParameters, connection: ReadConnection
+    connection: ReadConnection, member: CurrentMember, page: PageParameters
 ) -> Page[NotificationRead]:
     return await inbox.list_notifications(connection, member, page=page)
 
 
 @router.get("/notifications/unseen")
-async def summarize_unseen_notifications(member: CurrentMember, connection: ReadConnection) -> UnseenSummary:
+async def summarize_unseen_notifications(connection: ReadConnection, member: CurrentMember) -> UnseenSummary:
     return await inbox.summarize_unseen(connection, member)
 
 
@@ -33,7 +33,7 @@ async def mark_notifications_seen(body: NotificationsSeen, member: CurrentMember
 
 
 @router.get("/me/notification-preferences")
-async def get_notification_preferences(caller: CurrentCaller, connection: ReadConnection) -> NotificationPreferences:
+async def get_notification_preferences(connection: ReadConnection, caller: CurrentCaller) -> NotificationPreferences:
     return await preferences.get_preferences(connection, user_id=caller.user_id)
 
 

@@ -14,7 +14,7 @@ router = APIRouter(prefix="/packing-items", tags=["packing"])
 
 @router.get("")
 async def list_packing_items(
-    member: CalendarViewer, page: PageParameters, connection: ReadConnection
+    connection: ReadConnection, member: CalendarViewer, page: PageParameters
 ) -> Page[PackingItemRead]:
     return await packing_items.list_items(connection, member, page=page)
 
@@ -27,7 +27,7 @@ async def create_packing_item(
 
 
 @router.get("/{item_id}")
-async def get_packing_item(item_id: UUID, member: CalendarViewer, connection: ReadConnection) -> PackingItemRead:
+async def get_packing_item(item_id: UUID, connection: ReadConnection, member: CalendarViewer) -> PackingItemRead:
     return await packing_items.get_item(connection, member, item_id=item_id)
 
 

@@ -17,7 +17,7 @@ router = APIRouter(prefix="/purchases", tags=["purchases"])
 
 
 @router.get("")
-async def list_purchases(member: CurrentOwner, page: PageParameters, connection: ReadConnection) -> Page[PurchaseRead]:
+async def list_purchases(connection: ReadConnection, member: CurrentOwner, page: PageParameters) -> Page[PurchaseRead]:
     return await purchases.list_purchases(connection, member, page=page)
 
 

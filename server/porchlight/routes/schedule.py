@@ -13,12 +13,12 @@ router = APIRouter(prefix="/schedule", tags=["schedule"])
 
 
 @router.get("/patterns")
-async def list_active_patterns(member: CalendarParent, connection: ReadConnection) -> ActivePatternList:
+async def list_active_patterns(connection: ReadConnection, member: CalendarParent) -> ActivePatternList:
     return await overview.list_active_patterns(connection, member)
 
 
 @router.get("/night-counts")
 async def count_nights(
-    year: Annotated[int, Query(ge=MIN_DATE.year, le=MAX_DATE.year)], member: CalendarViewer, connection: ReadConnection
+    year: Annotated[int, Query(ge=MIN_DATE.year, le=MAX_DATE.year)], connection: ReadConnection, member: CalendarViewer
 ) -> NightCountsList:
     return await overview.count_nights(connection, member, year=year)

@@ -16,7 +16,7 @@ router = APIRouter(prefix="/schedule-requests", tags=["requests"])
 
 @router.get("")
 async def list_schedule_requests(
-    member: CalendarParent, page: PageParameters, connection: ReadConnection
+    connection: ReadConnection, member: CalendarParent, page: PageParameters
 ) -> Page[ScheduleRequestRead]:
     """Pending requests come first, then the others by descending start date."""
     return await schedule_requests.list_requests(connection, member, page=page)
@@ -31,7 +31,7 @@ async def create_schedule_request(
 
 @router.get("/{request_id}")
 async def get_schedule_request(
-    request_id: UUID, member: CalendarParent, connection: ReadConnection
+    request_id: UUID, connection: ReadConnection, member: CalendarParent
 ) -> ScheduleRequestRead:
     return await schedule_requests.get_request(connection, member, request_id=request_id)
 

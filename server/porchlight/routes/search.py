@@ -1,10 +1,11 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-from porchlight.permissions import Area
+from fastapi import APIRouter, Query
+
 from porchlight.routes.access import CurrentMember
-from porchlight.routes.dependencies import PageParameters, ReadConnection
+from porchlight.routes.dependencies import ReadConnection
 from porchlight.schemas.base import Page
-from porchlight.schemas.search import SearchQuery, SearchResultRead
+from porchlight.schemas.search import SearchPageRequest, SearchResultRead
 from porchlight.services import search
 
 router = APIRouter(tags=["search"])
@@ -12,10 +13,6 @@ router = APIRouter(tags=["search"])
 
 @router.get("/search")
 async def search_records(
-    query: SearchQuery,
-    member: CurrentMember,
-    page: PageParameters,
-    connection: ReadConnection,
-    area: Area | None = None,
+    connection: ReadConnection, member: CurrentMember, page: Annotated[SearchPageRequest, Query()]
 ) -> Page[SearchResultRead]:
-    return await search.search_records(connection, member, query=query, area=area, page=page)
+    return await search.search_records(connection, member, page=page)

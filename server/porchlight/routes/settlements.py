@@ -1,11 +1,13 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Query, Response
 
 from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
-from porchlight.routes.expense_dependencies import FilterParameters, Parent, Viewer
+from porchlight.routes.expense_dependencies import Parent, Viewer
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
+from porchlight.schemas.expenses import ExpenseFilter
 from porchlight.schemas.settlements import SettlementCreate, SettlementPreview, SettlementRead
 from porchlight.services.expenses import settlements
 
@@ -13,13 +15,13 @@ router = APIRouter(prefix="/settlements", tags=["expenses"])
 
 
 @router.get("")
-async def list_settlements(member: Viewer, page: PageParameters, connection: ReadConnection) -> Page[SettlementRead]:
+async def list_settlements(connection: ReadConnection, member: Viewer, page: PageParameters) -> Page[SettlementRead]:
     return await settlements.list_settlements(connection, member, page=page)
 
 
 @router.get("/preview")
 async def preview_settlement(
-    member: Parent, expense_filter: FilterParameters, connection: ReadConnection
+    connection: ReadConnection, member: Parent, expense_filter: Annotated[ExpenseFilter, Query()]
 ) -> SettlementPreview:
     return await settlements.preview_settlement(connection, member, expense_filter=expense_filter)
 

@@ -3,13 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Response
 
-from porchlight.models.timeline import TimelineCategory
 from porchlight.permissions import Area, Level, Member
 from porchlight.routes.access import MemberAccess
-from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
+from porchlight.routes.dependencies import ReadConnection, WriteSession
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
-from porchlight.schemas.timeline import TimelineEntryCreate, TimelineEntryPatch, TimelineEntryRead
+from porchlight.schemas.timeline import TimelineEntryCreate, TimelineEntryPatch, TimelineEntryRead, TimelinePageRequest
 from porchlight.services import timeline
 
 router = APIRouter(prefix="/timeline-entries", tags=["timeline"])
@@ -20,13 +19,9 @@ Editor = Annotated[Member, Depends(MemberAccess(Area.TIMELINE, Level.EDIT))]
 
 @router.get("")
 async def list_timeline_entries(
-    member: Viewer,
-    page: PageParameters,
-    connection: ReadConnection,
-    child_id: Annotated[UUID | None, Query(alias="childId")] = None,
-    category: TimelineCategory | None = None,
+    connection: ReadConnection, member: Viewer, page: Annotated[TimelinePageRequest, Query()]
 ) -> Page[TimelineEntryRead]:
-    return await timeline.list_entries(connection, member, page=page, child_id=child_id, category=category)
+    return await timeline.list_entries(connection, member, page=page)
 
 
 @router.post("", status_code=201)
@@ -37,7 +32,7 @@ async def create_timeline_entry(
 
 
 @router.get("/{entry_id}")
-async def get_timeline_entry(entry_id: UUID, member: Viewer, connection: ReadConnection) -> TimelineEntryRead:
+async def get_timeline_entry(entry_id: UUID, connection: ReadConnection, member: Viewer) -> TimelineEntryRead:
     return await timeline.get_entry(connection, member, entry_id=entry_id)
 
 

@@ -3,16 +3,16 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Response
 
-from porchlight.models.wishlist import WishlistStatus
 from porchlight.permissions import Area, Level, Member
 from porchlight.routes.access import MemberAccess
-from porchlight.routes.dependencies import PageParameters, ReadConnection, WriteSession
+from porchlight.routes.dependencies import ReadConnection, WriteSession
 from porchlight.routes.responses import send_create_result
 from porchlight.schemas.base import Page
 from porchlight.schemas.wishlist import (
     WishlistItemCreate,
     WishlistItemPatch,
     WishlistItemRead,
+    WishlistPageRequest,
     WishlistPurchase,
     WishlistPurchaseUndo,
 )
@@ -26,13 +26,9 @@ Editor = Annotated[Member, Depends(MemberAccess(Area.WISHLIST, Level.EDIT))]
 
 @router.get("")
 async def list_wishlist_items(
-    member: Viewer,
-    page: PageParameters,
-    connection: ReadConnection,
-    child_id: Annotated[UUID | None, Query(alias="childId")] = None,
-    status: WishlistStatus | None = None,
+    connection: ReadConnection, member: Viewer, page: Annotated[WishlistPageRequest, Query()]
 ) -> Page[WishlistItemRead]:
-    return await wishlist.list_items(connection, member, page=page, child_id=child_id, status=status)
+    return await wishlist.list_items(connection, member, page=page)
 
 
 @router.post("", status_code=201)
@@ -43,7 +39,7 @@ async def create_wishlist_item(
 
 
 @router.get("/{item_id}")
-async def get_wishlist_item(item_id: UUID, member: Viewer, connection: ReadConnection) -> WishlistItemRead:
+async def get_wishlist_item(item_id: UUID, connection: ReadConnection, member: Viewer) -> WishlistItemRead:
     return await wishlist.get_item(connection, member, item_id=item_id)
 
 

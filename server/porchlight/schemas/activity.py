@@ -7,7 +7,7 @@ from pydantic import Field
 
 from porchlight.models.audit import AuditAction
 from porchlight.permissions import Area
-from porchlight.schemas.base import Schema
+from porchlight.schemas.base import PageRequest, Schema
 
 
 class FieldChange(Schema):
@@ -53,3 +53,7 @@ class DeletedRecordRead(Schema):
     restorable_until: datetime = Field(description="A child stays longer while another author's records depend on it.")
     can_restore: bool
     occurrence: DeletedOccurrence | None = Field(description="Set if only this occurrence of event `id` is deleted.")
+
+
+class ActivityPageRequest(PageRequest):
+    record_id: UUID | None = None

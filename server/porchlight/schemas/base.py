@@ -9,6 +9,9 @@ from porchlight.schemas.fields import Instant
 
 ItemT = TypeVar("ItemT")
 
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+
 
 class Schema(BaseModel):
     """Attributes are snake_case in Python and camelCase in JSON."""
@@ -19,6 +22,13 @@ class Schema(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class PageRequest(Schema):
+    """The query parameters of a list. A list with filters has a subclass."""
+
+    cursor: str | None = Field(default=None, max_length=4096)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
 class Page(Schema, Generic[ItemT]):

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, computed_field, model_validator
 
 from porchlight.models.expenses import ExpenseCategory
-from porchlight.schemas.base import RecordCreate, RecordPatch, RecordRead, Schema, allow_omission
+from porchlight.schemas.base import PageRequest, RecordCreate, RecordPatch, RecordRead, Schema, allow_omission
 from porchlight.schemas.family import Currency
 from porchlight.schemas.fields import CalendarDate, ChildIds, constrain_text
 from porchlight.schemas.files import FileUrl
@@ -32,6 +32,10 @@ class ExpenseFilter(Schema):
     payer_id: UUID | None = None
     status: ExpenseStatus | None = None
     settlement_id: UUID | None = None
+
+
+class ExpensePageRequest(ExpenseFilter, PageRequest):
+    pass
 
 
 class DateRange(Schema):

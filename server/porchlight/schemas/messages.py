@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, computed_field, model_validator
 
 from porchlight.models.messages import ThreadKind
-from porchlight.schemas.base import RecordCreate, Schema
+from porchlight.schemas.base import PageRequest, RecordCreate, Schema
 from porchlight.schemas.fields import LongText
 from porchlight.schemas.files import FileUrl
 
@@ -41,6 +41,10 @@ class MessageContextRead(Schema):
     messages: Annotated[list[MessageRead], Field(description="The message and its nearest neighbours, oldest first.")]
     has_earlier: bool
     has_later: bool
+
+
+class MessagePageRequest(PageRequest):
+    after_message_id: UUID | None = None
 
 
 class ThreadRead(Schema):

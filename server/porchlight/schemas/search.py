@@ -5,13 +5,16 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from porchlight.permissions import Area
-from porchlight.schemas.base import Schema
+from porchlight.schemas.base import PageRequest, Schema
 from porchlight.schemas.fields import constrain_text
 
 EXCERPT_LENGTH = 160
 EXCERPT_LEAD_LENGTH = 30
 
-SearchQuery = Annotated[str, constrain_text(min_length=1, max_length=100)]
+
+class SearchPageRequest(PageRequest):
+    query: Annotated[str, constrain_text(min_length=1, max_length=100)]
+    area: Area | None = None
 
 
 class SearchResultRead(Schema):

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from porchlight.models.timeline import TimelineCategory
-from porchlight.schemas.base import RecordCreate, RecordPatch, RecordRead, allow_omission
+from porchlight.schemas.base import PageRequest, RecordCreate, RecordPatch, RecordRead, allow_omission
 from porchlight.schemas.fields import LongText
 from porchlight.schemas.files import FileUrl
 
@@ -35,3 +35,8 @@ class TimelineEntryRead(RecordRead):
     body: str
     photo_urls: list[str]
     edited_at: datetime | None
+
+
+class TimelinePageRequest(PageRequest):
+    child_id: UUID | None = None
+    category: TimelineCategory | None = None

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, HttpUrl
 
 from porchlight.models.wishlist import WishlistStatus
-from porchlight.schemas.base import RecordCreate, RecordPatch, RecordRead, Schema, allow_omission
+from porchlight.schemas.base import PageRequest, RecordCreate, RecordPatch, RecordRead, Schema, allow_omission
 from porchlight.schemas.fields import Title, constrain_text
 from porchlight.schemas.money import Amount, Total
 
@@ -57,3 +57,8 @@ class WishlistItemRead(RecordRead):
     bought_by: UUID | None
     bought_at: datetime | None
     expense_id: UUID | None
+
+
+class WishlistPageRequest(PageRequest):
+    child_id: UUID | None = None
+    status: WishlistStatus | None = None

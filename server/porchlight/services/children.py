@@ -7,10 +7,10 @@ from porchlight.clock import get_current_date
 from porchlight.errors import InvalidInputError
 from porchlight.models.children import Child
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.children import ChildCreate, ChildPatch, ChildRead
 from porchlight.services import records
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.records import CreateResult
 
 CHILDREN_QUERY = records.select_records(Child)

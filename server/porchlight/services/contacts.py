@@ -4,10 +4,10 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from porchlight.models.contacts import Contact
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.contacts import ContactCreate, ContactPatch, ContactRead
 from porchlight.services import records
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.records import CreateResult
 
 CONTACTS_QUERY = records.select_records(Contact)

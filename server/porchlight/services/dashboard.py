@@ -5,15 +5,15 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from porchlight.clock import get_current_date
 from porchlight.permissions import Area, Member
 from porchlight.schemas.dashboard import DashboardRead
+from porchlight.schemas.timeline import TimelinePageRequest
 from porchlight.services import timeline
 from porchlight.services.calendar.date_range import get_calendar
 from porchlight.services.expenses.balance import get_balance
 from porchlight.services.messaging.threads import count_unread_messages
-from porchlight.services.pagination import PageRequest
 from porchlight.services.schedule.pending_requests import list_pending_requests
 
 UPCOMING_PERIOD = timedelta(days=7)
-LATEST_ENTRIES_PAGE = PageRequest(limit=3)
+LATEST_ENTRIES_PAGE = TimelinePageRequest(limit=3)
 
 
 async def get_dashboard(connection: AsyncConnection, member: Member) -> DashboardRead:

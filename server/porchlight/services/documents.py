@@ -6,12 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from porchlight.models.documents import Document
 from porchlight.models.files import File
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.documents import DocumentCreate, DocumentPatch, DocumentRead
 from porchlight.schemas.files import parse_file_id
 from porchlight.services import records
 from porchlight.services.files.file_attachments import UnknownFileError
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.records import CreateResult
 
 DOCUMENTS_QUERY = records.select_records(Document)

@@ -2,7 +2,6 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Mapping
-from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
@@ -13,14 +12,11 @@ from sqlalchemy import Integer, bindparam, tuple_
 
 from porchlight.database import Executor
 from porchlight.errors import InvalidInputError
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.fields import CalendarDate, Instant, ShortText
 from porchlight.services.records import RowQuery
 
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
-
-DEFAULT_PAGE_SIZE = 20
-MAX_PAGE_SIZE = 100
 
 # Cursors come from clients, so each value is validated before it reaches PostgreSQL.
 CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
@@ -31,12 +27,6 @@ CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     int: TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)]),
 }
 CURSOR_ADAPTER = TypeAdapter(list[Any])
-
-
-@dataclass(frozen=True, slots=True)
-class PageRequest:
-    cursor: str | None = None
-    limit: int = DEFAULT_PAGE_SIZE
 
 
 class Paginator(Generic[SchemaT]):

@@ -37,9 +37,9 @@ from porchlight.models.expenses import Expense
 from porchlight.models.messages import IS_READABLE_THREAD, READABLE_SINCE, Message, Thread, build_reader_parameters
 from porchlight.models.search import SEARCH_TEXTS, SearchedModel, normalize_text
 from porchlight.models.timeline import TimelineEntry
-from porchlight.permissions import Area, Member
+from porchlight.permissions import Member
 from porchlight.schemas.base import Page
-from porchlight.schemas.search import SearchResultRead
+from porchlight.schemas.search import SearchPageRequest, SearchResultRead
 from porchlight.services.calendar.exception_queries import (
     EVENT_START_DATE,
     OCCURRENCE_NOTES,
@@ -48,7 +48,7 @@ from porchlight.services.calendar.exception_queries import (
     SERIES_EXCEPTIONS_QUERY,
 )
 from porchlight.services.filters import VISIBLE_AREAS
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.query_plans import force_custom_plans
 from porchlight.services.records import RowQuery, select_records
 from porchlight.services.timeline import ENTRIES_QUERY
@@ -178,10 +178,10 @@ PAGINATOR = Paginator(
 
 
 async def search_records(
-    connection: AsyncConnection, member: Member, *, query: str, area: Area | None, page: PageRequest
+    connection: AsyncConnection, member: Member, *, page: SearchPageRequest
 ) -> Page[SearchResultRead]:
-    """Return the matches in `area`, or in every visible area, newest first."""
-    normalized_query = (await connection.execute(NORMALIZE_QUERY, {"query": query})).scalar_one()
+    """Return the matches in `page.area`, or in every visible area, newest first."""
+    normalized_query = (await connection.execute(NORMALIZE_QUERY, {"query": page.query})).scalar_one()
     # The longest word is usually the most selective one.
     words = sorted(set(normalized_query.split()), key=lambda word: (-len(word), word))
     if not words:
@@ -191,7 +191,7 @@ async def search_records(
         **FIRST_PAGE_CURSOR,
         "family_id": member.family_id,
         "time_zone": member.time_zone,
-        "visible_areas": [visible for visible in member.list_visible_areas() if area in (None, visible)],
+        "visible_areas": [visible for visible in member.list_visible_areas() if page.area in (None, visible)],
         "first_word": words[0],
         **build_pattern_parameters(words),
     }

@@ -8,12 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from porchlight.clock import get_current_time
 from porchlight.errors import InvalidInputError
 from porchlight.models.children import Child
-from porchlight.models.timeline import TimelineCategory, TimelineEntry
+from porchlight.models.timeline import TimelineEntry
 from porchlight.permissions import Member
 from porchlight.schemas.base import Page
-from porchlight.schemas.timeline import TimelineEntryCreate, TimelineEntryPatch, TimelineEntryRead
+from porchlight.schemas.timeline import TimelineEntryCreate, TimelineEntryPatch, TimelineEntryRead, TimelinePageRequest
 from porchlight.services import records
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.query_plans import force_custom_plans
 from porchlight.services.records import CreateResult
 
@@ -38,17 +38,13 @@ PAGINATORS = {
 
 
 async def list_entries(
-    connection: AsyncConnection,
-    member: Member,
-    *,
-    page: PageRequest,
-    child_id: UUID | None = None,
-    category: TimelineCategory | None = None,
+    connection: AsyncConnection, member: Member, *, page: TimelinePageRequest
 ) -> Page[TimelineEntryRead]:
-    parameters = {"family_id": member.family_id, "child_id": child_id, "category": category}
+    paginator = PAGINATORS[page.child_id is not None, page.category is not None]
+    parameters = {"family_id": member.family_id, "child_id": page.child_id, "category": page.category}
     # The generic plan expects few entries in a category, and so sorts all of them.
-    async with force_custom_plans(connection) if category else nullcontext():
-        return await PAGINATORS[child_id is not None, category is not None].fetch_page(connection, page, parameters)
+    async with force_custom_plans(connection) if page.category else nullcontext():
+        return await paginator.fetch_page(connection, page, parameters)
 
 
 async def get_entry(connection: AsyncConnection, member: Member, *, entry_id: UUID) -> TimelineEntryRead:

@@ -12,11 +12,11 @@ from porchlight.models.expenses import Expense
 from porchlight.models.wishlist import WishlistItem, WishlistStatus
 from porchlight.permissions import Area, Member
 from porchlight.schemas.base import Page
-from porchlight.schemas.wishlist import WishlistItemCreate, WishlistItemPatch, WishlistItemRead
+from porchlight.schemas.wishlist import WishlistItemCreate, WishlistItemPatch, WishlistItemRead, WishlistPageRequest
 from porchlight.services import records
 from porchlight.services.filters import build_optional_condition
 from porchlight.services.history.audit import announce_change, append_audit_entry, compute_changes, describe_record
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.records import CreateResult
 
 ITEMS_QUERY = records.select_records(WishlistItem).where(build_visible_child_condition(WishlistItem.child_id))
@@ -35,14 +35,9 @@ EXPENSE_QUERY = select(Expense.id).where(
 
 
 async def list_items(
-    connection: AsyncConnection,
-    member: Member,
-    *,
-    page: PageRequest,
-    child_id: UUID | None = None,
-    status: WishlistStatus | None = None,
+    connection: AsyncConnection, member: Member, *, page: WishlistPageRequest
 ) -> Page[WishlistItemRead]:
-    parameters = {"family_id": member.family_id, "child_id": child_id, "status": status}
+    parameters = {"family_id": member.family_id, "child_id": page.child_id, "status": page.status}
     result = await ITEMS_PAGINATOR.fetch_page(connection, page, parameters)
     result.items = [redact_item(item, member) for item in result.items]
     return result

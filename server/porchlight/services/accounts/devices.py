@@ -10,9 +10,9 @@ from porchlight.errors import NotFoundError
 from porchlight.models.accounts import AuthSession
 from porchlight.permissions import Caller
 from porchlight.schemas.accounts import AuthSessionRead
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.services.accounts.auth_sessions import IDLE_TIMEOUT
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.realtime_notices import announce_revoked_tokens
 
 DEVICES_QUERY = select(AuthSession.__table__, (AuthSession.id == bindparam("current_id")).label("is_current")).where(

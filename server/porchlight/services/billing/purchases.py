@@ -21,13 +21,13 @@ from porchlight.models.audit import AuditAction
 from porchlight.models.family import Family
 from porchlight.models.purchases import Purchase, StoreTransaction
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.purchases import PurchaseCreate, PurchaseRead
 from porchlight.services.accounts.rate_limits import RateLimit, limit_failures
 from porchlight.services.family.details import describe_family
 from porchlight.services.family.members import lock_family
 from porchlight.services.history.audit import append_audit_entry, compute_changes
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 
 # Each verification of an Android receipt uses the Google Play API quota that all families share.
 VERIFICATION_LIMIT = RateLimit(scope="receipt", max_attempts=30)

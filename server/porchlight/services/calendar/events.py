@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from porchlight.errors import ActionForbiddenError
 from porchlight.models.events import REPEAT_FIELDS, TIMING_FIELDS, Event, Repeat
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.events import EventCreate, EventPatch, EventRead
 from porchlight.services import records
 from porchlight.services.calendar.occurrence_exceptions import (
@@ -19,7 +19,7 @@ from porchlight.services.calendar.occurrence_exceptions import (
     reset_overrides,
 )
 from porchlight.services.calendar.recurrence import WEEK, WeeklySeries, parse_timing
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.records import CreateResult
 
 EVENTS_QUERY = records.select_records(Event)

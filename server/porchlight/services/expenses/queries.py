@@ -11,11 +11,11 @@ from porchlight.database import Executor
 from porchlight.models.expenses import Expense, ExpenseSeries
 from porchlight.permissions import Member
 from porchlight.schemas.base import Page
-from porchlight.schemas.expenses import ExpenseFilter, ExpenseRead, ExpenseStatus
+from porchlight.schemas.expenses import ExpenseFilter, ExpensePageRequest, ExpenseRead, ExpenseStatus
 from porchlight.services import records
 from porchlight.services.expenses.balance import compute_running_balances
 from porchlight.services.filters import build_optional_condition
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.query_plans import force_custom_plans
 
 CHILD_ID = bindparam("child_id", type_=Uuid())
@@ -56,13 +56,11 @@ def build_filter_parameters(member: Member, expense_filter: ExpenseFilter) -> di
     return {"family_id": member.family_id, **expense_filter.model_dump(exclude={"status"})}
 
 
-async def list_expenses(
-    connection: AsyncConnection, member: Member, *, expense_filter: ExpenseFilter, page: PageRequest
-) -> Page[ExpenseRead]:
-    paginator = PAGINATOR_BY_STATUS[expense_filter.status]
+async def list_expenses(connection: AsyncConnection, member: Member, *, page: ExpensePageRequest) -> Page[ExpenseRead]:
+    paginator = PAGINATOR_BY_STATUS[page.status]
     # The generic plan of the optional filters sorts all of a family's expenses.
     async with force_custom_plans(connection):
-        result = await paginator.fetch_page(connection, page, build_filter_parameters(member, expense_filter))
+        result = await paginator.fetch_page(connection, page, build_filter_parameters(member, page))
     await add_running_balances(connection, member, result.items)
     return result
 

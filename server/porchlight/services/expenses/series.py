@@ -13,14 +13,14 @@ from porchlight.errors import ActionForbiddenError, InvalidInputError, NotFoundE
 from porchlight.models.audit import AuditAction
 from porchlight.models.expenses import SPLIT_FIELDS, Expense, ExpenseSeries
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.expenses import ExpenseRead
 from porchlight.services.child_references import filter_current_child_ids
 from porchlight.services.expenses.parties import derive_party_values
 from porchlight.services.expenses.queries import EXPENSES_QUERY
 from porchlight.services.family.members import list_active_members, lock_family, lock_family_as_member
 from porchlight.services.history.audit import append_audit_entry, compute_changes, describe_record
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 
 # A series creates every month since its start, so the start's age bounds the size of that backlog.
 MAX_START_AGE = timedelta(days=366)

@@ -13,7 +13,7 @@ from porchlight.models.audit import AuditAction
 from porchlight.models.expenses import Expense, Settlement
 from porchlight.money import format_amount
 from porchlight.permissions import Area, Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.expenses import ExpenseFilter, ExpenseStatus
 from porchlight.schemas.money import Balance
 from porchlight.schemas.settlements import MAX_SETTLEMENT_SIZE, SettlementCreate, SettlementPreview, SettlementRead
@@ -26,7 +26,7 @@ from porchlight.services.expenses.balance import (
 from porchlight.services.expenses.queries import MATCHES_FILTER, build_filter_parameters
 from porchlight.services.family.members import lock_family_as_member
 from porchlight.services.history.audit import AuditSubject, append_audit_entry, compute_changes
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.records import CreateResult
 
 SETTLEMENTS_PAGINATOR = Paginator(

@@ -10,12 +10,12 @@ from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
 from porchlight.gateways.file_storage import FileStorage
 from porchlight.models.privacy import PendingExport, StoredExport
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.privacy import StoredExportRead
 from porchlight.services.accounts.profile import get_user
 from porchlight.services.export.archive import Archive
 from porchlight.services.mail_queue import queue_mail
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.privacy import mails
 
 RETENTION_PERIOD = timedelta(days=30)

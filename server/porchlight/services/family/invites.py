@@ -13,12 +13,12 @@ from porchlight.errors import ConflictError, NotFoundError
 from porchlight.models.audit import AuditAction
 from porchlight.models.invites import Invite, InviteStatus
 from porchlight.permissions import Audience, Member, Role
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.invites import InviteRead
 from porchlight.services.family.members import lock_family
 from porchlight.services.family.memberships import require_role_below_limit
 from porchlight.services.history.audit import AuditSubject, append_audit_entry
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 
 # Without 0, O, 1 and I.
 CODE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"

@@ -10,10 +10,10 @@ from porchlight.database import Executor
 from porchlight.errors import NotFoundError
 from porchlight.models.audit import AuditEntry
 from porchlight.permissions import Audience, Member
-from porchlight.schemas.activity import ActivityEntryRead
+from porchlight.schemas.activity import ActivityEntryRead, ActivityPageRequest
 from porchlight.schemas.base import Page
 from porchlight.services.filters import VISIBLE_AREAS
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 
 ENTRIES_QUERY = select(*(AuditEntry.__table__.c[name] for name in ActivityEntryRead.model_fields)).where(
     AuditEntry.family_id == bindparam("family_id"),
@@ -40,10 +40,10 @@ def build_entry_parameters(member: Member) -> dict[str, Any]:
 
 
 async def list_entries(
-    connection: AsyncConnection, member: Member, *, page: PageRequest, record_id: UUID | None = None
+    connection: AsyncConnection, member: Member, *, page: ActivityPageRequest
 ) -> Page[ActivityEntryRead]:
-    paginator = FAMILY_PAGINATOR if record_id is None else RECORD_PAGINATOR
-    return await paginator.fetch_page(connection, page, build_entry_parameters(member) | {"record_id": record_id})
+    paginator = FAMILY_PAGINATOR if page.record_id is None else RECORD_PAGINATOR
+    return await paginator.fetch_page(connection, page, build_entry_parameters(member) | {"record_id": page.record_id})
 
 
 async def get_entry(executor: Executor, member: Member, *, entry_id: UUID) -> ActivityEntryRead:

@@ -14,7 +14,7 @@ from porchlight.models.events import Event, OccurrenceException
 from porchlight.models.record import Record, get_record_models
 from porchlight.permissions import Level, Member
 from porchlight.schemas.activity import DeletedOccurrence, DeletedRecordRead, RestorableType
-from porchlight.schemas.base import Page, Schema
+from porchlight.schemas.base import Page, PageRequest, Schema
 from porchlight.services import records
 from porchlight.services.calendar.exception_queries import (
     OCCURRENCE_DATE,
@@ -28,7 +28,7 @@ from porchlight.services.filters import VISIBLE_AREAS
 from porchlight.services.history import activity
 from porchlight.services.history.audit import append_audit_entry, describe_record
 from porchlight.services.history.purge import RESTORE_PERIOD
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 
 RESTORABLE_MODELS = {
     model.record_type: model for model in get_record_models() if model.record_type in set(RestorableType)

@@ -8,9 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from porchlight.errors import NotFoundError
 from porchlight.models.messages import Message, build_reader_parameters
 from porchlight.permissions import Member
+from porchlight.schemas.base import PageRequest
 from porchlight.schemas.messages import MessageContextRead, MessageRead
 from porchlight.services.messaging.message_access import READABLE_MESSAGES_QUERY, find_readable_message
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 
 NEIGHBOUR_COUNT = 20
 

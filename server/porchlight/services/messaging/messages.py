@@ -17,13 +17,13 @@ from porchlight.models.messages import (
 )
 from porchlight.permissions import Member
 from porchlight.schemas.base import Page
-from porchlight.schemas.messages import MessageRead
+from porchlight.schemas.messages import MessagePageRequest, MessageRead
 from porchlight.services.messaging.message_access import (
     find_readable_message,
     require_readable_thread,
 )
 from porchlight.services.notifications.delivery import mark_seen
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.realtime_notices import ReadNotice, publish_notice
 
 THREAD_ID = bindparam("readable_thread_id", type_=Uuid())
@@ -41,14 +41,14 @@ CATCH_UP_PAGINATOR = Paginator(
 
 
 async def list_messages(
-    connection: AsyncConnection, member: Member, *, thread_id: UUID, after_message_id: UUID | None, page: PageRequest
+    connection: AsyncConnection, member: Member, *, thread_id: UUID, page: MessagePageRequest
 ) -> Page[MessageRead]:
-    """Return messages newest first, or with `after_message_id` the later ones, oldest first."""
+    """Return messages newest first, or with `page.after_message_id` the later ones, oldest first."""
     parameters = build_reader_parameters(member) | {"readable_thread_id": thread_id}
-    if after_message_id is not None:
-        message = await find_readable_message(connection, member, message_id=after_message_id)
+    if page.after_message_id is not None:
+        message = await find_readable_message(connection, member, message_id=page.after_message_id)
         if message is None or message.thread_id != thread_id:
-            raise NotFoundError(f"Message {after_message_id} does not exist in thread {thread_id}.")
+            raise NotFoundError(f"Message {page.after_message_id} does not exist in thread {thread_id}.")
         return await CATCH_UP_PAGINATOR.fetch_page(connection, page, parameters | {"sent_after": message.sent_at})
     messages = await NEWEST_FIRST_PAGINATOR.fetch_page(connection, page, parameters)
     if not messages.items:

@@ -12,7 +12,7 @@ from porchlight.models.accounts import User
 from porchlight.models.family import Membership
 from porchlight.models.notifications import Notification, NotificationKind
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.notifications import (
     Alert,
     NotificationRead,
@@ -28,7 +28,7 @@ from porchlight.services.messaging.threads import count_unread_messages
 from porchlight.services.notifications.delivery import mark_seen
 from porchlight.services.notifications.preferences import get_preferences, is_in_quiet_hours
 from porchlight.services.notifications.text import compose_alert_text, compose_text
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 
 MAX_ALERT_COUNT = 5
 # Shorter than the restore period, so that a label never outlives the purge of its record.

@@ -7,11 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from porchlight.models.family import Home
 from porchlight.models.requests import RequestKind, RequestStatus
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.holiday_requests import HolidayRequestCreate, HolidayRequestRead, SwapDraft, SwapDraftList
 from porchlight.schemas.schedule_requests import SwapNight
 from porchlight.services import records
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.records import CreateResult
 from porchlight.services.schedule import request_transitions
 from porchlight.services.schedule.request_queries import REQUEST_SORT_KEYS, select_requests

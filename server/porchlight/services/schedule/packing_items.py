@@ -12,10 +12,10 @@ from porchlight.database import Executor
 from porchlight.errors import StaleWriteError
 from porchlight.models.packing_items import PackingItem
 from porchlight.permissions import Member
-from porchlight.schemas.base import Page
+from porchlight.schemas.base import Page, PageRequest
 from porchlight.schemas.packing_items import PackingItemCreate, PackingItemPatch, PackingItemRead
 from porchlight.services import records
-from porchlight.services.pagination import PageRequest, Paginator
+from porchlight.services.pagination import Paginator
 from porchlight.services.records import CreateResult, RowQuery
 from porchlight.services.schedule.resolver import resolve_schedule
 

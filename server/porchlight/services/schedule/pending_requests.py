@@ -3,9 +3,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from porchlight.models.requests import ParentRequest, RequestKind, RequestStatus
 from porchlight.permissions import Member
+from porchlight.schemas.base import DEFAULT_PAGE_SIZE
 from porchlight.schemas.holiday_requests import HolidayRequestRead
 from porchlight.schemas.schedule_requests import PatternRequestRead, SwapRequestRead
-from porchlight.services.pagination import DEFAULT_PAGE_SIZE
 from porchlight.services.schedule.request_queries import select_requests
 
 AnyRequestRead = HolidayRequestRead | PatternRequestRead | SwapRequestRead

@@ -63,7 +63,10 @@ class ChildSchedule:
                     self._handover_overrides[day].append(override)
 
     def get_pattern(self, day: date) -> Pattern | None:
-        return next((pattern for pattern in reversed(self._patterns) if pattern.start_date <= day), None)
+        for pattern in reversed(self._patterns):
+            if pattern.start_date <= day:
+                return pattern
+        return None
 
     def get_home(self, day: date) -> Home | None:
         if day in self._adjusted_homes:
