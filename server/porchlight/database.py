@@ -15,6 +15,8 @@ READ_POOL_SIZE = 20
 WRITE_POOL_SIZE = 10
 # In seconds. Without these, a request waits indefinitely when the network drops packets.
 CONNECTION_TIMEOUTS = {"timeout": 5, "command_timeout": 60}
+# JIT compilation adds about 50 ms to a statement, more than it saves on one family's rows.
+SERVER_SETTINGS = {"jit": "off"}
 AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
 
 # For queries that both reads and writes run.
@@ -37,12 +39,13 @@ class Database:
     def __init__(self, database_url: str) -> None:
         self.url = make_url(database_url)
         engine_url = build_asyncpg_url(database_url)
+        connect_arguments = {**CONNECTION_TIMEOUTS, "server_settings": SERVER_SETTINGS}
         self._read_engine = create_async_engine(
             engine_url,
             pool_size=READ_POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,
-            connect_args=CONNECTION_TIMEOUTS,
+            connect_args=connect_arguments,
             isolation_level="AUTOCOMMIT",
             pool_reset_on_return=None,
             json_deserializer=from_json,
@@ -52,7 +55,7 @@ class Database:
             pool_size=WRITE_POOL_SIZE,
             max_overflow=0,
             hide_parameters=True,
-            connect_args=CONNECTION_TIMEOUTS,
+            connect_args=connect_arguments,
             json_serializer=lambda value: to_json(value).decode(),
         )
         handle_outages(self._read_engine)

@@ -58,13 +58,14 @@ FIRST_PAGE_CURSOR = {"cursor_created_at": datetime.max.replace(tzinfo=UTC), "cur
 
 Expression = SQLColumnExpression[Any]
 NULL = null()
-# `LIKE ALL` cannot use the trigram index, so the first words have a condition each.
-INDEXED_PATTERN_NAMES = ("first_pattern", "second_pattern", "third_pattern")
+TRIGRAM_LENGTH = 3
+# `LIKE ALL` cannot use the trigram index, so the longest words have a parameter each.
+INDEXED_PATTERNS = [bindparam(f"pattern_{index}", type_=Text()) for index in range(3)]
 
 
 def build_match_condition(search_text: Expression) -> ColumnElement[bool]:
     return and_(
-        *(search_text.like(bindparam(name)) for name in INDEXED_PATTERN_NAMES),
+        *(or_(pattern.is_(None), search_text.like(pattern)) for pattern in INDEXED_PATTERNS),
         search_text.like(all_(bindparam("other_patterns", type_=ARRAY(Text())))),
     )
 
@@ -201,11 +202,10 @@ async def search_records(
 
 
 def build_pattern_parameters(words: Sequence[str]) -> dict[str, Any]:
-    """Return the parameters of `build_match_condition`. A pattern without a word matches every text."""
-    patterns = [build_pattern(word) for word in words]
-    indexed_count = len(INDEXED_PATTERN_NAMES)
-    indexed_patterns = zip_longest(INDEXED_PATTERN_NAMES, patterns[:indexed_count], fillvalue="%")
-    return {**dict(indexed_patterns), "other_patterns": patterns[indexed_count:]}
+    """Return the parameters of `build_match_condition`. A word without a trigram would scan the whole index."""
+    indexed_words = [word for word in words if len(word) >= TRIGRAM_LENGTH][: len(INDEXED_PATTERNS)]
+    patterns = zip_longest((pattern.key for pattern in INDEXED_PATTERNS), map(build_pattern, indexed_words))
+    return {**dict(patterns), "other_patterns": [build_pattern(word) for word in words if word not in indexed_words]}
 
 
 def build_pattern(word: str) -> str:
