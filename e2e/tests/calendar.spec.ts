@@ -12,6 +12,14 @@ test('acceptance check 12: 25 December shows a Christmas Day chip in Great Brita
   await expect(findDayCell(page, '25 December').getByText('Christmas Day', { exact: true })).toBeVisible()
 })
 
+test('a day is a full touch target on a screen 320 points wide', async ({ openApp }) => {
+  const page = await openApp(await createOwner(), { viewport: { width: 320, height: 568 } })
+
+  await openMonth(page, 'June')
+
+  expect((await findDayCell(page, '15 June').boundingBox())!.width).toBeGreaterThanOrEqual(44)
+})
+
 test('a swipe turns the month', async ({ openApp }) => {
   const page = await openApp(await createOwner())
   await openMonth(page, 'June')

@@ -40,6 +40,14 @@ test('parents agree 2-2-3 and a swap, and see the same nights and handovers', as
   expect(await getHomeLetters(coparent, childIds[0]!, '2099-03-02', '2099-03-15')).toBe('ABBBAAABBAABBB')
 })
 
+test('a night of the pattern editor is a full touch target on a screen 320 points wide', async ({ openApp }) => {
+  const page = await openApp((await createFamily()).owner, { viewport: { width: 320, height: 568 } })
+
+  await pressButton(page, /Set the home schedule/)
+
+  expect((await findButton(page, /^Week 1, Monday/).boundingBox())!.width).toBeGreaterThanOrEqual(44)
+})
+
 test("an item packed offline appears packed on the other parent's phone", async ({ openApp }) => {
   const family = await createFamily()
   await agreePattern(family, 'AAAABBB')

@@ -18,6 +18,7 @@ import { SegmentedControl } from '@/components/SegmentedControl'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
+import { useFontScale } from '@/hooks/useFontScale'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useToday } from '@/hooks/useToday'
 import type { TabParamList } from '@/navigation/routes'
@@ -99,7 +100,9 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabPa
 
 function MonthTitle({ date }: { date: DateString }) {
   // The smaller size keeps "September" and the year on one line beside the buttons.
-  const variant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'heading' : 'title'
+  const { width } = useWindowDimensions()
+  const { isLargeText } = useFontScale()
+  const variant = isLargeText || width < NARROW_SCREEN_WIDTH ? 'heading' : 'title'
   return (
     <Text variant={variant} maxFontSizeMultiplier={1.3}>
       {formatDate(date, 'month')}{' '}

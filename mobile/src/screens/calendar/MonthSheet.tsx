@@ -48,7 +48,8 @@ export function MonthSheet({ isVisible, selectedDate, onSelectDate, onClose }: M
         {Array.from({ length: 12 }, (_, index) => year * 12 + index).map((month) => (
           <Button
             key={month}
-            label={formatDate(getMonthStart(month), 'month')}
+            label={formatDate(getMonthStart(month), 'monthShort')}
+            accessibilityLabel={formatDate(getMonthStart(month), 'month')}
             variant={month === selectedMonth ? 'primary' : 'plain'}
             isCompact
             onPress={() => selectDate(getDefaultDate(month, today))}
@@ -63,5 +64,5 @@ export function MonthSheet({ isVisible, selectedDate, onSelectDate, onClose }: M
 
 const styles = StyleSheet.create({
   months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  month: { minWidth: '33%', paddingHorizontal: spacing.xs },
+  month: { width: '33.3%', paddingHorizontal: spacing.xs },
 })

@@ -5,7 +5,7 @@ import { EntryRow } from './entries/EntryRow'
 import { useCalendarDays } from './entries/useCalendarDays'
 import { Button } from '@/components/Button'
 import { Card, RowCard } from '@/components/Card'
-import { ErrorNotice } from '@/components/Notice'
+import { QueryContent } from '@/components/QueryContent'
 import { Section } from '@/components/Section'
 import { SkeletonRows } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
@@ -26,34 +26,46 @@ function listRows(days: CalendarDay[]) {
     )
 }
 
-export function NextDaysSection() {
+/** It shows the only error state on Today, so `onRetry` must also reload the other sections. */
+export function NextDaysSection({ onRetry }: { onRetry(): Promise<unknown> }) {
   const { t } = useTranslation()
   const today = useToday()
   const openDestination = useOpenDestination()
-  const { data: days, error } = useCalendarDays(today, addDaysToDate(today, FOLLOWING_DAY_COUNT), undefined)
-  const rows = listRows(days ?? [])
+  const query = useCalendarDays(today, addDaysToDate(today, FOLLOWING_DAY_COUNT), undefined)
   const openCalendar = () => openDestination({ name: 'Tabs', params: { screen: 'Calendar', params: { date: today } } })
 
   return (
     <Section title={t('calendar.nextDays')} action={{ label: t('modules.calendar'), onPress: openCalendar }}>
-      {!days && (error ? <ErrorNotice error={error} /> : <SkeletonRows rowCount={2} />)}
-      {days && rows.length === 0 && (
-        <Card>
-          <Text color="textTertiary">{t('calendar.emptyWeek')}</Text>
-        </Card>
-      )}
-      <RowCard>
-        {rows.slice(0, MAX_ROW_COUNT).map(({ date, entry }) => (
-          <EntryRow key={entry.key} entry={entry} date={date} showsDate />
-        ))}
-        {rows.length > MAX_ROW_COUNT && (
-          <Button
-            label={t('calendar.moreEntries', { count: rows.length - MAX_ROW_COUNT })}
-            variant="plain"
-            onPress={openCalendar}
-          />
-        )}
-      </RowCard>
+      <QueryContent query={{ ...query, refetch: onRetry }} skeleton={<SkeletonRows rowCount={2} />}>
+        {(days) => <NextDaysCard days={days} onShowMore={openCalendar} />}
+      </QueryContent>
     </Section>
+  )
+}
+
+function NextDaysCard({ days, onShowMore }: { days: CalendarDay[]; onShowMore(): void }) {
+  const { t } = useTranslation()
+  const rows = listRows(days)
+
+  if (rows.length === 0) {
+    return (
+      <Card>
+        <Text color="textTertiary">{t('calendar.emptyWeek')}</Text>
+      </Card>
+    )
+  }
+  return (
+    <RowCard>
+      {rows.slice(0, MAX_ROW_COUNT).map(({ date, entry }) => (
+        <EntryRow key={entry.key} entry={entry} date={date} showsDate />
+      ))}
+      {rows.length > MAX_ROW_COUNT && (
+        <Button
+          label={t('calendar.moreEntries', { count: rows.length - MAX_ROW_COUNT })}
+          variant="plain"
+          onPress={onShowMore}
+        />
+      )}
+    </RowCard>
   )
 }

@@ -14,6 +14,7 @@ export function RequestsButton() {
       label={joinDetails(t('modules.requests'), pendingCount > 0 && String(pendingCount))}
       variant="surface"
       isCompact
+      maxFontScale={1.3}
       onPress={() => navigation.navigate('Requests')}
     />
   )

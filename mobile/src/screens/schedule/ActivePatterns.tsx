@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { DAYS_PER_WEEK, findTemplate, getMonday } from './homeSequence'
+import { NightsCardSkeleton } from './NightsSkeleton'
 import { restartPattern } from './patternFormValues'
 import { PatternSummary } from './PatternSummary'
 import { usePendingRequests } from '@/api/requests'
@@ -46,7 +47,7 @@ export function ActivePatterns() {
           onPress={() => navigation.navigate('RequestDetail', { requestId: pendingPattern.id })}
         />
       )}
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<NightsCardSkeleton rowCount={2} />}>
         {({ items }) => (items.length > 0 ? <PatternCards items={items} /> : emptyState)}
       </QueryContent>
     </>
@@ -97,7 +98,7 @@ function PatternCard({ item: { request, childIds } }: { item: ActivePatternRead 
           </Text>
           <Text variant="caption">{t('schedule.pattern.firstWeek', { date: formatDate(firstMonday, 'medium') })}</Text>
         </View>
-        <PatternSummary pattern={restartPattern(pattern, firstMonday)} />
+        <PatternSummary pattern={hasStarted ? restartPattern(pattern, today) : pattern} />
         <Button
           label={otherParent ? t('schedule.propose') : t('schedule.change')}
           variant="secondary"

@@ -4,6 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 import { NextHandover } from './NextHandover'
 import { createHomeLookup, groupSiblings } from './nights'
+import { NightsCardSkeleton } from './NightsSkeleton'
 import { NightStrip } from './NightStrip'
 import { useScheduleOutlook } from './useScheduleOutlook'
 import { listWhereabouts, type Whereabouts } from './whereabouts'
@@ -22,7 +23,9 @@ const STRIP_DAY_COUNT = 8
 export function HandoverCard() {
   const today = useToday()
   const childIds = useChildNames().children.map((child) => child.id)
-  const { nights, upcomingHandovers } = useScheduleOutlook()
+  const { nights, upcomingHandovers, isLoading } = useScheduleOutlook()
+  if (isLoading && childIds.length > 0) return <NightsCardSkeleton rowCount={1} />
+
   const dates = Array.from({ length: STRIP_DAY_COUNT }, (_, offset) => addDaysToDate(today, offset))
   const groups = groupSiblings(childIds, dates, createHomeLookup(nights)).filter(({ homes }) => homes.some(Boolean))
   if (groups.length === 0) return null

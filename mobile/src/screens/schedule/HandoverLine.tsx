@@ -14,12 +14,14 @@ interface HandoverLineProps {
 }
 
 export function HandoverLine({ title, time, location }: HandoverLineProps) {
+  const details = joinDetails(time && formatTime(parseTimeOfDay(time)), location)
   return (
-    <View style={styles.line}>
+    <View accessible style={styles.line}>
       <Icon name={location ? 'map-pin' : 'clock'} size={16} color="textTertiary" />
-      <Text variant="caption" color="textSecondary" style={styles.text}>
-        {joinDetails(title, time && formatTime(parseTimeOfDay(time)), location)}
-      </Text>
+      <View style={styles.text}>
+        <Text variant="label">{title}</Text>
+        {details ? <Text variant="caption">{details}</Text> : null}
+      </View>
     </View>
   )
 }

@@ -9,6 +9,7 @@ import { useDialogs } from '@/components/Dialog'
 import { TextField } from '@/components/form/TextField'
 import { TimeField } from '@/components/form/TimeField'
 import { IconButton } from '@/components/IconButton'
+import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 
@@ -19,11 +20,13 @@ interface HandoverOverridesFieldProps<Values extends OverrideValues> {
   options: HandoverOption[]
   addLabel: string
   formatDay(day: string): string
+  /** Whether a later edit has left `day` without a handover. */
+  isUnused?(day: string): boolean
 }
 
 /** The handovers that get a time or a location of their own, and a button that adds one of `options`. */
 export function HandoverOverridesField<Values extends OverrideValues>(props: HandoverOverridesFieldProps<Values>) {
-  const { options, addLabel, formatDay } = props
+  const { options, addLabel, formatDay, isUnused } = props
   // react-hook-form cannot resolve field paths on a type parameter.
   const control = props.control as unknown as Control<OverrideValues, unknown, unknown>
   const { t } = useTranslation()
@@ -54,6 +57,7 @@ export function HandoverOverridesField<Values extends OverrideValues>(props: Han
               onPress={() => remove(index)}
             />
           </View>
+          {isUnused?.(day) && <Notice message={t('schedule.handovers.unused')} />}
           <TimeField control={control} name={`handoverOverrides.${index}.time`} label={t('schedule.handovers.time')} />
           <TextField
             control={control}

@@ -35,7 +35,7 @@ export function NightCountsSection() {
           next={{ icon: 'chevron-right', label: t('calendar.nextYear') }}
           onStep={(direction) => setYear(year + direction)}
         />
-        <QueryContent query={query} skeleton={<SkeletonBlock height={360} />}>
+        <QueryContent query={query} skeleton={<YearCountsSkeleton />}>
           {({ items }) =>
             items.length === 0 ? (
               <Text isCentered>{t('schedule.counts.empty')}</Text>
@@ -47,6 +47,17 @@ export function NightCountsSection() {
       </Card>
     </Section>
   )
+}
+
+function YearCountsSkeleton() {
+  return Array.from({ length: 12 }, (_, index) => (
+    <View key={index} style={styles.month}>
+      <SkeletonBlock width="24%" height={12} />
+      <View style={styles.bar}>
+        <SkeletonBlock height={12} />
+      </View>
+    </View>
+  ))
 }
 
 function YearCounts({ year, counts }: { year: number; counts: NightCountsRead }) {

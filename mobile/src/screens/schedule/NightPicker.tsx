@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { gridStyles, NightCell, WeekdayInitials } from './NightCell'
+import { useWeekGridStyles } from './useWeekGridStyles'
 import type { Home } from '@/api/schema'
 import { Touchable } from '@/components/Touchable'
 import { useHomes } from '@/hooks/useHomes'
@@ -20,6 +21,7 @@ interface NightPickerProps {
 export function NightPicker({ month, selectedDates, listHomes, onPressNight }: NightPickerProps) {
   const { t } = useTranslation()
   const appearances = useHomes()
+  const weekGridStyles = useWeekGridStyles()
   const weeks = listMonthWeeks(month)
 
   function renderNight(date: DateString) {
@@ -42,7 +44,7 @@ export function NightPicker({ month, selectedDates, listHomes, onPressNight }: N
   }
 
   return (
-    <View style={gridStyles.grid}>
+    <View style={[gridStyles.grid, weekGridStyles.grid]}>
       <WeekdayInitials dates={weeks[0]!} />
       {weeks.map((week) => (
         <View key={week[0]} style={gridStyles.row}>

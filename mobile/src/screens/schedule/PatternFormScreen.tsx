@@ -3,7 +3,14 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { HandoverOverridesField } from './HandoverOverridesField'
-import { DAYS_PER_WEEK, formatCycleDay, getMonday, listHandoverIndexes, listHomes } from './homeSequence'
+import {
+  DAYS_PER_WEEK,
+  formatRecurrence,
+  getFirstCycleDate,
+  getMonday,
+  listHandoverIndexes,
+  listHomes,
+} from './homeSequence'
 import {
   buildPatternRequest,
   createPatternDraft,
@@ -49,12 +56,13 @@ function PatternForm({ draft }: { draft: PatternDraft }) {
   const [sequence, startDate, time] = useWatch({ control, name: ['homeSequence', 'startDate', 'handoverTime'] })
   const firstWeek = t('schedule.pattern.firstWeek', { date: formatDate(getMonday(startDate), 'medium') })
 
-  const handoverOptions = listHandoverIndexes(sequence).map((dayIndex) => ({
+  const handoverIndexes = listHandoverIndexes(sequence)
+  const handoverOptions = handoverIndexes.map((dayIndex) => ({
     day: String(dayIndex),
     time,
     location: '',
     label: t('schedule.handovers.option', {
-      day: formatCycleDay(sequence, dayIndex),
+      day: formatDate(getFirstCycleDate(sequence, startDate, dayIndex), 'weekdayShort'),
       home: homes[listHomes(sequence)[dayIndex]!].label,
     }),
   }))
@@ -81,7 +89,8 @@ function PatternForm({ draft }: { draft: PatternDraft }) {
         control={control}
         options={handoverOptions}
         addLabel={t('schedule.pattern.addHandover')}
-        formatDay={(day) => formatCycleDay(sequence, Number(day))}
+        formatDay={(day) => formatRecurrence(sequence, startDate, Number(day))}
+        isUnused={(day) => !handoverIndexes.includes(Number(day))}
       />
       <TextField control={control} name="note" label={t('requests.optionalNote')} multiline />
     </RequestFormScreen>

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { DAYS_PER_WEEK, formatCycleDay, getWeekdayDate, listHomes } from './homeSequence'
 import { gridStyles, NightCell, WeekdayInitials } from './NightCell'
+import { useWeekGridStyles } from './useWeekGridStyles'
 import { Touchable } from '@/components/Touchable'
 import { useHomes } from '@/hooks/useHomes'
 
@@ -17,6 +18,7 @@ interface PatternGridProps {
 export function PatternGrid({ sequence, onPressNight }: PatternGridProps) {
   const { t } = useTranslation()
   const appearances = useHomes()
+  const weekGridStyles = useWeekGridStyles()
   const homes = listHomes(sequence)
   const mondayIndexes = [...homes.keys()].filter((dayIndex) => dayIndex % DAYS_PER_WEEK === 0)
 
@@ -35,7 +37,7 @@ export function PatternGrid({ sequence, onPressNight }: PatternGridProps) {
   }
 
   return (
-    <View style={gridStyles.grid}>
+    <View style={[gridStyles.grid, onPressNight && weekGridStyles.grid]}>
       <WeekdayInitials dates={WEEKDAY_INDEXES.map(getWeekdayDate)} />
       {mondayIndexes.map((mondayIndex) => (
         <View key={mondayIndex} style={gridStyles.row}>

@@ -1,8 +1,10 @@
+import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
 import { ActivePatterns } from './ActivePatterns'
 import { NightCountsSection } from './NightCountsSection'
 import { PackingLink } from '../packing/PackingLink'
+import { activePatternsQuery } from '@/api/schedule'
 import { RowCard } from '@/components/Card'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -14,6 +16,7 @@ export function ScheduleScreen() {
   const { t } = useTranslation()
   const { isParent } = usePermissions()
   const { refresher } = useMembership()
+  const { isLoadingError } = useQuery({ ...activePatternsQuery, enabled: isParent })
   return (
     <Screen header={<ScreenHeader title={t('schedule.title')} />}>
       <ScreenScrollView onRefresh={() => refresher.refreshScope('calendar')}>
@@ -21,7 +24,8 @@ export function ScheduleScreen() {
         <RowCard>
           <PackingLink />
         </RowCard>
-        <NightCountsSection />
+        {/* One error state is enough. The counts load again with the retry. */}
+        {!isLoadingError && <NightCountsSection />}
       </ScreenScrollView>
     </Screen>
   )

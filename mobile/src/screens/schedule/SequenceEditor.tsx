@@ -15,6 +15,7 @@ import {
 } from './homeSequence'
 import { NightShare } from './NightShare'
 import { PatternGrid } from './PatternGrid'
+import { useWeekGridStyles } from './useWeekGridStyles'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ChoiceChip, ChoiceChipBar } from '@/components/ChoiceChip'
@@ -24,6 +25,7 @@ import { spacing } from '@/constants/layout'
 
 export function SequenceEditor({ sequence, onChange }: { sequence: string; onChange(sequence: string): void }) {
   const { t } = useTranslation()
+  const weekGridStyles = useWeekGridStyles()
   const weekCount = sequence.length / DAYS_PER_WEEK
   const selectedTemplate = findTemplate(sequence)
 
@@ -39,7 +41,7 @@ export function SequenceEditor({ sequence, onChange }: { sequence: string; onCha
           />
         ))}
       </ChoiceChipBar>
-      <Card>
+      <Card style={weekGridStyles.card}>
         <View>
           <Text variant="rowTitle">{t('schedule.pattern.gridTitle')}</Text>
           <Text variant="caption">{t('schedule.pattern.gridHint')}</Text>

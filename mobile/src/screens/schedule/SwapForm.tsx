@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { HandoverOverridesField } from './HandoverOverridesField'
 import { NightPicker } from './NightPicker'
 import { createHomeLookup, listHomesOnDate } from './nights'
+import { NightRowsSkeleton } from './NightsSkeleton'
 import {
   buildSwapRequest,
   describeHandover,
@@ -15,6 +16,7 @@ import {
 import { applySwap, cycleNight, findHandoverHome } from './swapNights'
 import { SwapSummary } from './SwapSummary'
 import { useOwnHome } from './useOwnHome'
+import { useWeekGridStyles } from './useWeekGridStyles'
 import { RequestFormScreen } from '../requests/RequestFormScreen'
 import { useDefaultChildIds } from '../requests/useDefaultChildIds'
 import { useCalendar } from '@/api/calendar'
@@ -25,13 +27,12 @@ import { TextField } from '@/components/form/TextField'
 import { useZodForm } from '@/components/form/useZodForm'
 import { Notice } from '@/components/Notice'
 import { QueryContent } from '@/components/QueryContent'
-import { SkeletonBlock } from '@/components/Skeleton'
 import { Stepper } from '@/components/Stepper'
 import { Text } from '@/components/Text'
 import { useHomes } from '@/hooks/useHomes'
 import { addDaysToDate, getToday, type DateString } from '@/utils/dates'
 import { formatDate } from '@/utils/formatDates'
-import { getMonthEnd, getMonthIndex, getMonthStart, getMonthYear, listMonthWeeks } from '@/utils/months'
+import { getMonthEnd, getMonthIndex, getMonthStart, listMonthWeeks } from '@/utils/months'
 
 interface SwapFormProps {
   title: string
@@ -47,6 +48,7 @@ interface SwapFormProps {
 export function SwapForm({ title, explanation, draft, initialDate, initialHandovers = [], onDone }: SwapFormProps) {
   const { t } = useTranslation()
   const homes = useHomes()
+  const weekGridStyles = useWeekGridStyles()
   const preferredHome = useOwnHome()
   const defaults = getSwapFormDefaults({ ...draft, childIds: useDefaultChildIds(draft.childIds) }, initialHandovers)
   const form = useZodForm(swapFormSchema, defaults)
@@ -74,9 +76,9 @@ export function SwapForm({ title, explanation, draft, initialDate, initialHandov
     <RequestFormScreen title={title} form={form} buildRequest={buildSwapRequest} onDone={onDone}>
       {explanation ? <Notice tone="primary" message={explanation} /> : null}
       <ChildrenField control={control} name="childIds" label={t('fields.childIds')} />
-      <Card>
+      <Card style={weekGridStyles.card}>
         <Stepper
-          valueText={`${formatDate(getMonthStart(month), 'month')} ${getMonthYear(month)}`}
+          valueText={formatDate(getMonthStart(month), 'monthYear')}
           previous={{ icon: 'chevron-left', label: t('schedule.swap.previousMonth') }}
           next={{ icon: 'chevron-right', label: t('schedule.swap.nextMonth') }}
           onStep={(direction) => setMonth(month + direction)}
@@ -84,7 +86,7 @@ export function SwapForm({ title, explanation, draft, initialDate, initialHandov
         <Text variant="caption" isCentered color={fieldState.error && 'warning'} role={fieldState.error && 'alert'}>
           {fieldState.error?.message ?? t('schedule.swap.gridHint')}
         </Text>
-        <QueryContent query={calendar} skeleton={<SkeletonBlock height={264} />}>
+        <QueryContent query={calendar} skeleton={<NightRowsSkeleton rowCount={listMonthWeeks(month).length} />}>
           {() => (
             <NightPicker
               month={month}

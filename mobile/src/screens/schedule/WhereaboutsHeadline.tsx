@@ -13,6 +13,8 @@ import { joinDetails } from '@/utils/text'
 
 /** More avatars would leave no room for the names. */
 const MAX_AVATAR_COUNT = 3
+/** A longer sentence would fill a small screen at the heading size. */
+const MAX_HEADING_LENGTH = 50
 
 export function WhereaboutsHeadline({ whereabouts: { childIds, home, handover } }: { whereabouts: Whereabouts }) {
   const { t } = useTranslation()
@@ -20,6 +22,7 @@ export function WhereaboutsHeadline({ whereabouts: { childIds, home, handover } 
   const { surface } = useColors()
   const { formatChildNames } = useChildNames()
   const values = { names: formatChildNames(childIds), home: homes[home].label, count: childIds.length }
+  const sentence = t(handover ? 'schedule.today.goTo' : 'schedule.today.areAt', values)
   const caption = handover
     ? joinDetails(t('schedule.today.handoverAt', { time: formatTime(handover.handoverAt) }), handover.location)
     : t('schedule.today.tonight')
@@ -30,8 +33,8 @@ export function WhereaboutsHeadline({ whereabouts: { childIds, home, handover } 
         <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
-        <Text variant="heading" maxFontSizeMultiplier={1.5}>
-          {t(handover ? 'schedule.today.goTo' : 'schedule.today.areAt', values)}
+        <Text variant={sentence.length > MAX_HEADING_LENGTH ? 'rowTitle' : 'heading'} maxFontSizeMultiplier={1.5}>
+          {sentence}
         </Text>
       </View>
       {childIds.length <= MAX_AVATAR_COUNT &&

@@ -75,6 +75,26 @@ export function getWeekdayDate(dayIndex: number): DateString {
   return addDaysToDate(ANY_MONDAY, dayIndex)
 }
 
+/** Returns the first date of `dayIndex` on or after `startDate`. */
+export function getFirstCycleDate(sequence: string, startDate: DateString, dayIndex: number): DateString {
+  const date = addDaysToDate(getMonday(startDate), dayIndex)
+  return date < startDate ? addDaysToDate(date, sequence.length) : date
+}
+
+export function formatEveryWeekday(dayIndex: number): string {
+  return t('schedule.handovers.everyWeek', { weekday: formatDate(getWeekdayDate(dayIndex), 'weekday') })
+}
+
+/** "Every Friday", "Every other Friday, from 15 Jan" or "Every 3 weeks, from Fri 15 Jan". */
+export function formatRecurrence(sequence: string, startDate: DateString, dayIndex: number): string {
+  const date = getFirstCycleDate(sequence, startDate, dayIndex)
+  const weekday = formatDate(date, 'weekday')
+  const weekCount = sequence.length / DAYS_PER_WEEK
+  if (weekCount === 1) return formatEveryWeekday(dayIndex)
+  if (weekCount === 2) return t('schedule.handovers.everyOtherWeek', { weekday, date: formatDate(date, 'short') })
+  return t('schedule.handovers.everyFewWeeks', { weekCount, date: formatDate(date, 'weekdayShort') })
+}
+
 /** "Week 2, Friday", or "Friday" in a sequence of one week. */
 export function formatCycleDay(sequence: string, dayIndex: number): string {
   const weekday = formatDate(getWeekdayDate(dayIndex), 'weekday')

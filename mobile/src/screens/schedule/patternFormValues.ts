@@ -1,7 +1,7 @@
 import { z } from 'zod/v3'
 
 import { DEFAULT_HANDOVER_TIME, handoverOverridesSchema } from './handoverOverrides'
-import { getMonday, rotateSequence, SEQUENCE_BY_TEMPLATE } from './homeSequence'
+import { getMonday, listHandoverIndexes, rotateSequence, SEQUENCE_BY_TEMPLATE } from './homeSequence'
 import { requestFormSchema } from '../requests/requestForms'
 import type { PatternValues } from '@/api/requests'
 import type { PatternRequestRead } from '@/api/schema'
@@ -50,8 +50,10 @@ export function getPatternFormDefaults(draft: PatternDraft): z.input<typeof patt
 }
 
 export function buildPatternRequest(values: z.output<typeof patternFormSchema>): PatternValues {
+  const handoverIndexes = listHandoverIndexes(values.homeSequence)
   const handoverOverrides = values.handoverOverrides
     .map(({ day, ...override }) => ({ ...override, dayIndex: Number(day) }))
+    .filter(({ dayIndex }) => handoverIndexes.includes(dayIndex))
     .sort((first, second) => first.dayIndex - second.dayIndex)
   return { ...values, kind: 'pattern', handoverOverrides }
 }

@@ -8,13 +8,14 @@ import { addDaysToDate } from '@/utils/dates'
 interface ScheduleOutlook {
   nights: NightRead[]
   upcomingHandovers: HandoverRead[]
+  isLoading: boolean
 }
 
 /** The schedule from now until the longest cycle has repeated. Both lists are empty until it has loaded. */
 export function useScheduleOutlook(): ScheduleOutlook {
   const today = useToday()
   const currentTime = useCurrentMinute()
-  const { nights = [], handovers = [] } =
-    useCalendar(today, addDaysToDate(today, MAX_WEEK_COUNT * DAYS_PER_WEEK)).data ?? {}
-  return { nights, upcomingHandovers: listUpcomingHandovers(handovers, currentTime) }
+  const { data, error } = useCalendar(today, addDaysToDate(today, MAX_WEEK_COUNT * DAYS_PER_WEEK))
+  const { nights = [], handovers = [] } = data ?? {}
+  return { nights, upcomingHandovers: listUpcomingHandovers(handovers, currentTime), isLoading: !data && !error }
 }

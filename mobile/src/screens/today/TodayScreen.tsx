@@ -33,6 +33,7 @@ export function TodayScreen() {
   const { children } = useChildNames()
   const isFirstRun = isParent && children.length === 0
   const title = isFirstRun ? t('today.welcome', { name: getMemberName(account.userId) }) : t('modules.today')
+  const refreshAll = () => refresher.refreshAll()
 
   return (
     <Screen
@@ -49,18 +50,20 @@ export function TodayScreen() {
         />
       }
     >
-      <ScreenScrollView onRefresh={() => refresher.refreshAll()}>
+      <ScreenScrollView onRefresh={refreshAll}>
         <FamilyDeletionNotice />
         <GuardianReviewCard />
         {canView('calendar') && <HandoverCard />}
         {isFirstRun && <WelcomeCard />}
         {isParent && <SetupSteps />}
         {isParent && <PendingRequestsCard />}
-        {!isFirstRun && canView('calendar') && <NextDaysSection />}
-        <TileGrid>
-          {!isFirstRun && canView('messages') && <UnreadTile />}
-          {canView('expenses') && <BalanceTiles isHiddenWhenSquare={isFirstRun} />}
-        </TileGrid>
+        {!isFirstRun && canView('calendar') && <NextDaysSection onRetry={refreshAll} />}
+        {(canView('messages') || canView('expenses')) && (
+          <TileGrid>
+            {!isFirstRun && canView('messages') && <UnreadTile />}
+            {canView('expenses') && <BalanceTiles isHiddenWhenSquare={isFirstRun} />}
+          </TileGrid>
+        )}
         {children.length > 0 && canView('timeline') && <LatestUpdates />}
         <ModuleTiles />
       </ScreenScrollView>

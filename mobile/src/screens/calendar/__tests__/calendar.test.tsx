@@ -34,6 +34,17 @@ it("puts a home's initials on the first night of its run", async () => {
   expect(await findDayCell(getDate(5), ', Night at Harbour View')).not.toHaveTextContent(/HV/)
 })
 
+it("labels a day with its date, its night's home and its entries", async () => {
+  await createPattern(owner, [miaId, leoId], 'AAAABBB', monday)
+  await createEvent(owner, buildTiming(4))
+
+  await openCalendar(owner)
+
+  expect(
+    await findDayCell(getDate(4), '.*, Night at Harbour View, Swimming, Handover to Harbour View')
+  ).toBeOnTheScreen()
+})
+
 it('names both homes on a night that siblings spend apart', async () => {
   await createPattern(owner, [miaId], 'AAAABBB', monday)
   await createPattern(owner, [leoId], 'AAAAAAB', monday)
@@ -86,6 +97,17 @@ it('has no editing controls for a guardian who may only view', async () => {
   await screen.findByText('Added by Alex')
 
   expect(screen.queryByRole('button', { name: /Edit event|Delete event/ })).not.toBeOnTheScreen()
+})
+
+it('names no author for the event of an agreed holiday', async () => {
+  const holiday = { startDate: monday, endDate: monday, childIds: [miaId], destination: 'Whitby' }
+  await createRecord(owner, '/holiday-requests', holiday)
+  await openCalendar(owner)
+
+  await pressButton(/^Holiday: Whitby/)
+  await screen.findByText(/This is an agreed holiday/)
+
+  expect(screen.queryByText(/^Added by/)).not.toBeOnTheScreen()
 })
 
 it('lists the next 7 days on Today, with an event of several days once', async () => {

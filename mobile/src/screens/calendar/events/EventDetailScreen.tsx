@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { EventSummary } from './EventSummary'
+import { EventSummary, EventSummarySkeleton } from './EventSummary'
 import { useDeleteEvent } from './useDeleteEvent'
 import { useOccurrence } from '@/api/events'
 import { Button } from '@/components/Button'
@@ -46,7 +46,9 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
         {occurrence ? (
           <EventSummary occurrence={occurrence} />
         ) : (
-          <QueryContent query={query}>{() => null}</QueryContent>
+          <QueryContent query={query} skeleton={<EventSummarySkeleton />}>
+            {() => null}
+          </QueryContent>
         )}
         {occurrence && <HistorySection recordId={occurrence.eventId} />}
         {isEditable && (

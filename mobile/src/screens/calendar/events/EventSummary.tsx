@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { formatEventDates, formatEventTimes } from './formatTiming'
-import { Card, RowCard } from '@/components/Card'
+import { RowCard } from '@/components/Card'
 import { Chip } from '@/components/Chip'
 import { ChipRow } from '@/components/ChipRow'
 import { ListRow } from '@/components/ListRow'
+import { NotesCard } from '@/components/NotesCard'
 import { Notice } from '@/components/Notice'
-import { Section } from '@/components/Section'
+import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton'
 import { SyncChip } from '@/components/SyncChip'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
@@ -32,7 +33,10 @@ export function EventSummary({ occurrence }: { occurrence: Occurrence }) {
         <Text variant="title" role="heading">
           {title}
         </Text>
-        <Text variant="caption">{t('events.addedBy', { name: getMemberName(occurrence.createdBy) })}</Text>
+        {/* A holiday's `createdBy` is the parent who approved it, not the one who asked. */}
+        {!sourceRequestId && (
+          <Text variant="caption">{t('events.addedBy', { name: getMemberName(occurrence.createdBy) })}</Text>
+        )}
         <ChipRow>
           {home !== 'none' && <Chip icon="home" tone={tone} label={homes[home].label} />}
           <SyncChip status={occurrence.syncStatus} />
@@ -61,13 +65,17 @@ export function EventSummary({ occurrence }: { occurrence: Occurrence }) {
         {childNames ? <ListRow icon="smile" tone={tone} title={childNames} /> : null}
       </RowCard>
       {sourceRequestId && <Notice tone="primary" icon="sun" message={t('events.holidayNotice')} />}
-      {notes ? (
-        <Section title={t('fields.notes')}>
-          <Card>
-            <Text selectable>{notes}</Text>
-          </Card>
-        </Section>
-      ) : null}
+      <NotesCard notes={notes} />
+    </>
+  )
+}
+
+export function EventSummarySkeleton() {
+  return (
+    <>
+      <SkeletonBlock width="65%" height={30} />
+      <SkeletonBlock width="30%" height={14} />
+      <SkeletonRows />
     </>
   )
 }

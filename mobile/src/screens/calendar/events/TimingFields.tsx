@@ -7,6 +7,7 @@ import { DateField } from '@/components/form/DateField'
 import { SwitchField } from '@/components/form/SwitchField'
 import { TimeField } from '@/components/form/TimeField'
 import { spacing } from '@/constants/layout'
+import { useFontScale } from '@/hooks/useFontScale'
 import { addDaysToDate, countDaysBetween, type DateString, type TimeString } from '@/utils/dates'
 
 /** The end follows a change of the start, so the event keeps its length. */
@@ -14,6 +15,7 @@ export function TimingFields({ form }: { form: UseFormReturn<EventFormInput, unk
   const { t } = useTranslation()
   const { control, getValues, setValue } = form
   const allDay = useWatch({ control, name: 'allDay' })
+  const styles = useFontScale().isLargeText ? stackedStyles : rowStyles
   const options = { shouldDirty: true, shouldValidate: true }
 
   function moveEndDate(date: DateString, previousDate: DateString | null): void {
@@ -66,8 +68,10 @@ export function TimingFields({ form }: { form: UseFormReturn<EventFormInput, unk
   )
 }
 
-const styles = StyleSheet.create({
+const rowStyles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   date: { flex: 8 },
   time: { flex: 7 },
 })
+
+const stackedStyles = StyleSheet.create({ row: { gap: spacing.lg }, date: {}, time: {} })

@@ -13,6 +13,7 @@ import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
+import { SkeletonRows } from '@/components/Skeleton'
 import { useAction } from '@/hooks/useAction'
 import { formatElapsedTime } from '@/utils/formatDates'
 
@@ -41,7 +42,7 @@ export function CalendarFeedScreen() {
     <Screen header={<ScreenHeader title={t('calendarFeed.title')} />}>
       <ScreenScrollView onRefresh={status.refetch}>
         <ErrorNotice error={change.error} />
-        <QueryContent query={status}>
+        <QueryContent query={status} skeleton={<SkeletonRows rowCount={1} />}>
           {({ createdAt, lastUsedAt }) =>
             createdAt === null ? (
               <>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { listHomes } from './monthLayout'
+import { PublicHolidayChip } from './PublicHolidayChip'
 import type { CalendarDay } from '../entries/dayEntries'
 import { getEntryTone } from '../entries/getEntryTone'
 import { Text } from '@/components/Text'
@@ -93,20 +94,8 @@ export function DayCell({
           {homes.map((home) => home.initials).join('/')}
         </Text>
       )}
-      {day.publicHolidays[0] && <HolidayChip name={day.publicHolidays[0].name} />}
+      {day.publicHolidays[0] && <PublicHolidayChip name={day.publicHolidays[0].name} />}
     </Touchable>
-  )
-}
-
-function HolidayChip({ name }: { name: string }) {
-  // A nine-letter word such as "Christmas" fits on one line of a cell at every screen width.
-  const fontSize = Math.min(useWindowDimensions().width / 44, 10)
-  return (
-    <View style={[styles.holiday, { backgroundColor: useColors().neutralTint }]}>
-      <Text isCentered numberOfLines={3} allowFontScaling={false} style={[styles.holidayName, { fontSize }]}>
-        {name}
-      </Text>
-    </View>
   )
 }
 
@@ -127,7 +116,5 @@ const styles = StyleSheet.create({
   },
   dots: { height: 8, flexDirection: 'row', alignItems: 'center', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: radii.pill },
-  initials: { fontFamily: fonts.extraBold, fontSize: 10, lineHeight: 12 },
-  holiday: { alignSelf: 'stretch', marginTop: 'auto', marginHorizontal: 2, paddingVertical: 1, borderRadius: 6 },
-  holidayName: { fontFamily: fonts.bold, lineHeight: 10 },
+  initials: { fontFamily: fonts.extraBold, fontSize: 11, lineHeight: 14 },
 })

@@ -70,7 +70,7 @@ export function MonthGrid({ month, childId, selectedDate, onSelectDate }: MonthG
 }
 
 const styles = StyleSheet.create({
-  grid: { padding: spacing.sm, gap: 3 },
+  grid: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xs, gap: 3 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, fontSize: 13 },
 })

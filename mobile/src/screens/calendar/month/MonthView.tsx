@@ -14,6 +14,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { SkeletonRows } from '@/components/Skeleton'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useToday } from '@/hooks/useToday'
+import { useWeekGridStyles } from '@/screens/schedule/useWeekGridStyles'
 import { getMonthIndex } from '@/utils/months'
 
 export function MonthView({ selectedDate, childId, onSelectDate }: CalendarViewProps) {
@@ -21,6 +22,7 @@ export function MonthView({ selectedDate, childId, onSelectDate }: CalendarViewP
   const navigation = useNavigation()
   const today = useToday()
   const { isParent } = usePermissions()
+  const weekGridStyles = useWeekGridStyles()
   const query = useCalendarDays(selectedDate, selectedDate, childId)
   const selectedMonth = getMonthIndex(selectedDate)
   const canSwap = isParent && selectedDate >= today && Boolean(query.data?.[0]?.nights.length)
@@ -31,7 +33,7 @@ export function MonthView({ selectedDate, childId, onSelectDate }: CalendarViewP
 
   return (
     <ScreenScrollView onRefresh={query.refetch} hasFloatingButton>
-      <Card style={styles.card}>
+      <Card style={[styles.card, weekGridStyles.card]}>
         <MonthPager
           month={selectedMonth}
           onChangeMonth={(month) => onSelectDate(getDefaultDate(month, today))}

@@ -41,5 +41,5 @@ export function NightCountChips({ days }: { days: CalendarDay[] }) {
 }
 
 const styles = StyleSheet.create({
-  group: { marginHorizontal: -spacing.xs, paddingTop: 6, paddingBottom: 2, gap: spacing.xs },
+  group: { paddingTop: 6, paddingBottom: 2, gap: spacing.xs },
 })

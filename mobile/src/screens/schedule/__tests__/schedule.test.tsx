@@ -30,7 +30,7 @@ describe('the pattern editor', () => {
     await pressButton('Add a week')
     await pressButton('Week 2, Sunday: Maple Road')
     await pressButton('Set a different time or a place')
-    await pressButton('Week 1, Friday · to Maple Road')
+    await pressButton(`${formatDate(getDateFromMonday(4), 'weekdayShort')} · to Maple Road`)
     await pickDate('Time', '15:30')
     await fillField('Place (optional)', 'School')
     await submitForm(services)
@@ -40,6 +40,22 @@ describe('the pattern editor', () => {
       startDate: getDateFromMonday(0),
       handoverOverrides: [{ dayIndex: 4, time: '15:30', location: 'School' }],
     })
+  })
+
+  it('omits the details of a handover that a later edit removes', async () => {
+    const family = await createFamily()
+    const services = await renderApp({ signedInAs: family.owner })
+    await pressButton(/Set the home schedule/)
+    await pressControl('radio', '4-3')
+    await pressButton('Set a different time or a place')
+    await pressButton(/^Fri.* to Harbour View/)
+    await screen.findByText('Every Friday')
+
+    await pressButton('Friday: Harbour View')
+    await screen.findByText(/these details won't be used/)
+    await submitForm(services)
+
+    expect(await getPendingRequest(family)).toMatchObject({ homeSequence: 'AAAAABB', handoverOverrides: [] })
   })
 
   it('applies the pattern at once without a co-parent', async () => {
@@ -78,6 +94,17 @@ describe('the overview', () => {
     await openOverview(family)
 
     expect(await screen.findByText(/Maple Road · 36[56] nights/)).toBeOnTheScreen()
+  })
+
+  it('names the next date of a fortnightly handover with its own details', async () => {
+    const family = await createFamily()
+    const handoverOverrides = [{ dayIndex: 0, time: '15:30', location: 'School' }]
+    await agreePattern(family, 'AAAAAAABBBBBBB', { startDate: getDateFromMonday(-7), handoverOverrides })
+
+    await openOverview(family)
+
+    const expectedDate = formatDate(getDateFromMonday(7), 'short')
+    expect(await screen.findByText(`Every other Monday, from ${expectedDate}`)).toBeOnTheScreen()
   })
 
   it('prefills a change that continues the current cycle', async () => {

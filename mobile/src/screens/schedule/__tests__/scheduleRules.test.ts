@@ -1,4 +1,12 @@
-import { findTemplate, getMonday, listHandoverIndexes, SEQUENCE_BY_TEMPLATE, swapHomes } from '../homeSequence'
+import {
+  findTemplate,
+  formatRecurrence,
+  getMonday,
+  listHandoverIndexes,
+  SEQUENCE_BY_TEMPLATE,
+  swapHomes,
+} from '../homeSequence'
+import { listHandoverRules } from '../listHandoverRules'
 import { createHomeLookup } from '../nights'
 import { createPatternDraft, restartPattern, type PatternDraft } from '../patternFormValues'
 import { cycleNight, listNightRuns } from '../swapNights'
@@ -27,6 +35,15 @@ describe('home sequences', () => {
     expect(listHandoverIndexes('AAAABBB')).toEqual([0, 4])
   })
 
+  it.each([
+    ['AAAABBB', 4, /^Every Friday$/],
+    ['AABBAAABBAABBB', 4, /^Every other Friday, from 5 Mar/],
+    ['AABBAAABBAABBB', 0, /^Every other Monday, from 15 Mar/],
+    ['AAAAAAAAAAAAAABBBBBBB', 14, /^Every 3 weeks, from Mon,? 15 Mar/],
+  ])('formats the recurrence in %s of day index %i from Wednesday 3 March', (sequence, dayIndex, expectedText) => {
+    expect(formatRecurrence(sequence, '2027-03-03', dayIndex)).toMatch(expectedText)
+  })
+
   it('keeps every night and handover when a pattern restarts on any date', () => {
     const pattern: PatternDraft = {
       ...createPatternDraft([], '2027-03-03'),
@@ -42,6 +59,24 @@ describe('home sequences', () => {
       const date = addDaysToDate(pattern.startDate, dayOffset)
       expect(describeDate(restartPattern(pattern, date), date)).toEqual(describeDate(pattern, date))
     }
+  })
+})
+
+describe('handover rules', () => {
+  function listTitles(secondLocation: string) {
+    const handoverOverrides = [
+      { dayIndex: 4, time: '15:30', location: 'School' },
+      { dayIndex: 11, time: '15:30', location: secondLocation },
+    ]
+    return listHandoverRules({ ...createPatternDraft([], '2027-03-01'), handoverOverrides }).map(({ title }) => title)
+  }
+
+  it('merges equal overrides on one weekday of every week', () => {
+    expect(listTitles('School')).toEqual(['Every Friday'])
+  })
+
+  it('keeps overrides with different locations apart', () => {
+    expect(listTitles('Station')).toHaveLength(2)
   })
 })
 
