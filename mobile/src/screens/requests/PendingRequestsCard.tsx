@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
+import { RequestSyncChip } from './RequestSyncChip'
 import { usePendingRequests } from '@/api/requests'
 import { RowCard } from '@/components/Card'
 import { Chip } from '@/components/Chip'
 import { ListRow } from '@/components/ListRow'
-import { SyncChip } from '@/components/SyncChip'
 import { useMembers } from '@/hooks/useMembers'
 import { useAccount } from '@/sync/contexts'
 import { formatRequestDates, getDestination, getRequestSubject } from '@/utils/requestText'
@@ -37,12 +37,11 @@ export function PendingRequestsCard() {
             title={t(titleKey, { name: getMemberName(request.requesterId) })}
             subtitle={joinDetails(formatRequestDates(request, 'short'), getDestination(request))}
             trailing={
-              request.syncStatus ? (
-                <SyncChip status={request.syncStatus} />
-              ) : (
+              !request.syncStatus && (
                 <Chip tone={tone} label={isRequester ? t('requests.waiting') : t('requests.reply')} />
               )
             }
+            footer={<RequestSyncChip status={request.syncStatus} />}
             onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
           />
         )

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { TONE_BY_STATUS } from './requestAppearance'
 import { RequesterActions } from './RequesterActions'
 import { RequestOutcome } from './RequestOutcome'
+import { RequestSyncChip } from './RequestSyncChip'
 import { ResponseForm } from './ResponseForm'
 import { PatternSummary } from '../schedule/PatternSummary'
 import { SwapSummary } from '../schedule/SwapSummary'
@@ -12,9 +13,9 @@ import { Card } from '@/components/Card'
 import { Chip } from '@/components/Chip'
 import { MemberAvatar } from '@/components/MemberAvatar'
 import { Notice } from '@/components/Notice'
-import { SyncChip } from '@/components/SyncChip'
+import { SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
-import { spacing } from '@/constants/layout'
+import { radii, spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useMembers } from '@/hooks/useMembers'
 import { useAccount } from '@/sync/contexts'
@@ -63,12 +64,25 @@ export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
         />
       ) : null}
       {!isPending && <RequestOutcome request={request} />}
-      {/* SyncChip's "Pending" would read as the request's own status. */}
-      {request.syncStatus === 'pending' && <Chip tone="warning" icon="clock" label={t('requests.waitingToSend')} />}
-      {request.syncStatus === 'failed' && <SyncChip status="failed" />}
+      <RequestSyncChip status={request.syncStatus} />
       {isPending &&
         request.syncStatus !== 'failed' &&
         (isRequester ? <RequesterActions request={request} /> : <ResponseForm request={request} />)}
+    </Card>
+  )
+}
+
+export function RequestCardSkeleton() {
+  const { t } = useTranslation()
+  return (
+    <Card accessible role="progressbar" aria-label={t('common.loading')}>
+      <View style={styles.header}>
+        <SkeletonBlock width={40} height={40} radius={radii.pill} />
+        <SkeletonBlock width="45%" height={14} />
+      </View>
+      <SkeletonBlock width="70%" height={22} />
+      <SkeletonBlock width="40%" height={12} />
+      <SkeletonBlock height={52} radius={radii.pill} />
     </Card>
   )
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { RequestCard } from './RequestCard'
+import { RequestCard, RequestCardSkeleton } from './RequestCard'
 import { useRequests } from '@/api/requests'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
@@ -25,7 +25,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   return (
     <Screen header={<ScreenHeader title={t('requests.detailTitle')} />}>
       <ScreenScrollView onRefresh={requests.refetch}>
-        <QueryContent query={isOnLaterPage ? { ...query, data: undefined } : query}>
+        <QueryContent query={isOnLaterPage ? { ...query, data: undefined } : query} skeleton={<RequestCardSkeleton />}>
           {(request) => (
             <>
               <RequestCard request={request} />

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { ICON_BY_KIND, TONE_BY_STATUS } from './requestAppearance'
+import { RequestSyncChip } from './RequestSyncChip'
 import type { ParentRequest } from '@/api/requests'
 import { Chip } from '@/components/Chip'
 import { ListRow } from '@/components/ListRow'
-import { SyncChip } from '@/components/SyncChip'
 import { useMembers } from '@/hooks/useMembers'
 import { useAccount } from '@/sync/contexts'
 import type { Synced } from '@/sync/types'
@@ -28,13 +28,8 @@ export function RequestRow({ request }: { request: Synced<ParentRequest> }) {
       tone={tone}
       title={getDestination(request) || formatRequestTitle(request)}
       subtitle={joinDetails(formatRequestDates(request, 'short'), requester)}
-      trailing={
-        request.syncStatus ? (
-          <SyncChip status={request.syncStatus} />
-        ) : (
-          <Chip tone={tone} label={t(`requests.statuses.${request.status}`)} />
-        )
-      }
+      trailing={!request.syncStatus && <Chip tone={tone} label={t(`requests.statuses.${request.status}`)} />}
+      footer={<RequestSyncChip status={request.syncStatus} />}
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
     />
   )

@@ -1,3 +1,4 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics'
 import { useTranslation } from 'react-i18next'
 
 import { useRequestWriter, type ParentRequest } from '@/api/requests'
@@ -24,6 +25,7 @@ export function RequesterActions({ request }: { request: Synced<ParentRequest> }
     })
     if (!isConfirmed) return
     await changeStatus(request, 'withdraw')
+    void notificationAsync(NotificationFeedbackType.Success)
     showToast(t('requests.results.withdraw'))
   })
 

@@ -46,7 +46,7 @@ export function ResponseForm({ request }: { request: ParentRequest }) {
     <>
       <TextInput
         label={t('requests.responseNote')}
-        placeholder={t('requests.responseNote')}
+        placeholder={t('requests.optionalNote')}
         value={note}
         onChangeText={setNote}
         maxLength={TEXT_LIMITS.longText}

@@ -122,6 +122,17 @@ it('sends a request and its withdrawal that were queued before a restart', async
   expect(await listItems(family.owner, '/holiday-requests')).toMatchObject([{ status: 'withdrawn' }])
 })
 
+it('marks a queued approval as waiting to send, not as pending', async () => {
+  await requestHoliday()
+  const services = await openRequests(family.owner)
+  await screen.findByRole('button', { name: 'Approve' })
+  await setOnline(services, false)
+
+  await pressButton('Approve')
+
+  expect(await screen.findByRole('button', { name: /Sam asked.*Waiting to send/ })).toBeOnTheScreen()
+})
+
 it('explains an offline approval of a request that was withdrawn meanwhile', async () => {
   const request = await requestHoliday()
   const services = await openRequests(family.owner)
