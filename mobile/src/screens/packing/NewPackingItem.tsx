@@ -34,6 +34,7 @@ export function NewPackingItem() {
         control={control}
         name="name"
         label={t('packing.newItem')}
+        placeholder={t('packing.namePlaceholder')}
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={() => creation.run()}

@@ -38,6 +38,7 @@ export function PackingItemRow({ item }: { item: Synced<PackingItemRead> }) {
       <Touchable
         role="checkbox"
         aria-label={item.name}
+        accessibilityHint={item.syncStatus && t(`sync.status.${item.syncStatus}`)}
         aria-checked={item.isPacked}
         disabled={!canEdit('calendar')}
         onPress={togglePacked}
@@ -48,11 +49,13 @@ export function PackingItemRow({ item }: { item: Synced<PackingItemRead> }) {
           size={24}
           color={item.isPacked ? 'success' : 'textTertiary'}
         />
-        <Text variant="rowTitle" color={item.isPacked ? 'textTertiary' : undefined} style={styles.name}>
-          {item.name}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="rowTitle" color={item.isPacked ? 'textTertiary' : undefined} style={styles.name}>
+            {item.name}
+          </Text>
+          <SyncChip status={item.syncStatus} />
+        </View>
       </Touchable>
-      <SyncChip status={item.syncStatus} />
       {canEditRecord('calendar', item) && (
         <View style={styles.menu}>
           <IconButton
@@ -77,6 +80,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  name: { flex: 1 },
+  // The chip moves below a name that leaves it no room.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
   menu: { marginRight: -spacing.md },
 })

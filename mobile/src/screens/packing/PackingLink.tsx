@@ -31,7 +31,7 @@ export function PackingLink() {
 const styles = StyleSheet.create({
   link: {
     minHeight: MIN_TOUCH_SIZE,
-
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
-import { countPackedItems } from './countPackedItems'
 import { NewPackingItem } from './NewPackingItem'
 import { PackingItemRow } from './PackingItemRow'
-import { NextHandover } from '../schedule/NextHandover'
-import { useScheduleOutlook } from '../schedule/useScheduleOutlook'
+import { PackingProgress } from './PackingProgress'
 import { usePackingItems } from '@/api/packingItems'
 import type { PackingItemRead } from '@/api/schema'
-import { Card, RowCard } from '@/components/Card'
+import { RowCard } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
@@ -47,7 +45,6 @@ export function PackingListScreen() {
 
 function PackingList({ items }: { items: Synced<PackingItemRead>[] }) {
   const { t } = useTranslation()
-  const [nextHandover] = useScheduleOutlook().upcomingHandovers
   const groups = [
     { title: t('packing.regular'), items: items.filter((item) => item.isRegular) },
     { title: t('packing.oneOff'), items: items.filter((item) => !item.isRegular) },
@@ -55,10 +52,7 @@ function PackingList({ items }: { items: Synced<PackingItemRead>[] }) {
 
   return (
     <>
-      <Card>
-        <Text variant="heading">{t('packing.progress', countPackedItems(items))}</Text>
-        {nextHandover && <NextHandover handover={nextHandover} />}
-      </Card>
+      <PackingProgress items={items} />
       {groups.map((group) => (
         <Section key={group.title} title={group.title}>
           <RowCard>
