@@ -1,9 +1,35 @@
+import type { Page } from '@playwright/test'
+
 import { createEvent, createPattern } from '../../mobile/test/calendar'
 import { createOwner, createRecord, signInDemoUser } from '../../mobile/test/testApi'
 import { fillField, openTab, pickDate, pressButton } from '../support/actions'
-import { findDayCell, openMonth } from '../support/calendar'
+import { findDayCell, openCalendarOption, openMonth } from '../support/calendar'
 import { test } from '../support/fixtures'
+import { captureLoadingAndError } from '../support/queryStates'
 import { captureScreen } from '../support/screenshots'
+
+async function openAgenda(page: Page) {
+  await openTab(page, 'Calendar')
+  await page.getByRole('radio', { name: 'Agenda' }).click()
+}
+
+for (const [name, openScreen] of Object.entries({
+  'calendar-month': (page: Page) => openTab(page, 'Calendar'),
+  'calendar-agenda': openAgenda,
+  'calendar-feed': (page: Page) => openCalendarOption(page, 'Calendar subscription'),
+  'event-detail': async (page: Page) => {
+    await openTab(page, 'Family')
+    await pressButton(page, 'Activity')
+    await pressButton(page, /Swimming/)
+  },
+})) {
+  test(`${name} loading, then failing to load`, async ({ openApp }) => {
+    const owner = await createOwner()
+    await createEvent(owner)
+    const page = await openApp(owner)
+    await captureLoadingAndError(page, name, { url: /\/calendar/, openScreen: () => openScreen(page) })
+  })
+}
 
 test('calendar views', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
@@ -22,6 +48,18 @@ test('calendar views', async ({ openApp }) => {
   await captureScreen(page, 'reminders', { isMainScreen: true })
 })
 
+test('view-only calendar, and reminders without the permission', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('june'))
+  await pressButton(page, /^Swimming lesson/)
+  await captureScreen(page, 'event-detail-view-only')
+  await pressButton(page, 'Back')
+  await openTab(page, 'Calendar')
+  await captureScreen(page, 'calendar-view-only')
+  await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'))
+  await openCalendarOption(page, 'Reminders')
+  await captureScreen(page, 'reminders-denied')
+})
+
 test('event detail and form', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
   await pressButton(page, /^Swimming lesson/)
@@ -38,12 +76,10 @@ test('event detail and form', async ({ openApp }) => {
 
 test('empty calendar, subscription and a pending event', async ({ openApp }) => {
   const page = await openApp(await createOwner({ countryCode: 'MN' }))
-  await openTab(page, 'Calendar')
-  await page.getByRole('radio', { name: 'Agenda' }).click()
+  await openAgenda(page)
   await captureScreen(page, 'calendar-agenda-empty')
   await page.getByRole('radio', { name: 'Month' }).click()
-  await pressButton(page, 'Calendar options')
-  await pressButton(page, /^Calendar subscription/)
+  await openCalendarOption(page, 'Calendar subscription')
   await captureScreen(page, 'calendar-feed-off')
   await pressButton(page, 'Create my link')
   await captureScreen(page, 'calendar-feed-on', { isMainScreen: true })
@@ -54,6 +90,8 @@ test('empty calendar, subscription and a pending event', async ({ openApp }) => 
   await captureScreen(page, 'event-form-new')
   await pressButton(page, 'Save')
   await captureScreen(page, 'calendar-pending')
+  await pressButton(page, /^Dentist/)
+  await captureScreen(page, 'event-detail-pending')
 })
 
 test('siblings with different schedules and long labels', async ({ openApp }) => {

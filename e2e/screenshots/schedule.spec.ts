@@ -1,42 +1,28 @@
 import type { Page } from '@playwright/test'
 
-import { agreePattern, createFamily, getDateFromMonday } from '../../mobile/test/requestApi'
+import { agreePattern, agreeRequest, createFamily, getDateFromMonday } from '../../mobile/test/requestApi'
 import { createRecord, signInDemoUser } from '../../mobile/test/testApi'
-import { findText, openTab, pressButton } from '../support/actions'
+import { findText, pressButton } from '../support/actions'
+import { openCalendarOption } from '../support/calendar'
 import { test } from '../support/fixtures'
+import { captureLoadingAndError } from '../support/queryStates'
 import { captureScreen } from '../support/screenshots'
 
-async function openOverview(page: Page) {
-  await openTab(page, 'Calendar')
-  await pressButton(page, 'Calendar options')
-  await pressButton(page, 'Home schedule')
-}
+const openOverview = (page: Page) => openCalendarOption(page, 'Home schedule')
 
 async function openSwapForm(page: Page) {
   await pressButton(page, 'Requests')
   await pressButton(page, 'New request')
   await pressButton(page, 'Ask to swap')
+}
+
+async function selectNightInNextMonth(page: Page) {
   await pressButton(page, 'Next month')
   await page
     .getByRole('checkbox', { name: /^Wednesday/ })
     .last()
     .click()
 }
-
-test('packing list', async ({ openApp }) => {
-  const page = await openApp(await signInDemoUser('alex'))
-  await pressButton(page, /^Bag: /)
-  await captureScreen(page, 'packing-list', { isMainScreen: true })
-  await pressButton(page, 'Options for Rabbit')
-  await pressButton(page, 'Edit')
-  await captureScreen(page, 'packing-item-form')
-})
-
-test('packing list of a guardian', async ({ openApp }) => {
-  const page = await openApp(await signInDemoUser('june'))
-  await pressButton(page, /^Bag: /)
-  await captureScreen(page, 'packing-list-view-only')
-})
 
 test('schedule overview and editor', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
@@ -49,12 +35,48 @@ test('schedule overview and editor', async ({ openApp }) => {
   await captureScreen(page, 'pattern-form', { isMainScreen: true })
   await findText(page, 'Nothing changes until Sam agrees.').scrollIntoViewIfNeeded()
   await captureScreen(page, 'pattern-form-handovers')
+  await pressButton(page, 'Set a different time or a place')
+  await captureScreen(page, 'pattern-form-handover-options')
 })
 
 test('swap form', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('sam'))
   await openSwapForm(page)
+  await selectNightInNextMonth(page)
   await captureScreen(page, 'swap-form', { isMainScreen: true })
+})
+
+test('schedule overview of a guardian', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('june'))
+  await openOverview(page)
+  await captureScreen(page, 'schedule-view-only')
+})
+
+for (const [name, url, openScreen] of [
+  ['schedule', /\/schedule\//, openOverview],
+  ['swap-form', /\/calendar/, openSwapForm],
+] as const) {
+  test(`${name} loading, then failing to load`, async ({ openApp }) => {
+    const page = await openApp((await createFamily()).owner)
+    await captureLoadingAndError(page, name, { url, openScreen: () => openScreen(page) })
+  })
+}
+
+test("restoring a deleted holiday's nights", async ({ openApp }) => {
+  const family = await createFamily(['Mia', 'Leo'])
+  await agreePattern(family, 'AAAABBB')
+  const holiday = { startDate: getDateFromMonday(6), endDate: getDateFromMonday(13), destination: 'Whitby' }
+  await agreeRequest(family, '/holiday-requests', holiday)
+  const page = await openApp(family.owner)
+  await pressButton(page, /^Holiday: Whitby/)
+  await captureScreen(page, 'event-detail-holiday')
+  await pressButton(page, 'Delete event')
+  await pressButton(page, 'Delete')
+  await captureScreen(page, 'restore-nights-prompt')
+  await pressButton(page, 'Ask to restore the nights')
+  await findText(page, 'Restore nights').waitFor()
+  await findText(page, 'Undo').waitFor({ state: 'hidden' })
+  await captureScreen(page, 'restore-nights-form', { isMainScreen: true })
 })
 
 test('no schedule', async ({ openApp }) => {
@@ -85,5 +107,6 @@ test('six children on two schedules, with long labels, before a handover', async
   await captureScreen(page, 'packing-list-empty')
   await pressButton(page, 'Back')
   await openSwapForm(page)
+  await selectNightInNextMonth(page)
   await captureScreen(page, 'swap-form-extremes', { isMainScreen: true })
 })
