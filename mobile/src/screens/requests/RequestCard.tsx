@@ -11,6 +11,7 @@ import { SwapSummary } from '../schedule/SwapSummary'
 import type { ParentRequest } from '@/api/requests'
 import { Card } from '@/components/Card'
 import { Chip } from '@/components/Chip'
+import { ListRow } from '@/components/ListRow'
 import { MemberAvatar } from '@/components/MemberAvatar'
 import { Notice } from '@/components/Notice'
 import { SkeletonBlock } from '@/components/Skeleton'
@@ -40,14 +41,12 @@ export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.summary}>
-          <MemberAvatar userId={request.requesterId} />
-          <View style={styles.titles}>
-            <Text variant="rowTitle">{formatRequestTitle(request)}</Text>
-            <Text variant="caption">{joinDetails(requesterName, formatElapsedTime(request.createdAt))}</Text>
-          </View>
-        </View>
-        <Chip tone={TONE_BY_STATUS[request.status]} label={t(`requests.statuses.${request.status}`)} />
+        <ListRow
+          leading={<MemberAvatar userId={request.requesterId} />}
+          title={formatRequestTitle(request)}
+          subtitle={joinDetails(requesterName, formatElapsedTime(request.createdAt))}
+          trailing={<Chip tone={TONE_BY_STATUS[request.status]} label={t(`requests.statuses.${request.status}`)} />}
+        />
       </View>
       <View>
         <Text variant="heading">{formatRequestDates(request, 'weekdayShort')}</Text>
@@ -76,7 +75,7 @@ export function RequestCardSkeleton() {
   const { t } = useTranslation()
   return (
     <Card accessible role="progressbar" aria-label={t('common.loading')}>
-      <View style={styles.header}>
+      <View style={styles.skeletonHeader}>
         <SkeletonBlock width={40} height={40} radius={radii.pill} />
         <SkeletonBlock width="45%" height={14} />
       </View>
@@ -88,8 +87,7 @@ export function RequestCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  // The status moves below when it would leave the title less than this width.
-  summary: { flexGrow: 1, flexBasis: 205, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  // The card's padding replaces the row's own.
+  header: { marginVertical: -spacing.sm },
+  skeletonHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 })
