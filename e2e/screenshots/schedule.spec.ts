@@ -70,12 +70,14 @@ test("restoring a deleted holiday's nights", async ({ openApp }) => {
   const page = await openApp(family.owner)
   await pressButton(page, /^Holiday: Whitby/)
   await captureScreen(page, 'event-detail-holiday')
+  await page.clock.install()
   await pressButton(page, 'Delete event')
   await pressButton(page, 'Delete')
   await captureScreen(page, 'restore-nights-prompt')
   await pressButton(page, 'Ask to restore the nights')
   await findText(page, 'Restore nights').waitFor()
-  await findText(page, 'Undo').waitFor({ state: 'hidden' })
+  // The toast that offers Undo would cover the form.
+  await page.clock.fastForward('01:00')
   await captureScreen(page, 'restore-nights-form', { isMainScreen: true })
 })
 
