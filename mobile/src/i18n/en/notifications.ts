@@ -25,7 +25,7 @@ export const notifications = {
   quietHoursDetail: 'No alerts or emails. The bell still lists everything.',
   quietStart: 'From',
   quietEnd: 'Until',
-  quietTimeZone: "In your family's time zone ({{city}}).",
+  quietTimeZone: '{{timeZone}}, as set for your family.',
   kindsTitle: 'Tell me about',
   kinds: {
     messages: 'Messages',

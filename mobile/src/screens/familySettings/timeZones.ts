@@ -3,7 +3,7 @@ import { t } from 'i18next'
 import type { Option } from '@/components/SegmentedControl'
 
 /** "America/New_York" becomes "New York time". Hermes has no `Intl.DisplayNames`. */
-function formatTimeZone(timeZone: string): string {
+export function formatTimeZone(timeZone: string): string {
   if (timeZone === 'UTC') return t('familySettings.form.universalTime')
   return t('familySettings.form.cityTime', { city: timeZone.split('/').at(-1)!.replaceAll('_', ' ') })
 }

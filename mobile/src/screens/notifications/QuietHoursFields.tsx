@@ -7,6 +7,7 @@ import { TimeField } from '@/components/form/TimeField'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useFamily } from '@/hooks/useFamily'
+import { formatTimeZone } from '@/screens/familySettings/timeZones'
 
 type QuietHours = Pick<NotificationPreferences, 'quietStart' | 'quietEnd'>
 
@@ -16,7 +17,7 @@ export function QuietHoursFields({
   onChange,
 }: QuietHours & { onChange(changes: Partial<QuietHours>): void }) {
   const { t } = useTranslation()
-  const city = useFamily().timeZone.split('/').at(-1)!.replaceAll('_', ' ')
+  const timeZone = formatTimeZone(useFamily().timeZone)
   const { control } = useForm<QuietHours>({ values: { quietStart, quietEnd } })
 
   return (
@@ -33,7 +34,7 @@ export function QuietHoursFields({
           </View>
         ))}
       </View>
-      <Text variant="caption">{t('notifications.quietTimeZone', { city })}</Text>
+      <Text variant="caption">{t('notifications.quietTimeZone', { timeZone })}</Text>
     </View>
   )
 }

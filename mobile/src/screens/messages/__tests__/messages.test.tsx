@@ -165,6 +165,15 @@ describe('a chat', () => {
     expect(setStringAsync).toHaveBeenCalledWith('Gate code 4821')
   })
 
+  it('names the user as the sender of their own message', async () => {
+    await sendMessages(owner, path, 'Packed')
+    await launchIntoChat()
+
+    await fireEvent.press(await screen.findByHintText('From Alex'))
+
+    expect(await screen.findByText('Sent by you')).toBeOnTheScreen()
+  })
+
   it("offers a photo's details to a screen reader", async () => {
     await createRecord(coparent, path, { attachmentUrl: await uploadFile(coparent) })
     await launchIntoChat()
@@ -217,6 +226,15 @@ describe('a chat', () => {
 
     await screen.findByText('You can read messages, but not send them.')
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen()
+  })
+
+  it('does not ask a guardian who can only view to say hello', async () => {
+    await renderApp({ signedInAs: await addGuardian(owner, { messages: 'view' }) })
+
+    await openThread('Whole family')
+
+    await screen.findByText(/^Messages stay as they were sent/)
+    expect(screen.queryByText('Say hello')).not.toBeOnTheScreen()
   })
 
   it('closes when the other member leaves, and stays readable', async () => {
