@@ -1,7 +1,7 @@
 export const history = {
   title: 'History',
   showAll: 'Show all',
-  unavailable: "The history didn't load. It needs a connection.",
+  unavailable: "The history isn't available just now.",
   emptyTitle: 'Nothing has changed yet',
   emptyMessage: 'When someone adds, changes or deletes something, it shows here.',
   footnote: "Nobody can edit this history. Messages aren't part of it.",
@@ -11,14 +11,14 @@ export const history = {
   /** Grammatical objects, by record type. */
   named: {
     child: "{{label}}'s profile",
-    contact: 'the contact {{label}}',
-    document: 'the document {{label}}',
+    contact: 'the contact “{{label}}”',
+    document: 'the document “{{label}}”',
     event: '{{label}}',
-    expense: 'the expense {{label}}',
-    packing_item: '{{label}} on the packing list',
+    expense: 'the expense “{{label}}”',
+    packing_item: '“{{label}}” on the packing list',
     request: 'the request “{{label}}”',
     timeline_entry: 'the update “{{label}}”',
-    wishlist_item: 'the wish {{label}}',
+    wishlist_item: 'the wish “{{label}}”',
   },
   unnamed: {
     child: "a child's profile",
@@ -52,7 +52,7 @@ export const history = {
     moved: '{{actor}} moved {{subject}} from {{from}} to {{to}}',
     requestSent: '{{actor}} sent {{subject}}',
     updateShared: '{{actor}} shared {{subject}}',
-    packingItemAdded: '{{actor}} added {{subject}} to the packing list',
+    packingItemAdded: '{{actor}} added “{{subject}}” to the packing list',
     packed: '{{actor}} ticked {{subject}}',
     unpacked: '{{actor}} unticked {{subject}}',
     bought: '{{actor}} marked {{subject}} as bought',
@@ -92,11 +92,11 @@ export const history = {
 
 export const recentlyDeleted = {
   title: 'Recently deleted',
-  hint: 'Anything deleted stays here for 30 days, and whoever could delete it can restore it.',
+  hint: 'Anything deleted stays here for 30 days, in case you need it back.',
   emptyTitle: 'Nothing deleted lately',
   restore: 'Restore',
   restoreLabel: 'Restore {{label}}',
-  deletedBy: '{{type}} · Deleted by {{name}}, {{time}}',
+  deletedBy: 'Deleted by {{name}}, {{time}}',
   daysLeft_one: '1 day left',
   daysLeft_other: '{{count}} days left',
   keptForOthers: "Kept for others' records",

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import { useRestoration } from './useRestoration'
 import type { DeletedRecordRead } from '@/api/schema'
 import { Button } from '@/components/Button'
-import { Chip } from '@/components/Chip'
 import { ListRow } from '@/components/ListRow'
 import { SyncChip } from '@/components/SyncChip'
+import { Text } from '@/components/Text'
 import { showErrorToast, showToast } from '@/components/Toast'
-import { spacing } from '@/constants/layout'
+import { useAction } from '@/hooks/useAction'
 import { useMembers } from '@/hooks/useMembers'
 import { useToday } from '@/hooks/useToday'
 import { linksByArea } from '@/navigation/moduleLinks'
 import { countDaysBetween, toDateString } from '@/utils/dates'
 import { formatDate, formatElapsedTime } from '@/utils/formatDates'
+import { joinDetails } from '@/utils/text'
 
 export function DeletedRecordRow({ record }: { record: DeletedRecordRead }) {
   const { t } = useTranslation()
@@ -25,56 +25,36 @@ export function DeletedRecordRow({ record }: { record: DeletedRecordRead }) {
   const { queuedRestore, enqueueRestore } = useRestoration(record, label)
   const dayCount = countDaysBetween(useToday(), toDateString(new Date(restorableUntil)))
   const isKeptLonger = recordType === 'child' && dayCount < 0
-
-  function restoreRecord(): void {
+  const restoration = useAction(() =>
     enqueueRestore().then(() => showToast(t('history.restored', { label })), showErrorToast)
-  }
-
-  const footer = (
-    <View style={styles.footer}>
-      <Chip
-        icon="clock"
-        label={
-          isKeptLonger
-            ? t('recentlyDeleted.keptForOthers')
-            : t('recentlyDeleted.daysLeft', { count: Math.max(dayCount, 1) })
-        }
-      />
-      {queuedRestore && queuedRestore.status !== 'acknowledged' && <SyncChip status={queuedRestore.status} />}
-      {canRestore && !queuedRestore && (
-        <Button
-          label={t('recentlyDeleted.restore')}
-          accessibilityLabel={t('recentlyDeleted.restoreLabel', { label })}
-          variant="secondary"
-          isCompact
-          onPress={restoreRecord}
-        />
-      )}
-    </View>
   )
+  const retentionText = isKeptLonger
+    ? t('recentlyDeleted.keptForOthers')
+    : t('recentlyDeleted.daysLeft', { count: Math.max(dayCount, 1) })
+
+  const restoreButton = canRestore && (
+    <Button
+      label={t('recentlyDeleted.restore')}
+      accessibilityLabel={t('recentlyDeleted.restoreLabel', { label })}
+      variant="secondary"
+      isCompact
+      onPress={restoration.run}
+    />
+  )
+  const syncChip = queuedRestore?.status !== 'acknowledged' && <SyncChip status={queuedRestore?.status} />
 
   return (
     <ListRow
       icon={linksByArea[area].icon}
       title={label}
       titleLineCount={2}
-      subtitle={t('recentlyDeleted.deletedBy', {
-        type: t(`recordTypes.${recordType}`),
-        name: getMemberName(deletedBy),
-        time: formatElapsedTime(deletedAt),
-      })}
-      footer={footer}
+      subtitle={joinDetails(t(`recordTypes.${recordType}`), retentionText)}
+      footer={
+        <Text variant="caption">
+          {t('recentlyDeleted.deletedBy', { name: getMemberName(deletedBy), time: formatElapsedTime(deletedAt) })}
+        </Text>
+      }
+      trailing={queuedRestore ? syncChip : restoreButton}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
-  },
-})

@@ -8,22 +8,29 @@ import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { spacing } from '@/constants/layout'
 import { fonts } from '@/constants/typography'
+import { useFontScale } from '@/hooks/useFontScale'
 
 const AVATAR_SIZE = 40
 
 interface EntryRowProps {
   entry: ActivityEntryRead
   timeText: string
-  /** The most lines that each change takes. */
+  /** The maximum number of lines per change. */
   detailLineCount?: number
   onPress?(): void
 }
 
 export function EntryRow({ entry, timeText, detailLineCount, onPress }: EntryRowProps) {
   const { sentence, details } = useEntryDescription(entry)
+  const { isLargeText } = useFontScale()
+  const avatar = entry.actorId ? (
+    <MemberAvatar userId={entry.actorId} size={AVATAR_SIZE} />
+  ) : (
+    <IconBadge icon="repeat" />
+  )
   const content = (
     <>
-      {entry.actorId ? <MemberAvatar userId={entry.actorId} size={AVATAR_SIZE} /> : <IconBadge icon="repeat" />}
+      {!isLargeText && avatar}
       <View style={styles.texts}>
         <Text color="textPrimary" style={styles.sentence}>
           {sentence}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { IconButton } from '@/components/IconButton'
 
-/** Opens a record's history from a place that has no room for a HistorySection. */
+/** Opens a record's history from a screen or row without a HistorySection. */
 export function HistoryButton({ recordId }: { recordId: string }) {
   const { t } = useTranslation()
   const navigation = useNavigation()

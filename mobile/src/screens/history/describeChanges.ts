@@ -8,7 +8,7 @@ import { AREAS } from '@/navigation/moduleLinks'
 export type Changes = ActivityEntryRead['changes']
 
 /** The family's names for the ids and values in an entry. */
-export interface Wording {
+export interface EntryFormatter {
   /** At the start of a sentence. */
   getActorName(userId: string): string
   /** Within a sentence. */
@@ -37,11 +37,11 @@ export function quoteText(text: unknown): string {
 }
 
 /** One line for each changed field that users know. Derived fields are left out. */
-export function describeChanges(changes: Changes, wording: Wording): string[] {
-  return Object.entries(changes).flatMap(([name, change]) => describeChange(name, change, wording) ?? [])
+export function describeChanges(changes: Changes, formatter: EntryFormatter): string[] {
+  return Object.entries(changes).flatMap(([name, change]) => describeChange(name, change, formatter) ?? [])
 }
 
-function describeChange(name: string, { from, to }: FieldChange, wording: Wording): string | undefined {
+function describeChange(name: string, { from, to }: FieldChange, formatter: EntryFormatter): string | undefined {
   if (name === 'photoUrl' || name === 'photoUrls' || name === 'receiptUrl') return t(`history.details.${name}`)
   if (AREAS.includes(name as Area)) {
     const formatLevel = (level: unknown) => t(`familySettings.levels.${level as Level}`)
@@ -49,16 +49,16 @@ function describeChange(name: string, { from, to }: FieldChange, wording: Wordin
     return t('history.details.changed', { field, from: formatLevel(from), to: formatLevel(to) })
   }
 
-  const field = getFieldLabel(name, wording)
+  const field = getFieldLabel(name, formatter)
   if (!field || (isEmpty(from) && isEmpty(to))) return undefined
   const formatValue = (value: unknown) =>
-    FREE_TEXT_FIELDS.includes(name) ? quoteText(value) : wording.formatFieldValue(name, value)
+    FREE_TEXT_FIELDS.includes(name) ? quoteText(value) : formatter.formatFieldValue(name, value)
   if (isEmpty(from)) return t('history.details.set', { field, to: formatValue(to) })
   if (isEmpty(to)) return t('history.details.cleared', { field, from: formatValue(from) })
   return t('history.details.changed', { field, from: formatValue(from), to: formatValue(to) })
 }
 
-function getFieldLabel(name: string, wording: Wording): string | undefined {
+function getFieldLabel(name: string, formatter: EntryFormatter): string | undefined {
   if (name in history.otherFields) return t(`history.otherFields.${name as keyof typeof history.otherFields}`)
-  return wording.getFieldLabel(name)
+  return formatter.getFieldLabel(name)
 }

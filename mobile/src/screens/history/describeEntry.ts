@@ -1,6 +1,6 @@
 import { t } from 'i18next'
 
-import { describeChanges, quoteText, type Wording } from './describeChanges'
+import { describeChanges, quoteText, type EntryFormatter } from './describeChanges'
 import { describeMove } from './describeMove'
 import type { ActivityEntryRead } from '@/api/schema'
 import { history } from '@/i18n/en/history'
@@ -29,16 +29,16 @@ const PHRASES_BY_ACTION: Partial<Record<string, Phrase['key']>> = {
 }
 
 /** Puts an entry of the change history into one plain sentence, with a line for each further change. */
-export function describeEntry(entry: ActivityEntryRead, wording: Wording): EntryDescription {
+export function describeEntry(entry: ActivityEntryRead, formatter: EntryFormatter): EntryDescription {
   const { action, actorId, recordType, changes } = entry
-  const { key, values, details } = findSpecificPhrase(entry, wording) ?? {
+  const { key, values, details } = findSpecificPhrase(entry, formatter) ?? {
     key: PHRASES_BY_ACTION[`${recordType}.${action}`] ?? action,
   }
-  const actor = actorId ? wording.getActorName(actorId) : t('common.appName')
+  const actor = actorId ? formatter.getActorName(actorId) : t('common.appName')
   const slots = { actor, subject: describeSubject(entry), from: '', to: '', member: '', date: '', ...values }
   return {
     sentence: t(`history.sentences.${key}`, slots),
-    details: details ?? (action === 'updated' ? describeChanges(changes, wording) : []),
+    details: details ?? (action === 'updated' ? describeChanges(changes, formatter) : []),
   }
 }
 
@@ -51,11 +51,11 @@ function describeSubject({ recordType, label, changes }: ActivityEntryRead): str
   return t(`history.named.${type}`, { label: label.replace(/\s+/g, ' ') })
 }
 
-function findSpecificPhrase(entry: ActivityEntryRead, wording: Wording): Phrase | undefined {
+function findSpecificPhrase(entry: ActivityEntryRead, formatter: EntryFormatter): Phrase | undefined {
   const { action, recordType, recordId, label, changes } = entry
   if (recordType === 'settlement') {
     const balances = (changes.balances?.to ?? []) as { amount: string; currency: string }[]
-    return { key: action === 'created' ? 'settled' : 'reopened', details: balances.map(wording.formatBalance) }
+    return { key: action === 'created' ? 'settled' : 'reopened', details: balances.map(formatter.formatBalance) }
   }
   if (recordType === 'packing_item' && action === 'created' && label) {
     return { key: 'packingItemAdded', values: { subject: label } }
@@ -65,13 +65,13 @@ function findSpecificPhrase(entry: ActivityEntryRead, wording: Wording): Phrase 
 
   switch (recordType) {
     case 'event':
-      return findEventPhrase(entry, wording)
+      return findEventPhrase(entry, formatter)
     case 'expense':
       return findExpensePhrase(entry)
     case 'family':
       return findFamilyPhrase(entry)
     case 'membership':
-      return { key: 'levelsChanged', values: { member: wording.getObjectName(recordId) } }
+      return { key: 'levelsChanged', values: { member: formatter.getObjectName(recordId) } }
     case 'packing_item':
       return changes.packedAt && { key: changes.packedAt.to ? 'packed' : 'unpacked', details: [] }
     case 'wishlist_item':
@@ -79,10 +79,10 @@ function findSpecificPhrase(entry: ActivityEntryRead, wording: Wording): Phrase 
   }
 }
 
-function findEventPhrase({ changes }: ActivityEntryRead, wording: Wording): Phrase | undefined {
+function findEventPhrase({ changes }: ActivityEntryRead, formatter: EntryFormatter): Phrase | undefined {
   if (changes.isDeleted) return { key: changes.isDeleted.to ? 'deleted' : 'restored', details: [] }
   const move = describeMove(changes)
-  return move && { key: 'moved', values: move.values, details: describeChanges(move.otherChanges, wording) }
+  return move && { key: 'moved', values: move.values, details: describeChanges(move.otherChanges, formatter) }
 }
 
 function findExpensePhrase({ changes: { question, answer, repeat } }: ActivityEntryRead): Phrase | undefined {

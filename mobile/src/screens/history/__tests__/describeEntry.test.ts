@@ -1,11 +1,11 @@
 import '@/i18n'
 
-import type { Wording } from '../describeChanges'
+import type { EntryFormatter } from '../describeChanges'
 import { describeEntry } from '../describeEntry'
 import type { ActivityEntryRead } from '@/api/schema'
 import { formatDate, formatTime } from '@/utils/formatDates'
 
-const wording: Wording = {
+const formatter: EntryFormatter = {
   getActorName: () => 'Sam',
   getObjectName: () => 'June',
   getFieldLabel: (field) => ({ amount: 'Amount', notes: 'Notes', endAt: 'Ends' })[field],
@@ -16,7 +16,7 @@ const wording: Wording = {
 function describeUpdate(recordType: string, values: Record<string, unknown[]>, fields = {}) {
   const changes = Object.fromEntries(Object.entries(values).map(([name, [from, to]]) => [name, { from, to }]))
   const entry = { actorId: 'sam', action: 'updated', label: 'Swimming', recordType, changes, ...fields }
-  return describeEntry(entry as ActivityEntryRead, wording)
+  return describeEntry(entry as ActivityEntryRead, formatter)
 }
 
 const createInstant = (day: number, hour: number) => new Date(2027, 2, day, hour).toISOString()
@@ -73,5 +73,5 @@ it('names a purged record by its type', () => {
 it('attributes a change without an actor to the app', () => {
   const { sentence } = describeUpdate('expense', {}, { action: 'created', actorId: null })
 
-  expect(sentence).toBe('Porchlight added the expense Swimming')
+  expect(sentence).toBe('Porchlight added the expense “Swimming”')
 })

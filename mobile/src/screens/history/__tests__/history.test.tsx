@@ -106,7 +106,7 @@ describe('recently deleted', () => {
   it('lets the other parent restore a child', async () => {
     await openFromFamily(await addCoparent(owner), 'Activity')
     await pressButton(/Alex deleted Mia's profile/)
-    expect(await screen.findByText('30 days left')).toBeOnTheScreen()
+    expect(await screen.findByText('Child · 30 days left')).toBeOnTheScreen()
 
     await pressButton('Restore Mia')
 
@@ -118,7 +118,7 @@ describe('recently deleted', () => {
     await openFromFamily(await addGuardian(owner), 'Activity')
     await pressButton('Recently deleted')
 
-    await screen.findByText('30 days left')
+    await screen.findByText('Child · 30 days left')
     expect(screen.queryByRole('button', { name: 'Restore Mia' })).toBeNull()
   })
 })
@@ -129,7 +129,7 @@ it('restores one of two deleted occurrences while offline', async () => {
   for (const date of ['2027-03-09', '2027-03-16']) await owner.api.delete(`/events/${id}/occurrences/${date}`)
   const services = await openFromFamily(owner, 'Activity')
   await pressButton('Recently deleted')
-  await screen.findAllByText('30 days left')
+  await screen.findAllByText('Event · 30 days left')
   await setOnline(services, false)
 
   await pressButton(/^Restore Swimming on .*16/)
