@@ -57,6 +57,8 @@ function applyWrite<Item>(
 
   if (write.action === 'create') return markRecord(record ?? rules.buildRecord(write))
   if (!record) return undefined
+  // The record shows the other member's purchase, which a "Not sent" chip would seem to describe.
+  if (write.failure?.code === 'already_bought') return record
   if (write.action === 'delete') return write.status === 'failed' ? markRecord(record) : undefined
   if (write.action === 'restore' || hasConflict(write)) return markRecord(record)
   return markRecord(rules.applyAction ? rules.applyAction(record, write) : { ...record, ...write.body })

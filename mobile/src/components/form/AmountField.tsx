@@ -14,6 +14,7 @@ type AmountFieldProps<Values extends FieldValues> = FieldProps<Values, string> &
   currency: string
   isProminent?: boolean
   autoFocus?: boolean
+  onNext?(): void
 }
 
 /** Shows how the typed text is read, because "1,234" means different amounts in different locales. */

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { Notice } from '@/components/Notice'
+import { Card } from '@/components/Card'
+import { Text } from '@/components/Text'
 import { showErrorToast } from '@/components/Toast'
-import { spacing } from '@/constants/layout'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useMembers } from '@/hooks/useMembers'
 import { useMembership } from '@/sync/contexts'
 import { useFilteredWrites } from '@/sync/useWrites'
@@ -15,22 +15,22 @@ export function AlreadyBoughtNotices() {
   const { queue } = useMembership()
   const { getMemberName } = useMembers()
   const writes = useFilteredWrites((write) => write.failure?.code === 'already_bought')
-  if (writes.length === 0) return null
-
   const messages = writes.map(({ label, failure }) =>
     t('wishlist.alreadyBought', { name: getMemberName(String(failure?.currentValues?.boughtBy)), title: label })
   )
+  const message = [...new Set(messages)].join('\n')
+  useAnnouncement(message)
+  if (!message) return null
+
   return (
-    <View style={styles.row}>
-      <View style={styles.notice}>
-        <Notice tone="primary" icon="gift" message={[...new Set(messages)].join('\n')} />
-      </View>
-      <Button label={t('wishlist.dismiss')} isCompact onPress={() => queue.remove(writes).catch(showErrorToast)} />
-    </View>
+    <Card>
+      <Text>{message}</Text>
+      <Button
+        label={t('wishlist.dismiss')}
+        variant="secondary"
+        isCompact
+        onPress={() => queue.remove(writes).catch(showErrorToast)}
+      />
+    </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  notice: { flex: 1 },
-})

@@ -48,7 +48,13 @@ function WishlistForm({ item, childId }: { item?: WishlistItem; childId?: string
         label={t('fields.childId')}
         options={children.map((child) => ({ value: child.id, label: child.name }))}
       />
-      <AmountField control={control} name="estPrice" label={t('fields.estPrice')} currency={currency} />
+      <AmountField
+        control={control}
+        name="estPrice"
+        label={t('fields.estPrice')}
+        currency={currency}
+        onNext={() => setFocus('url')}
+      />
       <TextField
         control={control}
         name="url"

@@ -10,6 +10,7 @@ import { useWishlist, useWishlistWriter, type WishlistItem } from '@/api/wishlis
 import { Button } from '@/components/Button'
 import { RowCard } from '@/components/Card'
 import { ChildAvatar } from '@/components/ChildAvatar'
+import { DetailSkeleton } from '@/components/DetailSkeleton'
 import { Icon } from '@/components/Icon'
 import { IconBadge } from '@/components/IconBadge'
 import { IconButton } from '@/components/IconButton'
@@ -50,7 +51,7 @@ export function WishlistItemScreen({ route, navigation }: ScreenProps<'WishlistI
     <Screen header={<ScreenHeader actions={editButton} />}>
       <ScreenScrollView onRefresh={query.refetch}>
         <AlreadyBoughtNotices />
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<DetailSkeleton />}>
           {(item) => (
             <>
               <View style={styles.heading}>
@@ -138,8 +139,12 @@ function DeleteButton({ item }: { item: WishlistItem }) {
   const confirmDelete = useConfirmedDelete()
 
   async function deleteItem(): Promise<void> {
-    if (await confirmDelete({ recordId: item.id, label: item.title, deleteRecord: () => deleteRecord(item) }))
-      navigation.goBack()
+    const isDeleted = await confirmDelete({
+      recordId: item.id,
+      label: item.title,
+      deleteRecord: () => deleteRecord(item),
+    })
+    if (isDeleted) navigation.goBack()
   }
 
   return <Button label={t('wishlist.deleteItem')} variant="plainDanger" onPress={deleteItem} />

@@ -64,7 +64,7 @@ export function WishlistScreen({ route, navigation }: ScreenProps<'Wishlist'>) {
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        renderItem={({ item }) => <WishlistSegment row={item} />}
+        renderItem={({ item, index }) => <WishlistSegment row={item} isFirst={index === 0} />}
         ListHeaderComponent={header}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
         onRefresh={query.refetch}
@@ -75,7 +75,7 @@ export function WishlistScreen({ route, navigation }: ScreenProps<'Wishlist'>) {
   )
 }
 
-function WishlistSegment({ row }: { row: WishlistListRow }) {
+function WishlistSegment({ row, isFirst }: { row: WishlistListRow; isFirst: boolean }) {
   const { t } = useTranslation()
   if (row.type === 'item') {
     return (
@@ -85,7 +85,7 @@ function WishlistSegment({ row }: { row: WishlistListRow }) {
     )
   }
   return (
-    <View style={styles.childCard}>
+    <View style={!isFirst && styles.laterCard}>
       <RowCardSegment isFirst isLast={false}>
         <ListRow
           leading={<ChildAvatar childId={row.child.id} />}
@@ -116,6 +116,6 @@ function NoChildrenState() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
-  childCard: { paddingTop: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  laterCard: { paddingTop: spacing.md },
 })

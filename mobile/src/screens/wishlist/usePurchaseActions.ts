@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics'
 import { useTranslation } from 'react-i18next'
 
 import { useWishlistStatusWriter, type WishlistItem } from '@/api/wishlist'
 import { useDialogs } from '@/components/Dialog'
 import { showErrorToast, showToast } from '@/components/Toast'
+import { useAction } from '@/hooks/useAction'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useAccount } from '@/sync/contexts'
 
@@ -16,8 +18,7 @@ export function usePurchaseActions(item: WishlistItem): { buyItem(): void; undoP
   const { confirmAction } = useDialogs()
   const { markBought, markWanted } = useWishlistStatusWriter()
 
-  async function buyItem(): Promise<void> {
-    await markBought(item)
+  async function offerExpense(): Promise<void> {
     const isOfferAccepted =
       canEdit('expenses') &&
       (await confirmAction({
@@ -44,8 +45,15 @@ export function usePurchaseActions(item: WishlistItem): { buyItem(): void; undoP
     if (isConfirmed) await markWanted(item, item.boughtBy)
   }
 
+  const purchase = useAction(() =>
+    markBought(item).then(() => {
+      void notificationAsync(NotificationFeedbackType.Success)
+      void offerExpense()
+    }, showErrorToast)
+  )
+
   return {
-    buyItem: () => void buyItem().catch(showErrorToast),
+    buyItem: purchase.run,
     undoPurchase: () => void undoPurchase().catch(showErrorToast),
   }
 }

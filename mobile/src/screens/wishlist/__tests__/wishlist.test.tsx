@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
+import { WriteQueue } from '@/sync/WriteQueue'
 import { fillField, openTab, pressButton, waitUntilAbsent } from '@test/actions'
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp'
 import { addCoparent, addGuardian, createOwner, createRecord, listItems, type TestUser } from '@test/testApi'
@@ -68,19 +69,44 @@ describe('marking a wish bought', () => {
     expect(await listItems(owner, '/wishlist-items')).toMatchObject([{ status: 'wanted' }])
   })
 
-  it('tells the second buyer who was first', async () => {
-    const coparent = await addCoparent(owner)
+  it('queues one write for a double tap', async () => {
     const services = await openWishlist(owner)
-    await screen.findByText('Bike')
+    const button = await screen.findByRole('button', { name: 'Mark bought: Bike' })
     await setOnline(services, false)
-    await pressButton('Mark bought: Bike')
-    await pressButton('Not now')
+    const enqueueSpy = jest.spyOn(WriteQueue.prototype, 'enqueue')
 
-    await coparent.api.post(`${itemPath}/mark-bought`)
-    await setOnline(services, true)
+    await act(() => [1, 2].forEach(() => button.props.onClick({ nativeEvent: {} })))
+    await screen.findByText('Log it as an expense?')
 
-    expect(await screen.findByText('Sam had already marked Bike as bought.')).toBeOnTheScreen()
-    expect(await screen.findByText('Bought by Sam')).toBeOnTheScreen()
+    expect(enqueueSpy).toHaveBeenCalledTimes(1)
+  })
+
+  describe('after another member has', () => {
+    beforeEach(async () => {
+      const coparent = await addCoparent(owner)
+      const services = await openWishlist(owner)
+      await screen.findByText('Bike')
+      await setOnline(services, false)
+      await pressButton('Mark bought: Bike')
+      await pressButton('Not now')
+      await coparent.api.post(`${itemPath}/mark-bought`)
+      await setOnline(services, true)
+      await screen.findByText('Bought by Sam')
+    })
+
+    it('tells the second buyer who was first', async () => {
+      expect(await screen.findByText('Sam had already marked “Bike” as bought.')).toBeOnTheScreen()
+    })
+
+    it('does not mark the wish as not sent', () => {
+      expect(screen.getByRole('button', { name: /^Bike/ })).not.toHaveTextContent(/Not sent/)
+    })
+
+    it('drops the refused write when the notice is dismissed', async () => {
+      await pressButton('OK')
+
+      await waitFor(() => expect(screen.queryAllByText("1 change wasn't sent")).toHaveLength(0))
+    })
   })
 
   it('offers no expense to a guardian without expenses', async () => {

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native'
+
+import { SkeletonBlock, SkeletonRows } from './Skeleton'
+import { spacing } from '@/constants/layout'
+
+/** The loading state of a screen that starts with a centred icon badge and a title. */
+export function DetailSkeleton() {
+  return (
+    <>
+      <View style={styles.heading}>
+        <SkeletonBlock width={40} height={40} />
+        <SkeletonBlock width="50%" height={28} />
+        <SkeletonBlock width="35%" height={14} />
+      </View>
+      <SkeletonRows />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+})
