@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.family import DemoFamily
+from dev.demo.pictures import draw_paper, upload_picture
 from porchlight.permissions import Member
 from porchlight.schemas.expenses import ExpenseCreate, QuestionCreate
 from porchlight.schemas.settlements import SettlementCreate
@@ -29,11 +30,11 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
         amount: str,
         category: str,
         child_ids: list[UUID],
-        repeat: str = "none",
+        **options: str,
     ) -> UUID:
         values: dict[str, Any] = {"title": title, "amount": amount, "category": category, "child_ids": child_ids}
-        values |= {"date": demo.today - timedelta(days=days_ago), "payer_id": payer.user_id, "repeat": repeat}
-        body = ExpenseCreate(id=uuid4(), currency="GBP", **values)
+        values |= {"date": demo.today - timedelta(days=days_ago), "payer_id": payer.user_id}
+        body = ExpenseCreate(id=uuid4(), currency="GBP", **values, **options)
         await demo.backdater.set_days_ago(days_ago)
         await create_expense(session, payer if payer.is_parent else alex, body=body)
         return body.id
@@ -52,7 +53,9 @@ async def add_demo_data(session: AsyncSession, demo: DemoFamily) -> None:
     await create_settlement(session, sam, body=settlement)
 
     await add_expense(alex, 9, "After-school club", "64.00", "school", both, repeat="monthly")
-    await add_expense(alex, 7, "School trip", "36.00", "school", mia)
+    receipt = draw_paper("Oakfield Primary", ["Receipt", "Mia Harper", "Science Museum trip", "Paid by card: 36.00"])
+    receipt_url = await upload_picture(session, demo, alex, receipt)
+    await add_expense(alex, 7, "School trip", "36.00", "school", mia, receipt_url=receipt_url)
     await add_expense(june, 5, "Cinema tickets", "18.50", "activities", both)
     boots_id = await add_expense(sam, 2, "Winter boots", "40.00", "clothing", leo)
     question = QuestionCreate(id=uuid4(), text="What size did you get? I'll pick up wellies to match.")

@@ -1,5 +1,6 @@
 export const expenses = {
   add: 'Add an expense',
+  menu: 'More options',
   newTitle: 'New expense',
   editTitle: 'Edit expense',
   deleteExpense: 'Delete expense',
@@ -33,7 +34,7 @@ export const expenses = {
     afterThis: 'Balance after this',
     sourceCount_one: 'From 1 unsettled expense',
     sourceCount_other: 'From {{count}} unsettled expenses',
-    waitingCount: '{{count}} waiting to send',
+    pendingCount: '{{count}} waiting to send',
   },
 
   filter: {
@@ -112,7 +113,8 @@ export const expenses = {
   },
 
   repeat: {
-    title: 'Repeats',
+    title: 'Monthly repeats',
+    add: 'Add a monthly expense',
     chip: 'Monthly',
     field: 'Repeat monthly',
     fieldHint: 'For nursery, clubs and the like',
@@ -138,6 +140,9 @@ export const expenses = {
     noChild: 'No child named',
     removedChild: 'Deleted profile',
     divisionNote: 'An expense for several children is divided evenly between them.',
+    chart: 'Spending by month',
+    emptyPeriodTitle: 'Nothing in these months',
+    emptyPeriodMessage: 'Expenses are added up here by month, category and child.',
     emptyTitle: 'Nothing in {{month}}',
     emptyMessage: 'Choose another month to see where the money went.',
   },

@@ -28,10 +28,10 @@ export function BalanceCard({ filter }: { filter: ExpenseFilter }) {
   if (!balances) return null
 
   const sourceCount = preview?.expenseIds.length ?? 0
-  const waitingCount = new Set(pendingWrites.map((write) => write.recordId)).size
+  const pendingCount = new Set(pendingWrites.map((write) => write.recordId)).size
   const details = joinDetails(
     sourceCount > 0 && t('expenses.balance.sourceCount', { count: sourceCount }),
-    waitingCount > 0 && t('expenses.balance.waitingCount', { count: waitingCount })
+    pendingCount > 0 && t('expenses.balance.pendingCount', { count: pendingCount })
   )
 
   return (
@@ -61,7 +61,7 @@ export function BalanceCard({ filter }: { filter: ExpenseFilter }) {
 function BalanceLine({ caption, value, isProminent }: { caption: string; value: string; isProminent: boolean }) {
   return (
     <View accessible role="group" aria-label={`${caption} ${value}`}>
-      <Text variant="button" color="onPrimary">
+      <Text variant="button" color="onPrimary" maxFontSizeMultiplier={1.5}>
         {caption}
       </Text>
       <Text variant={isProminent ? 'display' : 'title'} color="onPrimary" maxFontSizeMultiplier={1.2}>

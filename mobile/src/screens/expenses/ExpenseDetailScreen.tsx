@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { CATEGORY_APPEARANCES } from './categories'
-import { ExpenseChips } from './ExpenseChips'
 import { ExpenseShares } from './ExpenseShares'
+import { ExpenseStateChip, listExpenseStates } from './ExpenseStateChip'
 import { QuestionSection } from './QuestionSection'
 import { RepeatCard } from './RepeatCard'
 import { useExpenseRights } from './useExpenseRights'
 import { getExpenseLabel, useExpense, useExpenseWriter, type Expense } from '@/api/expenses'
 import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Chip } from '@/components/Chip'
 import { ChipRow } from '@/components/ChipRow'
+import { DetailSkeleton } from '@/components/DetailSkeleton'
 import { PhotoTile } from '@/components/files/PhotoTile'
 import { IconBadge } from '@/components/IconBadge'
 import { IconButton } from '@/components/IconButton'
@@ -35,7 +38,7 @@ export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>) {
   return (
     <Screen header={<ScreenHeader actions={query.data && <EditButton expense={query.data} />} />}>
       <ScreenScrollView onRefresh={query.refetch}>
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<DetailSkeleton />}>
           {(expense) => (
             <>
               <ExpenseHeading expense={expense} />
@@ -44,7 +47,9 @@ export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>) {
               <RepeatCard expense={expense} />
               {expense.receiptUrl && (
                 <Section title={t('expenses.receipt')}>
-                  <PhotoTile area="expenses" fileUrl={expense.receiptUrl} style={styles.receipt} />
+                  <Card>
+                    <PhotoTile area="expenses" fileUrl={expense.receiptUrl} style={styles.receipt} />
+                  </Card>
                 </Section>
               )}
               <HistorySection recordId={expense.id} />
@@ -74,7 +79,10 @@ function ExpenseHeading({ expense }: { expense: Expense }) {
         {joinDetails(formatDate(date, 'weekdayShort'), t(`fieldValues.${category}`), formatChildNames(childIds))}
       </Text>
       <ChipRow isCentered>
-        <ExpenseChips expense={expense} />
+        {listExpenseStates(expense).map((state) => (
+          <ExpenseStateChip key={state} state={state} />
+        ))}
+        {expense.seriesId && <Chip icon="repeat" label={t('expenses.repeat.chip')} />}
       </ChipRow>
     </View>
   )
@@ -110,5 +118,5 @@ function DeleteButton({ expense }: { expense: Expense }) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs },
-  receipt: { height: 200 },
+  receipt: { width: 150, height: 210, alignSelf: 'center' },
 })

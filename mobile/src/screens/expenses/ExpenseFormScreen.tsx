@@ -107,6 +107,7 @@ function ExpenseForm({ draft, isNew, onSave }: ExpenseFormProps) {
         currency={currency}
         isProminent
         autoFocus={isNew}
+        onNext={() => form.setFocus('title')}
       />
       <TextField
         control={control}

@@ -11,10 +11,13 @@ interface ExpenseListProps {
   query: ReturnType<typeof useExpenses>
   emptyState: ReactElement
   header?: ReactElement
+  skeleton?: ReactElement
+  showsRunningBalance?: boolean
   hasFloatingButton?: boolean
 }
 
-export function ExpenseList({ query, emptyState, header, hasFloatingButton }: ExpenseListProps) {
+export function ExpenseList(props: ExpenseListProps) {
+  const { query, emptyState, header, skeleton, showsRunningBalance, hasFloatingButton } = props
   const { refresher } = useMembership()
   const expenses = query.data ?? []
   return (
@@ -23,11 +26,15 @@ export function ExpenseList({ query, emptyState, header, hasFloatingButton }: Ex
       keyExtractor={(expense) => expense.id}
       renderItem={({ item, index }) => (
         <RowCardSegment isFirst={index === 0} isLast={index === expenses.length - 1}>
-          <ExpenseRow expense={item} />
+          <ExpenseRow expense={item} showsRunningBalance={showsRunningBalance} />
         </RowCardSegment>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryContent>
+      }
       onEndReached={query.loadMore}
       onRefresh={() => refresher.refreshScope('expenses')}
       hasFloatingButton={hasFloatingButton}

@@ -4,62 +4,85 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { CATEGORY_APPEARANCES } from './categories'
-import { ExpenseChips } from './ExpenseChips'
+import { ExpenseStateChip, listExpenseStates } from './ExpenseStateChip'
 import { useBalanceText } from './useBalanceText'
 import { getExpenseLabel, type Expense } from '@/api/expenses'
 import { IconBadge } from '@/components/IconBadge'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { spacing } from '@/constants/layout'
+import { useFontScale } from '@/hooks/useFontScale'
 import { useMembers } from '@/hooks/useMembers'
 import { useAccount } from '@/sync/contexts'
 import { formatDate } from '@/utils/formatDates'
 import { formatMoney, toHundredths } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
 
-export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expense }) {
+/** At a font scale of 1. If the amount would leave less for the title, it moves below it. */
+const MIN_TITLE_WIDTH = 110
+
+interface ExpenseRowProps {
+  expense: Expense
+  showsRunningBalance?: boolean
+}
+
+export const ExpenseRow = memo(function ExpenseRow({ expense, showsRunningBalance }: ExpenseRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { userId } = useAccount()
   const { getMemberName } = useMembers()
+  const { fontScale, isLargeText } = useFontScale()
   const getBalanceText = useBalanceText()
-  const { payerId, counterpartyId, currency, runningBalance } = expense
+  const { payerId, runningBalance } = expense
   const payerText =
     payerId === userId ? t('expenses.paidByYou') : t('expenses.paidBy', { name: getMemberName(payerId) })
-  const shareLabel =
-    counterpartyId === userId ? t('expenses.yourShare') : t('expenses.shareOf', { name: getMemberName(counterpartyId) })
 
   return (
     <Touchable onPress={() => navigation.navigate('ExpenseDetail', { expenseId: expense.id })} style={styles.row}>
-      <IconBadge {...CATEGORY_APPEARANCES[expense.category]} />
+      {!isLargeText && <IconBadge {...CATEGORY_APPEARANCES[expense.category]} />}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={3} style={styles.title}>
+          <Text variant="rowTitle" numberOfLines={3} style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {getExpenseLabel(expense)}
           </Text>
-          <Text variant="rowTitle">{formatMoney(expense.amount, currency)}</Text>
+          <Text variant="rowTitle">{formatMoney(expense.amount, expense.currency)}</Text>
         </View>
         <View style={styles.line}>
           <Text variant="caption">{joinDetails(formatDate(expense.date, 'short'), payerText)}</Text>
-          <Text variant="caption">
-            {counterpartyId ? `${shareLabel} ${formatMoney(expense.owedAmount, currency)}` : t('expenses.notInBalance')}
-          </Text>
-          <ExpenseChips expense={expense} />
-          {runningBalance && (
-            <Text variant="caption" color="primary" style={styles.runningBalance}>
-              {toHundredths(runningBalance.amount) === 0
-                ? t('expenses.balance.runningAllSquare')
-                : t('expenses.balance.running', getBalanceText(runningBalance))}
-            </Text>
-          )}
+          <StateOrShare expense={expense} />
         </View>
+        {showsRunningBalance && runningBalance && (
+          <Text variant="caption" color="primary">
+            {toHundredths(runningBalance.amount) === 0
+              ? t('expenses.balance.runningAllSquare')
+              : t('expenses.balance.running', getBalanceText(runningBalance))}
+          </Text>
+        )}
       </View>
     </Touchable>
   )
 })
 
+/** The expense's most important state, or without one, the share of the parent who did not pay. */
+function StateOrShare({ expense }: { expense: Expense }) {
+  const { t } = useTranslation()
+  const { userId } = useAccount()
+  const { getMemberName } = useMembers()
+  const { counterpartyId, owedAmount, currency } = expense
+  const [state] = listExpenseStates(expense)
+  if (state) return <ExpenseStateChip state={state} />
+
+  const shareLabel =
+    counterpartyId === userId ? t('expenses.yourShare') : t('expenses.shareOf', { name: getMemberName(counterpartyId) })
+  return (
+    <Text variant="caption">
+      {counterpartyId ? `${shareLabel} ${formatMoney(owedAmount, currency)}` : t('expenses.notInBalance')}
+    </Text>
+  )
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   lines: { flex: 1, gap: 2 },
   line: {
     flexDirection: 'row',
@@ -69,6 +92,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  runningBalance: { marginLeft: 'auto' },
+  title: { flexGrow: 1, flexShrink: 1 },
 })

@@ -6,15 +6,16 @@ import { StyleSheet, View } from 'react-native'
 import { BalanceCard } from './BalanceCard'
 import { ExpenseFilterBar, ExpenseFilterSheet, isFilterActive } from './ExpenseFilters'
 import { ExpenseList } from './ExpenseList'
+import { ExpensesMenuButton } from './ExpensesMenuButton'
 import { MonthCard } from './MonthCard'
 import { NO_FILTER, useExpenses } from '@/api/expenses'
-import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { FloatingButton } from '@/components/FloatingButton'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
-import { spacing } from '@/constants/layout'
+import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton'
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
 import { usePermissions } from '@/hooks/usePermissions'
 
 export function ExpensesScreen() {
@@ -36,11 +37,7 @@ export function ExpensesScreen() {
         variant={isFiltered ? 'primary' : 'surface'}
         onPress={() => setIsFilterSheetOpen(true)}
       />
-      <IconButton
-        icon="share"
-        label={t('expenses.export.title')}
-        onPress={() => navigation.navigate('ExpenseExport')}
-      />
+      <ExpensesMenuButton />
     </>
   )
 
@@ -48,7 +45,6 @@ export function ExpensesScreen() {
     <View style={styles.header}>
       <BalanceCard filter={filter} />
       <MonthCard />
-      <ExpenseLinks />
       <ExpenseFilterBar filter={filter} onChange={setFilter} />
     </View>
   )
@@ -75,6 +71,8 @@ export function ExpensesScreen() {
         query={query}
         header={hasExpenses ? header : undefined}
         emptyState={emptyState}
+        skeleton={hasExpenses ? undefined : <ExpensesSkeleton />}
+        showsRunningBalance={filter.status === 'unsettled'}
         hasFloatingButton={canAdd}
       />
       {canAdd && <FloatingButton {...addAction} />}
@@ -88,30 +86,19 @@ export function ExpensesScreen() {
   )
 }
 
-function ExpenseLinks() {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  const linkProps = { variant: 'surface', isCompact: true, style: styles.link } as const
+function ExpensesSkeleton() {
   return (
-    <View style={styles.links}>
-      <Button
-        {...linkProps}
-        icon="check-circle"
-        label={t('expenses.settlement.history')}
-        onPress={() => navigation.navigate('Settlements')}
-      />
-      <Button
-        {...linkProps}
-        icon="repeat"
-        label={t('expenses.repeat.title')}
-        onPress={() => navigation.navigate('ExpenseRepeats')}
-      />
-    </View>
+    <>
+      <View style={styles.header}>
+        <SkeletonBlock height={122} radius={radii.card} />
+        <SkeletonBlock height={110} radius={radii.card} />
+        <SkeletonBlock width="60%" height={MIN_TOUCH_SIZE} radius={radii.pill} />
+      </View>
+      <SkeletonRows />
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 10, paddingBottom: 10 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  link: { flexGrow: 1, paddingHorizontal: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
 })

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native'
 import { CATEGORY_APPEARANCES } from './categories'
 import { defineSpendingQuery, getSpendingPeriod } from '@/api/spending'
 import { Card } from '@/components/Card'
-import { Chip } from '@/components/Chip'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
@@ -16,6 +15,8 @@ import { useFamily } from '@/hooks/useFamily'
 import { useToday } from '@/hooks/useToday'
 import { formatDate } from '@/utils/formatDates'
 import { formatMoney, sortByAmount, toHundredths } from '@/utils/money'
+
+const LEGEND_ENTRY_COUNT = 3
 
 /** This month's spending in one currency, preferably the family's. It opens the full summary. */
 export function MonthCard() {
@@ -40,8 +41,10 @@ export function MonthCard() {
           <Text variant="rowTitle" style={styles.month}>
             {text.month}
           </Text>
-          <Text variant="rowTitle">{text.amount}</Text>
-          <Icon name="chevron-right" size={18} color="textTertiary" />
+          <View style={styles.total}>
+            <Text variant="rowTitle">{text.amount}</Text>
+            <Icon name="chevron-right" size={18} color="textTertiary" />
+          </View>
         </View>
         {spending && (
           <>
@@ -53,13 +56,14 @@ export function MonthCard() {
                 )
               })}
             </View>
-            <View style={styles.row}>
-              {categories.map(({ category, amount }) => (
-                <Chip
-                  key={category}
-                  tone={CATEGORY_APPEARANCES[category].tone}
-                  label={`${t(`fieldValues.${category}`)} ${formatMoney(amount, currency)}`}
-                />
+            <View style={styles.legend}>
+              {categories.slice(0, LEGEND_ENTRY_COUNT).map(({ category, amount }) => (
+                <View key={category}>
+                  <Text variant="label" color={CATEGORY_APPEARANCES[category].tone}>
+                    {t(`fieldValues.${category}`)}
+                  </Text>
+                  <Text variant="caption">{formatMoney(amount, currency)}</Text>
+                </View>
               ))}
             </View>
           </>
@@ -71,8 +75,10 @@ export function MonthCard() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: 14 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  month: { flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  month: { flexGrow: 1, paddingRight: spacing.sm },
+  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.xs },
   bar: { flexDirection: 'row', gap: 3 },
   segment: { height: 12, flexBasis: 12, borderRadius: radii.pill },
 })

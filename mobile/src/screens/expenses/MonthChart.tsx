@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { MonthSpending } from '@/api/schema'
@@ -21,11 +22,12 @@ interface MonthChartProps {
 }
 
 export function MonthChart({ months, spending, currency, selectedMonth, onSelect }: MonthChartProps) {
+  const { t } = useTranslation()
   const colors = useColors()
   const largestAmount = Math.max(1, ...spending.map(({ amount }) => toHundredths(amount)))
 
   return (
-    <View role="radiogroup" style={styles.chart}>
+    <View role="radiogroup" aria-label={t('expenses.summary.chart')} style={styles.chart}>
       {months.map((month) => {
         const amount = spending.find((item) => item.month === month)?.amount ?? '0.00'
         const isSelected = month === selectedMonth

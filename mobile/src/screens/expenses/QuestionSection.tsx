@@ -11,6 +11,7 @@ import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
 import { showErrorToast } from '@/components/Toast'
 import { spacing } from '@/constants/layout'
+import { useAction } from '@/hooks/useAction'
 import { useMembers } from '@/hooks/useMembers'
 import { formatElapsedTime } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
@@ -20,6 +21,7 @@ export function QuestionSection({ expense }: { expense: Expense }) {
   const navigation = useNavigation()
   const { canAsk, canAnswer, canWithdraw } = useExpenseRights(expense)
   const { withdrawQuestion } = useExpenseActions(expense)
+  const withdrawal = useAction(() => withdrawQuestion().catch(showErrorToast))
   const { question } = expense
   const openForm = (action: 'ask' | 'answer') =>
     navigation.navigate('ExpenseQuestionForm', { expenseId: expense.id, action })
@@ -42,12 +44,7 @@ export function QuestionSection({ expense }: { expense: Expense }) {
               />
             )}
             {canWithdraw && (
-              <Button
-                label={t('expenses.question.withdraw')}
-                variant="secondary"
-                isCompact
-                onPress={() => withdrawQuestion().catch(showErrorToast)}
-              />
+              <Button label={t('expenses.question.withdraw')} variant="secondary" isCompact onPress={withdrawal.run} />
             )}
           </Card>
         </Section>

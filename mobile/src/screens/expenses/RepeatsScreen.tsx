@@ -4,6 +4,7 @@ import { CATEGORY_APPEARANCES } from './categories'
 import { getExpenseLabel, useRunningSeries } from '@/api/expenses'
 import { RowCard } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
+import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
@@ -20,9 +21,15 @@ export function RepeatsScreen({ navigation }: ScreenProps<'ExpenseRepeats'>) {
   const { t } = useTranslation()
   const { isParent } = usePermissions()
   const query = useRunningSeries()
+  const addAction = {
+    icon: 'plus',
+    label: t('expenses.repeat.add'),
+    onPress: () => navigation.navigate('ExpenseForm', { isMonthly: true }),
+  } as const
+  const addButton = isParent && Boolean(query.data?.length) && <IconButton {...addAction} />
 
   return (
-    <Screen header={<ScreenHeader title={t('expenses.repeat.title')} />}>
+    <Screen header={<ScreenHeader title={t('expenses.repeat.title')} actions={addButton} />}>
       <ScreenScrollView onRefresh={query.refetch}>
         <QueryContent query={query}>
           {(expenses) =>
@@ -31,15 +38,7 @@ export function RepeatsScreen({ navigation }: ScreenProps<'ExpenseRepeats'>) {
                 icon="repeat"
                 title={t('expenses.repeat.emptyTitle')}
                 message={t('expenses.repeat.emptyMessage')}
-                action={
-                  isParent
-                    ? {
-                        label: t('expenses.add'),
-                        icon: 'plus',
-                        onPress: () => navigation.navigate('ExpenseForm', { isMonthly: true }),
-                      }
-                    : undefined
-                }
+                action={isParent ? addAction : undefined}
               />
             ) : (
               <RowCard>

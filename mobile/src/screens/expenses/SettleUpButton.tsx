@@ -11,7 +11,9 @@ import { useFilteredWrites } from '@/sync/useWrites'
 /** Settles every unsettled expense that matches `filter`. It renders nothing if there is none. */
 export function SettleUpButton({ filter }: { filter: ExpenseFilter }) {
   const { t } = useTranslation()
-  const { data: preview } = useQuery(defineSettlementPreviewQuery(filter))
+  // A preview holds only unsettled expenses, so that status can use the unfiltered query, which is cached offline.
+  const status = filter.status === 'unsettled' ? undefined : filter.status
+  const { data: preview } = useQuery(defineSettlementPreviewQuery({ ...filter, status }))
   const confirmSettlement = useConfirmedSettlement()
   const writes = useFilteredWrites((write) => write.scope === 'expenses' && write.status !== 'failed')
   if (!preview?.expenseIds.length) return null

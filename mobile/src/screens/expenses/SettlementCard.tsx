@@ -13,6 +13,7 @@ import { SyncChip } from '@/components/SyncChip'
 import { Text } from '@/components/Text'
 import { showErrorToast } from '@/components/Toast'
 import { spacing } from '@/constants/layout'
+import { useFontScale } from '@/hooks/useFontScale'
 import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useAccount } from '@/sync/contexts'
@@ -22,6 +23,7 @@ import { formatDateOfInstant, formatTime } from '@/utils/formatDates'
 export function SettlementCard({ settlement }: { settlement: Synced<SettlementRead> }) {
   const { t } = useTranslation()
   const { getMemberName } = useMembers()
+  const { isLargeText } = useFontScale()
   const getBalanceText = useBalanceText()
   const { balances, createdBy, createdAt, undoneBy, undoneAt, syncStatus } = settlement
   const payments = balances.map((balance) => t('expenses.settlement.paid', getBalanceText(balance)))
@@ -33,7 +35,9 @@ export function SettlementCard({ settlement }: { settlement: Synced<SettlementRe
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        {undoneAt ? <IconBadge icon="rotate-ccw" tone="neutral" /> : <IconBadge icon="check-circle" tone="success" />}
+        {!isLargeText && (
+          <IconBadge icon={undoneAt ? 'rotate-ccw' : 'check-circle'} tone={undoneAt ? 'neutral' : 'success'} />
+        )}
         <View style={styles.texts}>
           <Text variant="rowTitle" color={undoneAt ? 'textTertiary' : undefined}>
             {payments.join('\n') || t('expenses.settlement.nothingToPay')}

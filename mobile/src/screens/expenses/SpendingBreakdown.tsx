@@ -13,7 +13,11 @@ import type { Tone } from '@/constants/colors'
 import { radii, spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useColors } from '@/hooks/useColors'
+import { useFontScale } from '@/hooks/useFontScale'
 import { formatMoney, sortByAmount, toHundredths, type Amount } from '@/utils/money'
+
+/** At a font scale of 1. If the amount would leave less for the label, it moves below it. */
+const MIN_LABEL_WIDTH = 110
 
 export function SpendingBreakdown({ spending }: { spending: MonthSpending }) {
   const { t } = useTranslation()
@@ -69,13 +73,14 @@ interface BreakdownRowProps {
 
 function BreakdownRow({ leading, label, tone, amount, total }: BreakdownRowProps) {
   const colors = useColors()
+  const { fontScale, isLargeText } = useFontScale()
   const percentage = (100 * toHundredths(amount)) / toHundredths(total.amount)
   return (
     <View accessible style={styles.row}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.content}>
         <View style={styles.texts}>
-          <Text variant="rowTitle" style={styles.label}>
+          <Text variant="rowTitle" style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
             {label}
           </Text>
           <Text variant="rowTitle">{formatMoney(amount, total.currency)}</Text>
@@ -92,7 +97,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   content: { flex: 1, gap: 6 },
   texts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  label: { flexGrow: 1, flexShrink: 1 },
   bar: { height: 6, minWidth: 6, borderRadius: radii.pill },
   note: { paddingHorizontal: spacing.xs },
 })

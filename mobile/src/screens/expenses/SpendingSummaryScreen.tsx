@@ -15,6 +15,7 @@ import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
+import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton'
 import { Stepper } from '@/components/Stepper'
 import { Text } from '@/components/Text'
 import { useFamily } from '@/hooks/useFamily'
@@ -41,11 +42,24 @@ export function SpendingSummaryScreen({ navigation }: ScreenProps<'SpendingSumma
           next={{ icon: 'arrow-right', label: t('expenses.summary.later'), isDisabled: periodIndex === 0 }}
           onStep={(direction) => setPeriodIndex(periodIndex + direction)}
         />
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<SpendingSkeleton />}>
           {({ items }) => <PeriodSpending key={periodIndex} months={period.months} items={items} />}
         </QueryContent>
       </ScreenScrollView>
     </Screen>
+  )
+}
+
+function SpendingSkeleton() {
+  return (
+    <>
+      <Card>
+        <SkeletonBlock width="30%" height={14} />
+        <SkeletonBlock width="40%" height={27} />
+        <SkeletonBlock height={136} />
+      </Card>
+      <SkeletonRows />
+    </>
   )
 }
 
@@ -58,6 +72,15 @@ function PeriodSpending({ months, items }: { months: string[]; items: MonthSpend
   const spending = items.filter((item) => item.currency === currency)
   const monthSpending = spending.find((item) => item.month === month)
 
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="bar-chart-2"
+        title={t('expenses.summary.emptyPeriodTitle')}
+        message={t('expenses.summary.emptyPeriodMessage')}
+      />
+    )
+  }
   return (
     <>
       {currencies.length > 1 && (

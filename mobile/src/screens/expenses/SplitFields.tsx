@@ -76,9 +76,9 @@ function SplitPreview({ control }: SplitFieldsProps) {
     control,
     name: ['amount', 'currency', 'payerId', 'split', 'customShare'],
   })
-  const { amount = '0.00' } = parseAmount(amountText, currency)
+  const { amount } = parseAmount(amountText, currency)
   const payerSharePct = getPayerSharePct({ payerId, split, customShare }, userId)
-  if (payerSharePct === undefined) return null
+  if (!amount || payerSharePct === undefined) return null
 
   const { payerAmount, owedAmount } = splitAmount(amount, currency, payerSharePct)
   const isOwnPayment = payerId === userId

@@ -1,3 +1,4 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics'
 import { useTranslation } from 'react-i18next'
 
 import { useBalanceText } from './useBalanceText'
@@ -23,6 +24,7 @@ export function useConfirmedSettlement(): (preview: SettlementPreview) => Promis
     if (!isConfirmed) return
     try {
       const settlementId = await createSettlement(preview)
+      void notificationAsync(NotificationFeedbackType.Success)
       showToast(t('expenses.settlement.done'), {
         label: t('expenses.settlement.undo'),
         onPress: () => void undoSettlement(settlementId).catch(showErrorToast),

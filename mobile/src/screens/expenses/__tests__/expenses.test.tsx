@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { notificationAsync } from 'expo-haptics'
 
 import { fillField, openTab, pressButton, pressControl, waitUntilAbsent } from '@test/actions'
 import { renderApp, restartApp, setOnline, waitUntilCached, waitUntilSynced } from '@test/renderApp'
@@ -25,6 +26,11 @@ async function openExpenses(user: TestUser) {
   const services = await renderApp({ signedInAs: user })
   await openTab('Expenses')
   return services
+}
+
+async function pressMenuItem(label: string) {
+  await pressButton('More options')
+  await pressButton(label)
 }
 
 async function submitForm(label = 'Save') {
@@ -76,7 +82,57 @@ describe('the balance', () => {
   })
 })
 
+describe('the list', () => {
+  it("shows the other parent's share of an expense", async () => {
+    await createExpense(owner, '100.00')
+
+    await openExpenses(owner)
+
+    expect(await screen.findByText("Sam's share £50.00")).toBeOnTheScreen()
+  })
+
+  it('shows only the open question of a settled expense', async () => {
+    const expense = await createExpense(owner, '100.00')
+    await createRecord(coparent, `/expenses/${expense.id}/questions`, { text: 'Which trip?' })
+    await settleUp(owner)
+
+    await openExpenses(owner)
+
+    expect(await screen.findByRole('button', { name: /Question/ })).not.toHaveTextContent(/Settled|share/)
+  })
+
+  it('adds the running balance under the Unsettled filter', async () => {
+    await createExpense(owner, '100.00')
+    await createExpense(coparent, '40.00')
+    await openExpenses(owner)
+    await screen.findByText('Your share £20.00')
+    expect(screen.queryByText(/^Balance: /)).not.toBeOnTheScreen()
+
+    await pressControl('checkbox', 'Unsettled')
+
+    expect(await screen.findByText('Balance: Sam owes £30.00')).toBeOnTheScreen()
+    expect(screen.getByText('Balance: Sam owes £50.00')).toBeOnTheScreen()
+  })
+})
+
 describe('the form', () => {
+  it('previews no split until there is an amount', async () => {
+    await openExpenses(owner)
+
+    await pressButton('Add an expense')
+    await screen.findByText('Half each')
+
+    expect(screen.queryByText(/^You pay/)).not.toBeOnTheScreen()
+  })
+
+  it('names the currency', async () => {
+    await openExpenses(owner)
+
+    await pressButton('Add an expense')
+
+    expect(await screen.findByText('British Pound (GBP)')).toBeOnTheScreen()
+  })
+
   it("previews a custom split and stores it as the payer's share", async () => {
     const services = await openExpenses(owner)
     await pressButton('Add an expense')
@@ -167,6 +223,29 @@ describe('settling', () => {
     expect(await listItems(owner, '/expenses/balance')).toEqual([])
   })
 
+  it('is offered offline under the Unsettled filter', async () => {
+    await createExpense(owner, '100.00')
+    const services = await openExpenses(coparent)
+    await screen.findByText('Settle up')
+    await setOnline(services, false)
+
+    await pressControl('checkbox', 'Unsettled')
+
+    expect(screen.getByRole('button', { name: 'Settle up' })).toBeOnTheScreen()
+  })
+
+  it('is confirmed with haptic feedback', async () => {
+    await createExpense(owner, '100.00')
+    await openExpenses(coparent)
+    jest.mocked(notificationAsync).mockClear()
+
+    await pressButton('Settle up')
+    await pressButton('Mark as settled')
+    await screen.findByText('Marked as settled')
+
+    expect(notificationAsync).toHaveBeenCalledTimes(1)
+  })
+
   it('is not sent if the amount changed after the confirmation', async () => {
     const expense = await createExpense(owner, '100.00')
     const services = await openExpenses(coparent)
@@ -187,7 +266,7 @@ describe('settling', () => {
     await createExpense(owner, '100.00')
     await settleUp(coparent)
     const services = await openExpenses(owner)
-    await pressButton('Settlements')
+    await pressMenuItem('Settlements')
     await screen.findByText('Sam paid Alex £50.00')
 
     await pressButton('Undo')
@@ -230,7 +309,7 @@ describe('an expense', () => {
   it('stops repeating when the other parent stops it', async () => {
     await createExpense(owner, '60.00', { title: 'Nursery', repeat: 'monthly' })
     const services = await openExpenses(coparent)
-    await pressButton('Repeats')
+    await pressMenuItem('Monthly repeats')
     await pressButton(/Nursery.*Next on/)
 
     await pressButton('Stop repeating')
@@ -239,6 +318,19 @@ describe('an expense', () => {
     await waitUntilSynced(services)
 
     expect(await listItems(owner, '/expenses/series')).toEqual([])
+  })
+
+  it('is added as a repeat from the list of repeats', async () => {
+    await createExpense(owner, '60.00', { title: 'Nursery', repeat: 'monthly' })
+    const services = await openExpenses(owner)
+    await pressMenuItem('Monthly repeats')
+
+    await pressButton('Add a monthly expense')
+    await fillField('Amount', '15')
+    await submitForm()
+    await waitUntilSynced(services)
+
+    expect(await listItems(owner, '/expenses/series')).toHaveLength(2)
   })
 
   it('has no controls for a guardian with view access', async () => {
@@ -267,11 +359,22 @@ describe('reports', () => {
     expect(screen.getByText('£30.01')).toBeOnTheScreen()
   })
 
+  it('show no chart for a period without spending', async () => {
+    await createExpense(owner, '60.00')
+    await openExpenses(owner)
+    await pressMenuItem('Spending')
+
+    await pressButton('Earlier months')
+
+    expect(await screen.findByText('Nothing in these months')).toBeOnTheScreen()
+    expect(screen.queryByLabelText('Spending by month')).not.toBeOnTheScreen()
+  })
+
   it('share a CSV file with a byte order mark and no formula', async () => {
     await createExpense(owner, '60.00', { title: '=1+1' })
     const services = await openExpenses(owner)
 
-    await pressButton('Export expenses')
+    await pressMenuItem('Export expenses')
     await submitForm('Export')
 
     const [uri, mimeType] = services.sharing.shareFile.mock.calls[0]
