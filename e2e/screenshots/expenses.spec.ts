@@ -1,73 +1,54 @@
 import { createExpense } from '../../mobile/test/sampleExpenses'
 import { addCoparent, addGuardian, createOwner, createRecord, signInDemoUser } from '../../mobile/test/testApi'
-import { fillField, findButton, findText, openTab, pressButton } from '../support/actions'
+import { fillField, findText, openTab, pressButton } from '../support/actions'
+import { openFromActivity } from '../support/activity'
 import { test } from '../support/fixtures'
 import { captureLoadingAndError } from '../support/queryStates'
 import { captureScreen } from '../support/screenshots'
 
 const LONG_NAMES = ['Alexandria Featherstonehaugh-Cholmondley', 'Maximiliana Wolfeschlegelstein-Bergdorff']
 
-test('expenses of the demo family', async ({ openApp }) => {
+test('expense list of the demo family', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
   await openTab(page, 'Expenses')
   await findText(page, 'Settle up').waitFor()
   await captureScreen(page, 'expenses', { isMainScreen: true })
-  await pressButton(page, 'Settle up')
-  await captureScreen(page, 'expenses-settle')
-  await pressButton(page, 'Cancel')
-  await pressButton(page, 'Filter')
-  await captureScreen(page, 'expenses-filter')
-  await pressButton(page, 'Done')
-
   for (const [button, name] of [
-    [/Winter boots/, 'expense-question'],
-    [/After-school club/, 'expense-repeat'],
-    [/Cinema tickets/, 'expense-guardian'],
-    [/^Spending in/, 'spending'],
-    ['Repeats', 'expense-repeats'],
+    ['Settle up', 'expenses-settle'],
+    ['More options', 'expenses-menu'],
   ] as const) {
     await pressButton(page, button)
-    await captureScreen(page, name, { isMainScreen: true })
+    await captureScreen(page, name)
+    await pressButton(page, 'Cancel')
+  }
+  await page.getByRole('checkbox', { name: 'Unsettled' }).click()
+  await captureScreen(page, 'expenses-running-balance')
+  await pressButton(page, 'Filter')
+  await page.getByRole('checkbox', { name: 'Health' }).click()
+  await captureScreen(page, 'expenses-filter')
+  await pressButton(page, 'Done')
+  await findText(page, 'Nothing matches').waitFor()
+  await captureScreen(page, 'expenses-no-matches')
+})
+
+test('expense details of the demo family', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('alex'))
+  await openTab(page, 'Expenses')
+  for (const [button, name, isMainScreen] of [
+    [/Winter boots/, 'expense-question', true],
+    [/Cinema tickets/, 'expense-guardian', false],
+    [/School trip/, 'expense-receipt', false],
+    [/After-school club/, 'expense-repeat', false],
+    [/Swimming term/, 'expense-settled', false],
+  ] as const) {
+    await pressButton(page, button)
+    await findText(page, 'History').waitFor()
+    await captureScreen(page, name, { isMainScreen })
     await pressButton(page, 'Back')
   }
-  await pressButton(page, 'Settlements')
-  await captureScreen(page, 'settlements', { isMainScreen: true })
-  await pressButton(page, '6 expenses')
-  await captureScreen(page, 'settled-expenses')
 })
 
-test('expense forms', async ({ openApp }) => {
-  const page = await openApp(await signInDemoUser('sam'))
-  await openTab(page, 'Expenses')
-  await pressButton(page, 'Export expenses')
-  await captureScreen(page, 'expense-export')
-  await page.context().setOffline(true)
-  await pressButton(page, 'Export')
-  await captureScreen(page, 'expense-export-error')
-  await page.context().setOffline(false)
-  await pressButton(page, 'Cancel')
-  await pressButton(page, /School trip/)
-  await pressButton(page, 'Ask about this')
-  await captureScreen(page, 'expense-question-form')
-  await pressButton(page, 'Cancel')
-  await pressButton(page, 'Back')
-
-  await pressButton(page, 'Add an expense')
-  await pressButton(page, 'Save')
-  await captureScreen(page, 'expense-form-invalid')
-  await fillField(page, 'Amount', '24,5')
-  await captureScreen(page, 'expense-form', { isMainScreen: true })
-  await page.getByRole('radio', { name: 'Custom' }).click()
-  await findText(page, 'Repeat monthly').scrollIntoViewIfNeeded()
-  await captureScreen(page, 'expense-form-custom')
-  await page.evaluate(() => localStorage.setItem('deniedPermissions', 'camera'))
-  await pressButton(page, 'Add a photo')
-  await pressButton(page, 'Take a photo')
-  await findButton(page, /Settings/).waitFor()
-  await captureScreen(page, 'expense-form-camera-denied')
-})
-
-test('expenses that are empty, then queued offline', async ({ openApp }) => {
+test('expenses that are empty, queued offline, then not sent', async ({ openApp }) => {
   const owner = await createOwner()
   await addCoparent(owner)
   const page = await openApp(owner)
@@ -80,25 +61,26 @@ test('expenses that are empty, then queued offline', async ({ openApp }) => {
   await fillField(page, 'What was it for?', 'Eye test')
   await pressButton(page, 'Save')
   await captureScreen(page, 'expenses-pending')
+  await pressButton(page, /Eye test/)
+  await captureScreen(page, 'expense-pending')
+  await pressButton(page, 'Back')
 
-  for (const [button, name] of [
-    [/Eye test/, 'expense-pending'],
-    [/^Spending in/, 'spending-empty'],
-    ['Repeats', 'expense-repeats-empty'],
-    ['Settlements', 'settlements-empty'],
-  ] as const) {
-    await pressButton(page, button)
-    await captureScreen(page, name)
-    await pressButton(page, 'Back')
-  }
-  await pressButton(page, /^Spending in/)
-  await pressButton(page, 'Earlier months')
-  await captureScreen(page, 'spending-error')
+  const json = { code: 'action_forbidden', detail: '' }
+  await page.route('**/expenses', (route) =>
+    route.request().method() === 'POST' ? route.fulfill({ status: 403, json }) : route.continue()
+  )
+  await page.context().setOffline(false)
+  await findText(page, 'Not sent').waitFor()
+  await captureScreen(page, 'expenses-not-sent')
 })
 
 test('expenses that are loading, then fail to load', async ({ openApp }) => {
-  const page = await openApp(await createOwner())
-  await captureLoadingAndError(page, 'expenses', { url: /\/expenses/, openScreen: () => openTab(page, 'Expenses') })
+  const owner = await createOwner()
+  await createExpense(owner, '36.00', { title: 'School trip' })
+  const page = await openApp(owner)
+  const url = /\/expenses/
+  await captureLoadingAndError(page, 'expenses', { url, openScreen: () => openTab(page, 'Expenses') })
+  await captureLoadingAndError(page, 'expense', { url, openScreen: () => openFromActivity(page, /School trip/) })
 })
 
 test('expenses with extreme values, and view only', async ({ openApp }) => {

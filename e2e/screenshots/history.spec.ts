@@ -1,6 +1,15 @@
-import { addCoparent, createOwner, createRecord, patchRecord, signInDemoUser } from '../../mobile/test/testApi'
-import { fillField, findText, openTab, pressButton } from '../support/actions'
+import {
+  addCoparent,
+  addGuardian,
+  createOwner,
+  createRecord,
+  patchRecord,
+  signInDemoUser,
+} from '../../mobile/test/testApi'
+import { findText, pressButton } from '../support/actions'
+import { openFromActivity } from '../support/activity'
 import { test } from '../support/fixtures'
+import { captureLoadingAndError } from '../support/queryStates'
 import { captureScreen } from '../support/screenshots'
 
 test('activity, history and recently deleted', async ({ openApp }) => {
@@ -17,46 +26,47 @@ test('activity, history and recently deleted', async ({ openApp }) => {
   await patchRecord(owner, `/events/${event.id}`, { startAt: timing.endAt, endAt: '2027-03-02T18:00:00Z' })
 
   const page = await openApp(owner)
-  await openTab(page, 'Family')
-  await pressButton(page, 'Activity')
+  await openFromActivity(page)
   await captureScreen(page, 'activity', { isMainScreen: true })
   await pressButton(page, /You moved Swimming/)
   await captureScreen(page, 'record-history')
+  await pressButton(page, 'Show all')
+  await captureScreen(page, 'record-history-all')
+  await pressButton(page, 'Back')
   await pressButton(page, 'Delete event')
   await pressButton(page, 'Delete')
   await findText(page, 'Undo').waitFor()
   await captureScreen(page, 'undo-toast')
   await pressButton(page, 'Recently deleted')
+  await findText(page, 'Undo').waitFor({ state: 'hidden' })
   await captureScreen(page, 'recently-deleted', { isMainScreen: true })
   await page.context().setOffline(true)
   await pressButton(page, 'Restore Swimming')
   await captureScreen(page, 'recently-deleted-pending')
 })
 
-test('search', async ({ openApp }) => {
+test('activity of the demo family', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
-  await pressButton(page, 'Search')
-  await captureScreen(page, 'search-prompt')
-  await fillField(page, 'Search your family', 'term')
-  await findText(page, /^Message from/).waitFor()
-  await captureScreen(page, 'search', { isMainScreen: true })
-  await pressButton(page, /Message from/)
-  await captureScreen(page, 'search-message')
-  await pressButton(page, 'Close')
-  await fillField(page, 'Search your family', 'xylophone')
-  await findText(page, 'Nothing found').waitFor()
-  await captureScreen(page, 'search-empty')
-  await pressButton(page, 'Back')
-
-  await openTab(page, 'Family')
-  await pressButton(page, 'Activity')
+  await openFromActivity(page)
   await captureScreen(page, 'activity-demo')
 })
 
-test('nothing recently deleted', async ({ openApp }) => {
+test('activity and recently deleted that are loading, then fail to load', async ({ openApp }) => {
   const page = await openApp(await createOwner())
-  await openTab(page, 'Family')
-  await pressButton(page, 'Family settings')
-  await pressButton(page, /^Recently deleted/)
+  await captureLoadingAndError(page, 'activity', { url: /\/activity/, openScreen: () => openFromActivity(page) })
+  await captureLoadingAndError(page, 'recently-deleted', {
+    url: /\/deleted-records/,
+    openScreen: () => openFromActivity(page, 'Recently deleted'),
+  })
+})
+
+test('recently deleted that is empty, then view only', async ({ openApp }) => {
+  const owner = await createOwner()
+  const page = await openApp(await addGuardian(owner))
+  await openFromActivity(page, 'Recently deleted')
+  await findText(page, 'Nothing deleted lately').waitFor()
   await captureScreen(page, 'recently-deleted-empty')
+  await owner.api.delete(`/children/${(await createRecord(owner, '/children', { name: 'Mia' })).id}`)
+  await findText(page, /^Deleted by Alex/).waitFor()
+  await captureScreen(page, 'recently-deleted-view-only')
 })

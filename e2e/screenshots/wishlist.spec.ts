@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test'
 
 import { addCoparent, addGuardian, createOwner, createRecord, signInDemoUser } from '../../mobile/test/testApi'
-import { fillField, findButton, findText, openTab, pressButton } from '../support/actions'
+import { fillField, findText, openTab, pressButton } from '../support/actions'
+import { openFromActivity } from '../support/activity'
 import { test } from '../support/fixtures'
+import { captureLoadingAndError } from '../support/queryStates'
 import { captureScreen } from '../support/screenshots'
 
 async function openWishlist(page: Page) {
@@ -14,6 +16,9 @@ test('wishlist of the demo family', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
   await openWishlist(page)
   await captureScreen(page, 'wishlist', { isMainScreen: true })
+  await pressButton(page, 'Add a wish')
+  await captureScreen(page, 'wish-form')
+  await pressButton(page, 'Cancel')
   await pressButton(page, /^Winter boots/)
   await captureScreen(page, 'wish-bought')
   await pressButton(page, 'Back')
@@ -28,10 +33,12 @@ test('wishlist of the demo family', async ({ openApp }) => {
 test('wishlist that is empty, view only, and marked by two members', async ({ openApp }) => {
   const owner = await createOwner()
   const coparent = await addCoparent(owner)
-  const child = await createRecord(owner, '/children', { name: 'Alexandria Featherstonehaugh-Cholmondley' })
   const page = await openApp(owner)
   await openWishlist(page)
   await findText(page, 'No wishes yet').waitFor()
+  await captureScreen(page, 'wishlist-no-children')
+  const child = await createRecord(owner, '/children', { name: 'Alexandria Featherstonehaugh-Cholmondley' })
+  await findText(page, 'Add a wish').waitFor()
   await captureScreen(page, 'wishlist-empty')
 
   const title = 'Telescope with tripod and two star charts'
@@ -39,6 +46,8 @@ test('wishlist that is empty, view only, and marked by two members', async ({ op
   const guardianPage = await openApp(await addGuardian(owner, { wishlist: 'view' }))
   await openWishlist(guardianPage)
   await captureScreen(guardianPage, 'wishlist-view-only', { isMainScreen: true })
+  await pressButton(guardianPage, new RegExp(`^${title}`))
+  await captureScreen(guardianPage, 'wish-view-only')
 
   await findText(page, title).waitFor()
   await page.context().setOffline(true)
@@ -49,18 +58,16 @@ test('wishlist that is empty, view only, and marked by two members', async ({ op
   await coparent.api.post(`/wishlist-items/${item.id}/mark-bought`)
   await page.context().setOffline(false)
   await findText(page, 'Bought by Sam').waitFor()
+  await findText(page, 'Undo').waitFor({ state: 'hidden' })
   await captureScreen(page, 'wishlist-already-bought', { isMainScreen: true })
 })
 
-test('wishlist that is loading, then fails to load', async ({ openApp }) => {
+test('wishlist and a wish that are loading, then fail to load', async ({ openApp }) => {
   const owner = await createOwner()
-  const guardian = await addGuardian(owner)
-  const page = await openApp(guardian)
-  await openTab(page, 'Family')
-  await page.route(/\/wishlist-items/, () => {})
-  await owner.api.patch(`/members/${guardian.userId}/permissions`, { wishlist: 'view' })
-  await openWishlist(page)
-  await captureScreen(page, 'wishlist-loading')
-  await findButton(page, 'Try again').waitFor()
-  await captureScreen(page, 'wishlist-error')
+  const child = await createRecord(owner, '/children', { name: 'Mia' })
+  await createRecord(owner, '/wishlist-items', { childId: child.id, title: 'Bike' })
+  const page = await openApp(owner)
+  const url = /\/wishlist-items/
+  await captureLoadingAndError(page, 'wishlist', { url, openScreen: () => openWishlist(page) })
+  await captureLoadingAndError(page, 'wish', { url, openScreen: () => openFromActivity(page, /Bike/) })
 })
