@@ -7,14 +7,14 @@ import { balanceQuery } from '@/api/expenses'
 import { SummaryTile } from '@/components/Tile'
 
 /** The balance on Today: one tile per currency. */
-export function BalanceTiles({ isHiddenWhenSquare }: { isHiddenWhenSquare: boolean }) {
+export function BalanceTiles({ isHiddenWhenZero }: { isHiddenWhenSquare: boolean }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const getBalanceText = useBalanceText()
   const balances = useQuery(balanceQuery).data?.items
   const openExpenses = () => navigation.navigate('Tabs', { screen: 'Expenses' })
 
-  if (balances?.length === 0 && !isHiddenWhenSquare) {
+  if (balances?.length === 0 && !isHiddenWhenZero) {
     return (
       <SummaryTile
         caption={t('expenses.balance.title')}

@@ -61,7 +61,7 @@ export function TodayScreen() {
         {(canView('messages') || canView('expenses')) && (
           <TileGrid>
             {!isFirstRun && canView('messages') && <UnreadTile />}
-            {canView('expenses') && <BalanceTiles isHiddenWhenSquare={isFirstRun} />}
+            {canView('expenses') && <BalanceTiles isHiddenWhenZero={isFirstRun} />}
           </TileGrid>
         )}
         {children.length > 0 && canView('timeline') && <LatestUpdates />}
