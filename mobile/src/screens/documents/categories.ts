@@ -10,6 +10,4 @@ export const CATEGORY_APPEARANCES: Record<DocumentCategory, { icon: IconName; to
   other: { icon: 'file-text', tone: 'neutral' },
 }
 
-export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as DocumentCategory[]
-
 export const getCategoryOptions = () => buildCategoryOptions(CATEGORY_APPEARANCES)

@@ -10,6 +10,4 @@ export const CATEGORY_APPEARANCES: Record<TimelineCategory, { icon: IconName; to
   milestone: { icon: 'star', tone: 'warning' },
 }
 
-export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as TimelineCategory[]
-
 export const getCategoryOptions = () => buildCategoryOptions(CATEGORY_APPEARANCES)
