@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { QueryObserver, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query'
 import type { AxiosInstance } from 'axios'
 
 import { hasErrorCode } from './errors'
@@ -17,6 +17,13 @@ export async function fetchFamily(api: AxiosInstance): Promise<FamilyRead | null
     if (hasErrorCode(error, 'membership_required')) return null
     throw error
   }
+}
+
+/** Calls `listener` synchronously each time the family's query is updated. Returns the unsubscribe function. */
+export function subscribeToFamily(queryClient: QueryClient, listener: (family: FamilyRead | null) => void): () => void {
+  return new QueryObserver(queryClient, { ...familyQuery, enabled: false }).subscribe(({ data: family }) => {
+    if (family !== undefined) listener(family)
+  })
 }
 
 export function useProfile(): UseQueryResult<UserRead> {

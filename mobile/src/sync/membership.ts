@@ -9,6 +9,7 @@ import type { QueuedWrite, WriteChannel } from './types'
 import { sendUpload, settleUpload } from './uploads'
 import { WriteQueue } from './WriteQueue'
 import { WriteSender } from './WriteSender'
+import { subscribeToFamily } from '@/api/family'
 import { SocketClient } from '@/api/SocketClient'
 
 /** Everything that belongs to one membership. It is discarded when the membership ends. */
@@ -57,13 +58,22 @@ export function createMembership(account: Account, membershipId: string): Member
 
 /** Starts sending and refreshing. The queue must be loaded. Returns the function that stops both. */
 export function startMembership(membership: Membership): () => void {
-  const { account, queue } = membership
+  const { account, membershipId, queue } = membership
   const sender = new WriteSender({
     queue,
     connectivity: account.connectivity,
     sendWrite: (write) => CHANNEL_HANDLERS[write.channel].sendWrite(membership, write),
     onSettled: (write) => void CHANNEL_HANDLERS[write.channel].settleWrite(membership, write),
   })
-  const stopFunctions = [sender.start(), startLiveUpdates(membership), membership.files.start()]
-  return () => stopFunctions.forEach((stop) => stop())
+  const stopFunctions = [
+    sender.start(),
+    startLiveUpdates(membership),
+    membership.files.start(),
+    // Before React unmounts the provider, because a late response would store a write that the purge has deleted.
+    subscribeToFamily(account.queryClient, (family) => {
+      if (family?.membershipId !== membershipId) stopMembership()
+    }),
+  ]
+  const stopMembership = () => stopFunctions.forEach((stop) => stop())
+  return stopMembership
 }

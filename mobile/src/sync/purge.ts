@@ -1,9 +1,7 @@
-import { QueryObserver } from '@tanstack/react-query'
-
 import type { Account } from './account'
 import { deleteAreaData, deleteFormerMembershipData } from './localData'
 import type { Area } from '@/api/areas'
-import { familyQuery } from '@/api/family'
+import { familyQuery, subscribeToFamily } from '@/api/family'
 import type { Scope } from '@/api/queries'
 import type { FamilyRead } from '@/api/schema'
 
@@ -12,11 +10,10 @@ const COMBINED_SCOPES: Scope[] = ['activity', 'notifications', 'search']
 
 /** Deletes from the phone whatever the user may no longer see. Returns the unsubscribe function. */
 export function purgeOnAccessChange(account: Account): () => void {
-  const observer = new QueryObserver(account.queryClient, { ...familyQuery, enabled: false })
   let previousFamily = account.queryClient.getQueryData(familyQuery.queryKey)
 
-  return observer.subscribe(({ data: family }) => {
-    if (family === undefined || family === previousFamily) return
+  return subscribeToFamily(account.queryClient, (family) => {
+    if (family === previousFamily) return
     const formerFamily = previousFamily
     previousFamily = family
     if (family && formerFamily?.membershipId === family.membershipId) purgeHiddenAreas(account, formerFamily, family)
