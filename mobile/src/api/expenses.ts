@@ -70,7 +70,7 @@ function compareNewestFirst(first: ExpenseRead, second: ExpenseRead): number {
   return Date.parse(second.createdAt) - Date.parse(first.createdAt)
 }
 
-/** Until the filter's own pages load, for example offline, the matches among the cached expenses stand in. */
+/** Until the filter's own pages load, for example offline, it returns the matches among the cached expenses. */
 export function useExpenses(filter: ExpenseFilter): ListResult<ExpenseRead> & { loadMore(): void } {
   const query = usePagedList(defineExpensesQuery(filter))
   const unfilteredQuery = usePagedList(defineExpensesQuery(NO_FILTER))

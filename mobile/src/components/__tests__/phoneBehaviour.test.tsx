@@ -4,7 +4,7 @@ import { impactAsync, notificationAsync } from 'expo-haptics'
 import { BackHandler, TextInput } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { Button } from '../Button'
 import { FormScreen } from '../form/FormScreen'
