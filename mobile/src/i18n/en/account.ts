@@ -19,6 +19,7 @@ export const account = {
   data: 'Your data',
   exportData: 'Export your data',
   deleteAccount: 'Delete account',
+  deletionScheduled: 'Scheduled for {{date}}',
   version: 'Porchlight {{version}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

@@ -73,7 +73,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
               tone={deletionDueAt ? 'warning' : 'neutral'}
               title={t('account.deleteAccount')}
               subtitle={
-                deletionDueAt && t('deletion.accountDueTitle', { date: formatDateOfInstant(deletionDueAt, 'medium') })
+                deletionDueAt && t('account.deletionScheduled', { date: formatDateOfInstant(deletionDueAt, 'medium') })
               }
               onPress={() => navigation.navigate('DeleteAccount')}
             />

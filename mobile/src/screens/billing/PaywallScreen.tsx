@@ -20,13 +20,13 @@ const BENEFITS = [
   { name: 'noSubscription', icon: 'check-circle' },
 ] as const
 
-/** Below this window height the mark is omitted, which keeps the price in view. */
+/** Below this window height, divided by the font scale, the mark is omitted, which keeps the price in view. */
 const MIN_HEIGHT_WITH_MARK = 700
 
 export function PaywallScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { height } = useWindowDimensions()
+  const { height, fontScale } = useWindowDimensions()
   const { unlocked: isUnlocked } = useFamily()
   const state = isUnlocked ? 'unlocked' : 'locked'
 
@@ -39,7 +39,7 @@ export function PaywallScreen() {
   return (
     <Screen header={header} offlineMessage={t('billing.offline')}>
       <ScreenScrollView>
-        {height >= MIN_HEIGHT_WITH_MARK && <Mark width={260} />}
+        {height / fontScale >= MIN_HEIGHT_WITH_MARK && <Mark width={260} />}
         <View style={styles.introduction}>
           <Text variant="title" role="heading" isCentered>
             {t(`billing.${state}.title`)}

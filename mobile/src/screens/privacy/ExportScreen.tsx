@@ -11,7 +11,9 @@ import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
+import { SkeletonBlock } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
+import { radii } from '@/constants/layout'
 import { FamilyContext } from '@/hooks/useFamily'
 import { useToday } from '@/hooks/useToday'
 import { formatFileSize } from '@/utils/files'
@@ -49,9 +51,21 @@ function FamilyExport() {
 function AccountExport() {
   const { t } = useTranslation()
   return (
-    <QueryContent query={useStoredExports()}>
+    <QueryContent query={useStoredExports()} skeleton={<SkeletonExportCard />}>
       {(exports) => exports.length === 0 && <NewExportCard message={t('dataExport.accountMessage')} />}
     </QueryContent>
+  )
+}
+
+function SkeletonExportCard() {
+  const { t } = useTranslation()
+  return (
+    <Card accessible role="progressbar" aria-label={t('common.loading')}>
+      <SkeletonBlock height={132} />
+      <SkeletonBlock height={21} width="50%" />
+      <SkeletonBlock height={14} />
+      <SkeletonBlock height={52} radius={radii.pill} />
+    </Card>
   )
 }
 
