@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Index, exists
 from sqlalchemy.orm import InstrumentedAttribute, Mapped
 
 from porchlight.models.files import IMAGE_MIME_TYPES, FileField
-from porchlight.models.record import Record
+from porchlight.models.record import Record, build_deletion_index
 from porchlight.permissions import Area, Member
 
 
@@ -18,7 +18,7 @@ class PrimaryHome(StrEnum):
 
 class Child(Record):
     __tablename__ = "children"
-    __table_args__ = (Index(None, "family_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "family_id", "created_at", "id"), build_deletion_index())
 
     record_type = "child"
     area = Area.CHILDREN

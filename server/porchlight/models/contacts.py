@@ -3,13 +3,13 @@ from uuid import UUID
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
-from porchlight.models.record import Record
+from porchlight.models.record import Record, build_deletion_index
 from porchlight.permissions import Area
 
 
 class Contact(Record):
     __tablename__ = "contacts"
-    __table_args__ = (Index(None, "family_id", "name", "id"),)
+    __table_args__ = (Index(None, "family_id", "name", "id"), build_deletion_index())
 
     record_type = "contact"
     area = Area.CONTACTS

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.files import ALL_MIME_TYPES, FileField, MimeType
-from porchlight.models.record import Record
+from porchlight.models.record import Record, build_deletion_index
 from porchlight.permissions import Area
 
 
@@ -18,7 +18,7 @@ class DocumentCategory(StrEnum):
 
 class Document(Record):
     __tablename__ = "documents"
-    __table_args__ = (Index(None, "family_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "family_id", "created_at", "id"), build_deletion_index())
 
     record_type = "document"
     area = Area.DOCUMENTS

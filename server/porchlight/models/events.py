@@ -7,7 +7,7 @@ from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import Base, CreationTime, FamilyId
-from porchlight.models.record import Record
+from porchlight.models.record import Record, build_deletion_index
 from porchlight.permissions import Area
 
 TIMING_FIELDS = frozenset({"all_day", "start_at", "end_at", "start_date", "end_date"})
@@ -31,6 +31,7 @@ class Event(Record):
     __tablename__ = "events"
     __table_args__ = (
         Index(None, "family_id", "created_at", "id"),
+        build_deletion_index(),
         Index(None, "family_id", "last_date", "first_date"),
     )
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012

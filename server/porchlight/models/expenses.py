@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import Base, CreationTime, FamilyId, PrimaryKey, UserId
 from porchlight.models.files import IMAGE_MIME_TYPES, FileField
-from porchlight.models.record import Record
+from porchlight.models.record import Record, build_deletion_index
 from porchlight.permissions import Area, Member
 
 AMOUNT_TYPE = Numeric(10, 2)
@@ -58,6 +58,7 @@ class Expense(Record):
     __tablename__ = "expenses"
     __table_args__ = (
         Index(None, "family_id", "date", "created_at", "id"),
+        build_deletion_index(),
         Index(
             "ix_expenses_unsettled",
             "family_id",

@@ -26,10 +26,14 @@ FILE_EXTENSIONS = {MimeType.JPEG: "jpg", MimeType.PNG: "png", MimeType.HEIC: "he
 
 class File(Base):
     __tablename__ = "files"
-    __table_args__ = (Index(None, "expires_at", postgresql_where=text("expires_at IS NOT NULL")),)
+    __table_args__ = (
+        Index(None, "expires_at", postgresql_where=text("expires_at IS NOT NULL")),
+        # Every upload sums its family's sizes.
+        Index(None, "family_id", postgresql_include=["size_bytes"]),
+    )
 
     id: Mapped[PrimaryKey]
-    family_id: Mapped[FamilyId] = mapped_column(index=True)
+    family_id: Mapped[FamilyId]
     uploaded_by: Mapped[UserId]
     mime_type: Mapped[MimeType]
     size_bytes: Mapped[int]

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, and_
+from sqlalchemy import ColumnElement, ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import CreationTime, FamilyId, UserId
@@ -37,6 +37,11 @@ class Record(FileOwner):
     def is_editable_by(self, member: Member) -> bool:
         """Whether `member`, given level `edit` for the area, may change, delete and restore this record."""
         return member.is_parent or self.created_by == member.user_id
+
+
+def build_deletion_index() -> Index:
+    """Return the index with which the list of deleted records and the purge skip all other rows."""
+    return Index(None, "family_id", "deleted_at", postgresql_where=text("deleted_at IS NOT NULL"))
 
 
 def get_record_models() -> list[type[Record]]:

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.children import build_visible_child_condition
 from porchlight.models.files import IMAGE_MIME_TYPES, FileField
-from porchlight.models.record import Record
+from porchlight.models.record import Record, build_deletion_index
 from porchlight.permissions import Area, Member
 
 MAX_LABEL_LENGTH = 80
@@ -24,6 +24,7 @@ class TimelineEntry(Record):
     __tablename__ = "timeline_entries"
     __table_args__ = (
         Index(None, "family_id", "created_at", "id"),
+        build_deletion_index(),
         Index(None, "family_id", "category", "created_at", "id"),
         Index(None, "child_id", "created_at", "id"),
     )

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.children import build_visible_child_condition
 from porchlight.models.expenses import AMOUNT_TYPE
-from porchlight.models.record import Record
+from porchlight.models.record import Record, build_deletion_index
 from porchlight.permissions import Area, Member
 
 
@@ -19,7 +19,7 @@ class WishlistStatus(StrEnum):
 
 class WishlistItem(Record):
     __tablename__ = "wishlist_items"
-    __table_args__ = (Index(None, "family_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "family_id", "created_at", "id"), build_deletion_index())
 
     record_type = "wishlist_item"
     area = Area.WISHLIST
