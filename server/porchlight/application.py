@@ -7,7 +7,7 @@ from fastapi import FastAPI
 
 from porchlight.database import Database
 from porchlight.gateways import Gateways
-from porchlight.jobs import get_jobs
+from porchlight.jobs import JOBS
 from porchlight.jobs.runner import JobContext, schedule_jobs
 from porchlight.routes.body_limit import BodyLimitMiddleware
 from porchlight.routes.cache_control import NoStoreMiddleware
@@ -28,7 +28,7 @@ def create_app(settings: Settings, database: Database, gateways: Gateways) -> Fa
         # Modules, schemas and statements live as long as the process, so the collector need not scan them.
         gc.freeze()
         gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-        async with schedule_jobs(get_jobs(), JobContext(settings, database, gateways)):
+        async with schedule_jobs(JOBS, JobContext(settings, database, gateways)):
             yield
         await database.close()
 

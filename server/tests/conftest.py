@@ -12,6 +12,7 @@ from porchlight.gateways import Gateways
 from porchlight.gateways.file_storage import DiskFileStorage
 from porchlight.jobs.runner import JobContext
 from tests.support.records import create_record
+from tests.support.sign_in import AuthApi
 from tests.support.users import ApiClient, UserFactory
 
 pytest_plugins = ["tests.support.live_server"]
@@ -61,6 +62,16 @@ def users(app):
 @pytest.fixture
 def anonymous_client(app):
     return ApiClient(app)
+
+
+@pytest.fixture
+def auth(anonymous_client, gateways):
+    return AuthApi(anonymous_client, gateways.mailer)
+
+
+@pytest.fixture
+async def user_client(users):
+    return await users.create_user()
 
 
 @pytest.fixture

@@ -11,14 +11,13 @@ A rule has these keys:
 """
 
 import re
-from uuid import uuid4
 
 import pytest
 
-from dev.demo import seed_demo_family
 from porchlight.models.base import Base
 from porchlight.permissions import Area
 from tests.support.access_rules import RULES, list_family_values
+from tests.support.demo import seed_new_demo_family
 from tests.support.records import generate_id, get_error
 
 PROTECTED_OPERATIONS = [operation for operation, rule in RULES.items() if rule["caller"] != "anyone"]
@@ -47,9 +46,8 @@ def get_expected_guardian_refusal(rule, level):
 
 
 @pytest.fixture(scope="module")
-async def demo_family_id(database, job_context):
-    async with database.begin() as session:
-        demo = await seed_demo_family(session, job_context, email_domain=f"{uuid4().hex}.example.com")
+async def demo_family_id(job_context):
+    demo = await seed_new_demo_family(job_context)
     return demo.owner.family_id
 
 

@@ -1,12 +1,9 @@
-from uuid import uuid4
-
-from dev.demo import seed_demo_family
+from tests.support.demo import seed_new_demo_family
 from tests.support.records import list_items
 
 
-async def test_activity_is_spread_over_many_days(database, job_context, users):
-    async with database.begin() as session:
-        demo = await seed_demo_family(session, job_context, email_domain=f"{uuid4().hex}.example.com")
+async def test_activity_is_spread_over_many_days(job_context, users):
+    demo = await seed_new_demo_family(job_context)
 
     entries = await list_items(await users.sign_in(demo.owner.user_id), "/activity", limit=100)
 

@@ -7,8 +7,8 @@ from uuid import uuid4
 
 import pytest
 
-from dev.demo import seed_demo_family
 from tests.support.access_rules import RULES, list_family_values
+from tests.support.demo import seed_new_demo_family
 from tests.support.generated_input import BAD_STRINGS, build_valid_value, list_bad_variants
 
 # A valid call of these ends the caller's access, which would hide the other operations.
@@ -16,9 +16,8 @@ ACCESS_ENDING_OPERATIONS = {"POST /auth/sign-out", "POST /family/leave", "DELETE
 
 
 @pytest.fixture(scope="module")
-async def demo(database, job_context):
-    async with database.begin() as session:
-        return await seed_demo_family(session, job_context, email_domain=f"{uuid4().hex}.example.com")
+async def demo(job_context):
+    return await seed_new_demo_family(job_context)
 
 
 @pytest.fixture(scope="module")

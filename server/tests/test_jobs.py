@@ -1,9 +1,8 @@
 import asyncio
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from pkgutil import iter_modules
 
 import pytest
-import time_machine
 from sqlalchemy import select
 
 from porchlight import jobs
@@ -11,6 +10,7 @@ from porchlight.jobs import purge_records
 from porchlight.jobs.runner import Job, run_job
 from porchlight.models.audit import AuditEntry
 from porchlight.models.children import Child
+from tests.support.clock import advance_clock
 
 
 @pytest.fixture
@@ -20,14 +20,14 @@ async def deleted_child(owner_client, child):
 
 
 async def run_purge_after(job_context, *, days):
-    with time_machine.travel(datetime.now(UTC) + timedelta(days=days)):
+    with advance_clock(days=days):
         await run_job(purge_records.job, job_context)
 
 
 def test_every_job_is_scheduled():
     module_names = {module.name for module in iter_modules(jobs.__path__)} - {"runner"}
 
-    assert {job.name for job in jobs.get_jobs()} == module_names
+    assert {job.name for job in jobs.JOBS} == module_names
 
 
 async def test_job_is_skipped_while_another_run_holds_its_lock(job_context):

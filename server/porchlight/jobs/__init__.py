@@ -14,21 +14,18 @@ from porchlight.jobs import (
     repeat_expenses,
     retry_mails,
 )
-from porchlight.jobs.runner import Job
 
-
-def get_jobs() -> list[Job]:
-    return [
-        apply_google_play_refunds.job,
-        complete_deletions.job,
-        complete_exports.job,
-        email_notifications.job,
-        load_public_holidays.job,
-        purge_credentials.job,
-        purge_exports.job,
-        purge_files.job,
-        purge_notifications.job,
-        purge_records.job,
-        repeat_expenses.job,
-        retry_mails.job,
-    ]
+JOBS = (
+    apply_google_play_refunds.job,
+    complete_deletions.job,
+    complete_exports.job,
+    email_notifications.job,
+    load_public_holidays.job,
+    purge_credentials.job,
+    purge_exports.job,
+    purge_files.job,
+    purge_notifications.job,
+    purge_records.job,
+    repeat_expenses.job,
+    retry_mails.job,
+)

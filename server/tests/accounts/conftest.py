@@ -1,21 +1,11 @@
 import pytest
 
-from tests.support.sign_in import PASSWORD, AuthApi, generate_email
-
-
-@pytest.fixture
-def auth(anonymous_client, gateways):
-    return AuthApi(anonymous_client, gateways.mailer)
+from tests.support.sign_in import PASSWORD, generate_email
 
 
 @pytest.fixture
 def new_email():
     return generate_email()
-
-
-@pytest.fixture
-async def user_client(users):
-    return await users.create_user()
 
 
 @pytest.fixture

@@ -15,11 +15,6 @@ async def invite(owner_client):
     return await create_invite(owner_client, "coparent")
 
 
-@pytest.fixture
-async def user_client(users):
-    return await users.create_user()
-
-
 async def join_simultaneously(clients, invites):
     responses = await asyncio.gather(
         *(join_family(client, invite["code"]) for client, invite in zip(clients, invites, strict=True))

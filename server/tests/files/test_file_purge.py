@@ -1,10 +1,8 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
-import time_machine
 
 from porchlight.jobs import purge_files, purge_records
 from porchlight.jobs.runner import run_job
+from tests.support.clock import advance_clock
 from tests.support.records import create_record, patch_record
 
 # An image is stored with its thumbnail.
@@ -12,7 +10,7 @@ PATHS_PER_PHOTO = 2
 
 
 async def run_purges_after(job_context, *, days):
-    with time_machine.travel(datetime.now(UTC) + timedelta(days=days)):
+    with advance_clock(days=days):
         await run_job(purge_records.job, job_context)
         await run_job(purge_files.job, job_context)
 

@@ -90,7 +90,7 @@ async def test_thumbnail_is_a_small_jpeg(owner_client):
     ("mode", "color", "expected_pixel"),
     [("RGBA", (0, 0, 0, 0), (255, 255, 255)), ("I;16", 32768, (128, 128, 128)), ("1", 0, (0, 0, 0))],
 )
-async def test_png_of_any_mode_keeps_its_look(owner_client, mode, color, expected_pixel):
+async def test_png_of_any_mode_keeps_its_color(owner_client, mode, color, expected_pixel):
     url = await upload_file(owner_client, encode_image("PNG", mode=mode, color=color))
 
     assert (await download_image(owner_client, url, size="thumbnail")).getpixel((0, 0)) == expected_pixel

@@ -1,14 +1,11 @@
-from uuid import uuid4
-
 import pytest
 
-from dev.demo import seed_demo_family
+from tests.support.demo import seed_new_demo_family
 
 
 @pytest.fixture
-async def demo(database, job_context):
-    async with database.begin() as session:
-        return await seed_demo_family(session, job_context, email_domain=f"{uuid4().hex}.example.com")
+async def demo(job_context):
+    return await seed_new_demo_family(job_context)
 
 
 @pytest.fixture

@@ -7,14 +7,9 @@ from porchlight.models.privacy import DeletionRequest
 from tests.support.deletions import run_deletions_after
 from tests.support.notifications import set_preferences
 from tests.support.records import create_record, get_error, list_items
-from tests.support.sign_in import PASSWORD, AuthApi
+from tests.support.sign_in import PASSWORD
 
 PATH = "/me/deletion-request"
-
-
-@pytest.fixture
-def auth(anonymous_client, gateways):
-    return AuthApi(anonymous_client, gateways.mailer)
 
 
 @pytest.fixture

@@ -16,7 +16,6 @@ from tests.support.exports import download_export, parse_rows
 from tests.support.files import PDF_CONTENT, upload_file
 from tests.support.messages import get_family_thread, send_message
 from tests.support.records import create_record, get_error, list_items, patch_record
-from tests.support.sign_in import AuthApi
 
 
 @pytest.fixture
@@ -156,8 +155,8 @@ async def test_deleted_family_leaves_nothing_once_the_export_is_written(settings
 
 
 @pytest.mark.usefixtures("pending_export")
-async def test_account_deletion_discards_the_export(database, gateways, job_context, anonymous_client, coparent_client):
-    code = await AuthApi(anonymous_client, gateways.mailer).request_code(coparent_client.email)
+async def test_account_deletion_discards_the_export(auth, database, job_context, coparent_client):
+    code = await auth.request_code(coparent_client.email)
     await coparent_client.post("/me/deletion-request", json={"code": code})
 
     await run_deletions_after(job_context, days=15)
