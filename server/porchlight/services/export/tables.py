@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.models.accounts import AuthSession
 from porchlight.models.audit import AuditEntry
+from porchlight.models.base import Base
 from porchlight.models.events import Event, OccurrenceException
 from porchlight.models.expenses import ExpenseSeries, Settlement
 from porchlight.models.files import File
@@ -41,7 +42,7 @@ async def stream_rows(session: AsyncSession, query: RowQuery) -> AsyncIterator[E
 
 def build_account_queries(user_id: UUID) -> dict[str, RowQuery]:
     """Return queries by table name."""
-    return {model.__tablename__: select(model.__table__).where(model.user_id == user_id) for model in ACCOUNT_MODELS}
+    return {model.__tablename__: select_all_rows(model).where(model.user_id == user_id) for model in ACCOUNT_MODELS}
 
 
 def build_family_queries(member: Member) -> dict[str, RowQuery]:
@@ -52,12 +53,13 @@ def build_family_queries(member: Member) -> dict[str, RowQuery]:
         if member.can_view(model.area, model.audience)
     }
     entries = activity.ENTRIES_QUERY.params(activity.build_entry_parameters(member))
-    queries[AuditEntry.__tablename__] = entries.order_by(AuditEntry.created_at)
+    queries[AuditEntry.__tablename__] = entries.order_by(AuditEntry.created_at, AuditEntry.id)
     notifications = inbox.NOTIFICATIONS_QUERY.params(inbox.build_listing_parameters(member))
-    queries[Notification.__tablename__] = notifications.order_by(Notification.created_at)
-    queries[File.__tablename__] = select(
+    queries[Notification.__tablename__] = notifications.order_by(Notification.created_at, Notification.id)
+    files = select(
         File.id, File.uploaded_by, File.mime_type, File.size_bytes, File.width, File.height, File.created_at
     ).where(build_readable_file_condition(member))
+    queries[File.__tablename__] = files.order_by(File.created_at, File.id)
 
     if member.can_view(Area.CALENDAR):
         exception = OccurrenceException
@@ -65,9 +67,10 @@ def build_family_queries(member: Member) -> dict[str, RowQuery]:
             select(exception.event_id, exception.week_index, exception.is_deleted, exception.overrides)
             .join(Event, Event.id == exception.event_id)
             .where(Event.build_read_condition(member))
+            .order_by(exception.event_id, exception.week_index)
         )
     if member.can_view(Area.MESSAGES):
-        threads = select(Thread.id, Thread.kind, Thread.pair_user_ids).where(IS_READABLE_THREAD)
+        threads = select(Thread.id, Thread.kind, Thread.pair_user_ids).where(IS_READABLE_THREAD).order_by(Thread.id)
         queries[Thread.__tablename__] = threads.params(build_reader_parameters(member))
         queries[Message.__tablename__] = select_readable_messages(member).order_by(Message.thread_id, Message.sent_at)
     if member.can_view(Area.EXPENSES):
@@ -85,7 +88,11 @@ def select_readable_records(model: type[Record], member: Member) -> RowQuery:
     return select(*columns).where(model.build_read_condition(member)).order_by(model.created_at, model.id)
 
 
+def select_all_rows(model: type[Base]) -> RowQuery:
+    return select(model.__table__).order_by(*model.__table__.primary_key)
+
+
 def select_family_rows(
     member: Member, *models: type[Settlement | ExpenseSeries | Invite | Purchase]
 ) -> dict[str, RowQuery]:
-    return {model.__tablename__: select(model.__table__).where(model.family_id == member.family_id) for model in models}
+    return {model.__tablename__: select_all_rows(model).where(model.family_id == member.family_id) for model in models}
