@@ -8,6 +8,7 @@ import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
+import { useFontScale } from '@/hooks/useFontScale'
 import { useMembers } from '@/hooks/useMembers'
 import { linksByArea } from '@/navigation/moduleLinks'
 import { formatDate, formatDateOfInstant } from '@/utils/formatDates'
@@ -22,6 +23,7 @@ interface SearchResultRowProps {
 export function SearchResultRow({ result, query, onPress }: SearchResultRowProps) {
   const { t } = useTranslation()
   const { getMemberName } = useMembers()
+  const { isLargeText } = useFontScale()
   const childName = useChildNames().findChild(result.childId)?.name
   const { area, title, excerpt, date, createdAt, authorId } = result
   const source = area === 'messages' ? t('search.messageFrom', { name: getMemberName(authorId) }) : t(`modules.${area}`)
@@ -29,7 +31,7 @@ export function SearchResultRow({ result, query, onPress }: SearchResultRowProps
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <IconBadge icon={linksByArea[area].icon} />
+      {!isLargeText && <IconBadge icon={linksByArea[area].icon} />}
       <View style={styles.texts}>
         {title ? <HighlightedText text={title} query={query} variant="rowTitle" numberOfLines={2} /> : null}
         {excerpt ? <HighlightedText text={excerpt} query={query} numberOfLines={3} style={styles.excerpt} /> : null}

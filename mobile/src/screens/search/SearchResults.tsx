@@ -9,6 +9,7 @@ import { RowCardSegment } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryContent } from '@/components/QueryContent'
 import { ScreenList } from '@/components/ScreenList'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { usePermissions } from '@/hooks/usePermissions'
 import { destinationsByRecordType } from '@/navigation/recordDestinations'
 import type { Destination } from '@/navigation/routes'
@@ -34,6 +35,7 @@ export function SearchResults({ query, area, onClearArea }: SearchResultsProps) 
   const list = useSearchResults(query, area)
   // The previous query's results stay during a fetch, and an area can be hidden meanwhile.
   const results = list.data?.filter((result) => canView(result.area)) ?? []
+  useAnnouncement(list.data && t('search.resultCount', { count: results.length }))
 
   function openResult(result: SearchResultRead): void {
     Keyboard.dismiss()

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { splitMatches } from '../splitMatches'
 import { fillField, pressButton, pressControl } from '@test/actions'
@@ -38,6 +39,15 @@ describe('the search screen', () => {
     await pressButton(/Spring.*Calendar/)
 
     expect(await screen.findByRole('heading', { name: 'Spring gala' })).toBeOnTheScreen()
+  })
+
+  it('announces the number of results', async () => {
+    await openSearch(owner)
+
+    await fillField('Search your family', 'piano')
+    await screen.findByRole('button', { name: /Müller/ })
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Showing 1 result')
   })
 
   it('offers to search everything when the chosen area has no match', async () => {
