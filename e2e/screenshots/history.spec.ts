@@ -37,8 +37,10 @@ test('activity, history and recently deleted', async ({ openApp }) => {
   await pressButton(page, 'Delete')
   await findText(page, 'Undo').waitFor()
   await captureScreen(page, 'undo-toast')
-  await pressButton(page, 'Recently deleted')
-  await findText(page, 'Undo').waitFor({ state: 'hidden' })
+  // The reload removes the toast.
+  await page.reload()
+  await openFromActivity(page, 'Recently deleted')
+  await findText(page, /^Event · /).waitFor()
   await captureScreen(page, 'recently-deleted', { isMainScreen: true })
   await page.context().setOffline(true)
   await pressButton(page, 'Restore Swimming')

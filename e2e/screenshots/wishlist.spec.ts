@@ -58,7 +58,10 @@ test('wishlist that is empty, view only, and marked by two members', async ({ op
   await coparent.api.post(`/wishlist-items/${item.id}/mark-bought`)
   await page.context().setOffline(false)
   await findText(page, 'Bought by Sam').waitFor()
-  await findText(page, 'Undo').waitFor({ state: 'hidden' })
+  // The reload removes the toast.
+  await page.reload()
+  await openWishlist(page)
+  await findText(page, 'OK').waitFor()
   await captureScreen(page, 'wishlist-already-bought', { isMainScreen: true })
 })
 

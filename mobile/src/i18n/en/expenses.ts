@@ -47,7 +47,7 @@ export const expenses = {
 
   form: {
     titleLabel: 'What was it for?',
-    titlePlaceholder: 'Optional, such as shoes',
+    titlePlaceholder: 'Optional',
     currencyHint: 'Each currency has its own balance. Nothing is converted.',
     split: 'Split',
     splitEqual: 'Half each',

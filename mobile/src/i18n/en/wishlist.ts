@@ -8,7 +8,7 @@ export const wishlist = {
   titleLabel: 'What would they like?',
   titleRequired: 'Please say what it is.',
   childRequired: 'Please choose who it is for.',
-  linkPlaceholder: 'Optional, such as example.com/bike',
+  linkPlaceholder: 'Optional',
   linkInvalid: 'Please enter a web address, such as example.com/bike.',
   linkFailed: "This link couldn't be opened.",
   forChild: 'For {{name}}',

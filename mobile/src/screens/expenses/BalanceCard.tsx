@@ -50,7 +50,7 @@ export function BalanceCard({ filter }: { filter: ExpenseFilter }) {
         {isParent && <SettleUpButton filter={filter} />}
       </View>
       {details ? (
-        <Text variant="caption" color="onPrimary">
+        <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.5}>
           {details}
         </Text>
       ) : null}

@@ -25,6 +25,7 @@ import { Section } from '@/components/Section'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
+import { useColors } from '@/hooks/useColors'
 import { useConfirmedDelete } from '@/hooks/useConfirmedDelete'
 import type { ScreenProps } from '@/navigation/routes'
 import { HistorySection } from '@/screens/history/HistorySection'
@@ -34,6 +35,7 @@ import { joinDetails } from '@/utils/text'
 
 export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>) {
   const { t } = useTranslation()
+  const colors = useColors()
   const query = useExpense(route.params.expenseId)
   return (
     <Screen header={<ScreenHeader actions={query.data && <EditButton expense={query.data} />} />}>
@@ -47,7 +49,7 @@ export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>) {
               <RepeatCard expense={expense} />
               {expense.receiptUrl && (
                 <Section title={t('expenses.receipt')}>
-                  <Card>
+                  <Card style={{ backgroundColor: colors.neutralTint }}>
                     <PhotoTile area="expenses" fileUrl={expense.receiptUrl} style={styles.receipt} />
                   </Card>
                 </Section>

@@ -13,11 +13,12 @@ interface ExpenseListProps {
   header?: ReactElement
   skeleton?: ReactElement
   showsRunningBalance?: boolean
+  hidesSettledChip?: boolean
   hasFloatingButton?: boolean
 }
 
 export function ExpenseList(props: ExpenseListProps) {
-  const { query, emptyState, header, skeleton, showsRunningBalance, hasFloatingButton } = props
+  const { query, emptyState, header, skeleton, hasFloatingButton, ...rowProps } = props
   const { refresher } = useMembership()
   const expenses = query.data ?? []
   return (
@@ -26,7 +27,7 @@ export function ExpenseList(props: ExpenseListProps) {
       keyExtractor={(expense) => expense.id}
       renderItem={({ item, index }) => (
         <RowCardSegment isFirst={index === 0} isLast={index === expenses.length - 1}>
-          <ExpenseRow expense={item} showsRunningBalance={showsRunningBalance} />
+          <ExpenseRow expense={item} {...rowProps} />
         </RowCardSegment>
       )}
       ListHeaderComponent={header}

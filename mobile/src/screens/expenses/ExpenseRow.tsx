@@ -24,9 +24,15 @@ const MIN_TITLE_WIDTH = 110
 interface ExpenseRowProps {
   expense: Expense
   showsRunningBalance?: boolean
+  /** For a list in which every expense is settled. The row shows its share instead. */
+  hidesSettledChip?: boolean
 }
 
-export const ExpenseRow = memo(function ExpenseRow({ expense, showsRunningBalance }: ExpenseRowProps) {
+export const ExpenseRow = memo(function ExpenseRow({
+  expense,
+  showsRunningBalance,
+  hidesSettledChip,
+}: ExpenseRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { userId } = useAccount()
@@ -34,6 +40,7 @@ export const ExpenseRow = memo(function ExpenseRow({ expense, showsRunningBalanc
   const { fontScale, isLargeText } = useFontScale()
   const getBalanceText = useBalanceText()
   const { payerId, runningBalance } = expense
+  const state = listExpenseStates(expense).find((item) => !(hidesSettledChip && item === 'settled'))
   const payerText =
     payerId === userId ? t('expenses.paidByYou') : t('expenses.paidBy', { name: getMemberName(payerId) })
 
@@ -49,7 +56,7 @@ export const ExpenseRow = memo(function ExpenseRow({ expense, showsRunningBalanc
         </View>
         <View style={styles.line}>
           <Text variant="caption">{joinDetails(formatDate(expense.date, 'short'), payerText)}</Text>
-          <StateOrShare expense={expense} />
+          {state ? <ExpenseStateChip state={state} /> : <OwedShare expense={expense} />}
         </View>
         {showsRunningBalance && runningBalance && (
           <Text variant="caption" color="primary">
@@ -63,15 +70,12 @@ export const ExpenseRow = memo(function ExpenseRow({ expense, showsRunningBalanc
   )
 })
 
-/** The expense's most important state, or without one, the share of the parent who did not pay. */
-function StateOrShare({ expense }: { expense: Expense }) {
+/** The share of the parent who did not pay. */
+function OwedShare({ expense }: { expense: Expense }) {
   const { t } = useTranslation()
   const { userId } = useAccount()
   const { getMemberName } = useMembers()
   const { counterpartyId, owedAmount, currency } = expense
-  const [state] = listExpenseStates(expense)
-  if (state) return <ExpenseStateChip state={state} />
-
   const shareLabel =
     counterpartyId === userId ? t('expenses.yourShare') : t('expenses.shareOf', { name: getMemberName(counterpartyId) })
   return (

@@ -20,7 +20,7 @@ export function SettledExpensesScreen({ route }: ScreenProps<'SettledExpenses'>)
 
   return (
     <Screen header={<ScreenHeader title={t('expenses.settlement.expensesTitle')} />}>
-      <ExpenseList query={query} emptyState={emptyState} />
+      <ExpenseList query={query} emptyState={emptyState} hidesSettledChip />
     </Screen>
   )
 }

@@ -13,21 +13,29 @@ import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout'
 import { useFamily } from '@/hooks/useFamily'
+import { useFontScale } from '@/hooks/useFontScale'
 import { usePermissions } from '@/hooks/usePermissions'
 import { formatMoney } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
+
+/** At a font scale of 1. If the button would leave less for the texts, it moves below them. */
+const MIN_TEXT_WIDTH = 120
 
 export function WishlistRow({ item }: { item: WishlistItem }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { currency } = useFamily()
+  const { fontScale } = useFontScale()
   const { buyItem } = usePurchaseActions(item)
   const canBuy = usePermissions().canEdit('wishlist') && item.status === 'wanted'
   const details = joinDetails(item.estPrice && formatMoney(item.estPrice, currency), item.url && getLinkHost(item.url))
 
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => navigation.navigate('WishlistItem', { itemId: item.id })} style={styles.link}>
+      <Touchable
+        onPress={() => navigation.navigate('WishlistItem', { itemId: item.id })}
+        style={[styles.link, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
         <View style={styles.texts}>
           <Text variant="rowTitle" color={item.status === 'bought' ? 'textTertiary' : undefined} numberOfLines={3}>
             {item.title}
@@ -58,7 +66,6 @@ const styles = StyleSheet.create({
   link: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

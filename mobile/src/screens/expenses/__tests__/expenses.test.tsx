@@ -262,6 +262,17 @@ describe('settling', () => {
     expect(await screen.findAllByText("1 change wasn't sent")).not.toHaveLength(0)
   })
 
+  it("lists each expense's share under its settlement", async () => {
+    await createExpense(owner, '100.00')
+    await settleUp(coparent)
+    await openExpenses(owner)
+    await pressMenuItem('Settlements')
+
+    await pressButton('1 expense')
+
+    expect(await screen.findByText("Sam's share £50.00")).toBeOnTheScreen()
+  })
+
   it('is undone from the history', async () => {
     await createExpense(owner, '100.00')
     await settleUp(coparent)
