@@ -7,7 +7,7 @@ import { balanceQuery } from '@/api/expenses'
 import { SummaryTile } from '@/components/Tile'
 
 /** The balance on Today: one tile per currency. */
-export function BalanceTiles({ isHiddenWhenZero }: { isHiddenWhenSquare: boolean }) {
+export function BalanceTiles({ isHiddenWhenZero }: { isHiddenWhenZero: boolean }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const getBalanceText = useBalanceText()
