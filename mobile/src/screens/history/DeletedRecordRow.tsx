@@ -47,7 +47,7 @@ export function DeletedRecordRow({ record }: { record: DeletedRecordRead }) {
     <ListRow
       icon={linksByArea[area].icon}
       title={label}
-      titleLineCount={2}
+      titleLineCount={3}
       subtitle={joinDetails(t(`recordTypes.${recordType}`), retentionText)}
       footer={
         <Text variant="caption">
