@@ -74,9 +74,9 @@ describe('undo', () => {
   }
 
   it('restores a record that the server has deleted', async () => {
-    await openFromFamily(owner, /Mia/)
+    const services = await openFromFamily(owner, /Mia/)
     await deleteChild()
-    await waitFor(async () => expect(await listChildActions()).toContain('deleted'))
+    await waitUntilSynced(services)
 
     await pressButton('Undo')
 
