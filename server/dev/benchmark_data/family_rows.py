@@ -16,7 +16,7 @@ from porchlight.models.base import Base
 from porchlight.models.children import Child
 from porchlight.models.contacts import Contact
 from porchlight.models.documents import Document
-from porchlight.models.events import Event
+from porchlight.models.events import Event, OccurrenceException
 from porchlight.models.expenses import Expense, ExpenseCategory, Settlement
 from porchlight.models.family import Family, Membership
 from porchlight.models.files import FILE_URL_PREFIX, File, FileAttachment
@@ -39,6 +39,7 @@ WORDS = (  # noqa: SIM905
 SETTLEMENT_INTERVAL_DAYS = 30
 FILE_SIZE_BYTES = 400_000
 UNREAD_COUNT = 3
+EXCEPTIONS_PER_SERIES = 8
 
 
 @dataclass(frozen=True)
@@ -125,7 +126,24 @@ class FamilyRows:
             timing = {"all_day": False, "start_at": time, "end_at": time + timedelta(hours=1)}
             repeat = {"repeat": "weekly" if repeat_until else "none", "repeat_until": repeat_until}
             values = {"title": self._generate_text(3), "home": self._random.choice("AB"), "child_ids": self.child_ids}
-            yield from self._build_record(Event, time, **values, **timing, **repeat)
+            event_id = self._generate_id()
+            yield from self._build_record(Event, time, id=event_id, **values, **timing, **repeat)
+            if repeat_until:
+                yield from self._generate_exceptions(event_id, time)
+
+    def _generate_exceptions(self, event_id: UUID, series_start: datetime) -> Rows:
+        """Half of them delete an occurrence, and the others give it a note."""
+        for index, week_index in enumerate(self._random.sample(range(52), EXCEPTIONS_PER_SERIES)):
+            is_deleted = index % 2 == 0
+            edited_at = min(series_start + timedelta(weeks=week_index), self._now)
+            key = {"family_id": self.family_id, "event_id": event_id, "week_index": week_index}
+            deletion = {
+                "deleted_at": edited_at if is_deleted else None,
+                "deleted_by": self.parent_ids[0] if is_deleted else None,
+            }
+            overrides = {} if is_deleted else {"notes": self._generate_text(3)}
+            values = {"created_at": edited_at, "is_deleted": is_deleted, "overrides": overrides, "edit_times": {}}
+            yield OccurrenceException, key | deletion | values
 
     def _generate_expenses(self) -> Rows:
         """Each has a receipt. The parents settle once a month."""

@@ -11,13 +11,14 @@ SOURCE_COLUMNS = {
     "events": "title, notes",
     "expenses": "title, category",
     "messages": "text",
+    "occurrence_exceptions": "overrides ->> 'title', overrides ->> 'notes'",
     "timeline_entries": "body",
 }
 
 
 def upgrade() -> None:
     for table, source_columns in SOURCE_COLUMNS.items():
-        op.drop_index(f"ix_{table}_search_text")
+        op.drop_index(f"ix_{table}_search_text", if_exists=True)
         op.execute(
             f"ALTER TABLE {table} ADD COLUMN search_text text "
             f"GENERATED ALWAYS AS (normalize_search_text(ARRAY[{source_columns}])) STORED"

@@ -35,7 +35,7 @@ from porchlight.models.documents import Document
 from porchlight.models.events import Event, OccurrenceException
 from porchlight.models.expenses import Expense
 from porchlight.models.messages import IS_READABLE_THREAD, READABLE_SINCE, Message, Thread, build_reader_parameters
-from porchlight.models.search import SEARCH_TEXTS, SearchedModel, normalize_text
+from porchlight.models.search import OVERRIDES_SEARCH_TEXT, SEARCH_TEXTS, SearchedModel, normalize_text
 from porchlight.models.timeline import TimelineEntry
 from porchlight.permissions import Member
 from porchlight.schemas.base import Page
@@ -124,10 +124,10 @@ SEARCHED_MESSAGES_QUERY = select(Message.__table__).where(
     >= select(READABLE_SINCE).where(Thread.id == Message.thread_id, IS_READABLE_THREAD).scalar_subquery()
 )
 
-# A series that matches stands for all of its occurrences.
+# A series that matches stands for all of its occurrences. Any other match has at least one word in its overrides.
 SEARCHED_OCCURRENCES_QUERY = SERIES_EXCEPTIONS_QUERY.where(
     ~OccurrenceException.is_deleted,
-    or_(OccurrenceException.overrides.has_key("title"), OccurrenceException.overrides.has_key("notes")),
+    OVERRIDES_SEARCH_TEXT.like(any_(bindparam("all_patterns", type_=ARRAY(Text())))),
     ~build_match_condition(SEARCH_TEXTS[Event]),
 )
 
@@ -194,6 +194,7 @@ async def search_records(
         "time_zone": member.time_zone,
         "visible_areas": [visible for visible in member.list_visible_areas() if page.area in (None, visible)],
         "first_word": words[0],
+        "all_patterns": [build_pattern(word) for word in words],
         **build_pattern_parameters(words),
     }
     # A rare word needs the trigram index and a common one a scan by time.

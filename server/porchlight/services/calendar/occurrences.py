@@ -8,7 +8,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Date, Uuid, and_, bindparam, func, or_, select
+from sqlalchemy import Date, Uuid, and_, bindparam, func, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from porchlight.database import Executor
@@ -22,24 +22,30 @@ from porchlight.services.records import select_records
 RANGE_START = bindparam("range_start", type_=Date)
 RANGE_END = bindparam("range_end", type_=Date)
 REGULAR_DATE = Event.first_date + OccurrenceException.week_index * 7
+IS_EVENT_IN_RANGE = and_(Event.last_date >= RANGE_START, Event.first_date <= RANGE_END)
 
-EXCEPTIONS_QUERY = (
-    select(
-        OccurrenceException.event_id,
-        OccurrenceException.week_index,
-        OccurrenceException.is_deleted,
-        OccurrenceException.overrides,
-    )
-    .join(Event, Event.id == OccurrenceException.event_id)
-    .where(
-        OccurrenceException.family_id == bindparam("family_id"),
-        or_(
-            and_(REGULAR_DATE + 8 >= RANGE_START, REGULAR_DATE <= RANGE_END),
-            and_(OccurrenceException.moved_last_date >= RANGE_START, OccurrenceException.moved_first_date <= RANGE_END),
-        ),
-    )
+EXCEPTION_VALUES = select(
+    OccurrenceException.event_id,
+    OccurrenceException.week_index,
+    OccurrenceException.is_deleted,
+    OccurrenceException.overrides,
 )
-EVENTS_QUERY = select_records(Event).where(Event.last_date >= RANGE_START, Event.first_date <= RANGE_END)
+# The exceptions of the weeks in the range, and those moved into it. With OR, this would join every exception's event.
+EXCEPTIONS_QUERY = union_all(
+    EXCEPTION_VALUES.join(Event, Event.id == OccurrenceException.event_id).where(
+        Event.family_id == bindparam("family_id"),
+        Event.repeat == Repeat.WEEKLY,
+        IS_EVENT_IN_RANGE,
+        REGULAR_DATE + 8 >= RANGE_START,
+        REGULAR_DATE <= RANGE_END,
+    ),
+    EXCEPTION_VALUES.where(
+        OccurrenceException.family_id == bindparam("family_id"),
+        OccurrenceException.moved_last_date >= RANGE_START,
+        OccurrenceException.moved_first_date <= RANGE_END,
+    ),
+)
+EVENTS_QUERY = select_records(Event).where(IS_EVENT_IN_RANGE)
 EVENTS_BY_ID_QUERY = select_records(Event).where(Event.id == func.any(bindparam("event_ids", type_=ARRAY(Uuid))))
 
 # Attribute values by name. The overrides of a deleted occurrence are None.
