@@ -4,7 +4,11 @@ import os
 import tempfile
 
 import pytest
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from porchlight.database_outages import DatabaseUnavailableError
+from porchlight.services.files import uploads
 from tests.support.files import PDF_CONTENT, encode_image, post_file, upload_file
 from tests.support.records import generate_id, get_error
 
@@ -180,6 +184,31 @@ async def test_full_disk_fails_the_upload_and_leaves_nothing(
     assert get_error(response) == (503, "storage_unavailable")
     assert list_stored_paths() == []
     assert (await owner_client.get(f"/files/{file_id}")).status_code == 404
+
+
+async def test_content_survives_a_commit_whose_acknowledgement_is_lost(monkeypatch, owner_client):
+    file_id, commit = generate_id(), AsyncSession.commit
+
+    async def commit_and_disconnect(session):
+        await commit(session)
+        raise DatabaseUnavailableError
+
+    with monkeypatch.context() as patch:
+        patch.setattr(AsyncSession, "commit", commit_and_disconnect)
+        assert (await post_file(owner_client, PDF_CONTENT, file_id=file_id)).status_code == 503
+
+    assert (await post_file(owner_client, PDF_CONTENT, file_id=file_id)).status_code == 200
+    assert (await owner_client.get(f"/files/{file_id}")).content == PDF_CONTENT
+
+
+async def test_exhausted_write_pool_leaves_no_content(monkeypatch, owner_client, list_stored_paths):
+    async def raise_pool_timeout(*_arguments):
+        raise PoolTimeoutError
+
+    monkeypatch.setattr(uploads, "lock_family_as_member", raise_pool_timeout)
+
+    assert get_error(await post_file(owner_client, PDF_CONTENT)) == (503, "database_unavailable")
+    assert list_stored_paths() == []
 
 
 @pytest.mark.parametrize(

@@ -17,13 +17,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.clock import get_current_time
 from porchlight.database import Database, Executor
-from porchlight.errors import (
-    ApiError,
-    ConflictError,
-    FileTooLargeError,
-    ServiceUnavailableError,
-    UnsupportedFileTypeError,
-)
+from porchlight.errors import ConflictError, FileTooLargeError, ServiceUnavailableError, UnsupportedFileTypeError
 from porchlight.gateways.file_storage import FileStorage
 from porchlight.models.files import File, MimeType
 from porchlight.permissions import Member
@@ -51,20 +45,20 @@ logger = structlog.get_logger()
 async def upload_file(
     database: Database, settings: Settings, storage: FileStorage, member: Member, *, file_id: UUID, content: BinaryIO
 ) -> CreateResult[FileRead]:
-    """The content is durable before the transaction starts, so no connection is held for decoding or disk I/O."""
+    """The content is durable before the transaction starts, so no connection is held for decoding or saving."""
     async with database.connect() as connection:
         await require_free_storage(connection, settings, member, file_id=file_id)
     file = await store_content(storage, member, file_id=file_id, content=content)
-    try:
-        async with database.begin() as session:
+    async with database.begin() as session:
+        # This excludes the commit: one that raises may still have been applied, so its content must remain.
+        try:
             # Concurrent uploads can all pass the first check, which only saves the work of a refused one.
             await lock_family_as_member(session, member)
             await require_free_storage(session, settings, member, file_id=file_id)
             stored_file = await insert_file(session, member, file)
-    except ApiError:
-        # After any other error the transaction may have committed, so the content must remain.
-        await delete_content(storage, file)
-        raise
+        except Exception:
+            await delete_content(storage, file)
+            raise
     is_created = stored_file.storage_key == file.storage_key
     if not is_created:
         await delete_content(storage, file)
