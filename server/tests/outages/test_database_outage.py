@@ -82,6 +82,18 @@ async def test_write_is_retryable_when_the_database_terminates_its_backend(block
     assert get_error(await request) == (503, "database_unavailable")
 
 
+@pytest.mark.parametrize("path", ["/expenses", "/search?query=swim", "/timeline-entries?category=health"])
+async def test_read_with_custom_plans_is_retryable_when_its_connection_drops(database, client, proxy, path):
+    async with database.begin() as session:
+        await session.execute(text("LOCK TABLE expenses, timeline_entries"))
+        request = asyncio.create_task(client.get(path))
+        await wait_for_blocked_backend(database)
+
+        proxy.drop_connections()
+
+        assert get_error(await request) == (503, "database_unavailable")
+
+
 @pytest.mark.parametrize("client", [2], indirect=True)
 async def test_request_is_retryable_when_its_connection_stalls(client, proxy):
     proxy.stall_connections()
