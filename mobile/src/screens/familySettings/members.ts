@@ -1,7 +1,7 @@
 import type { FamilyRead } from '@/api/schema'
 
 export const MAX_GUARDIANS = 4
-/** After a co-parent's membership has ended, the server writes their export before it responds. */
+/** For a co-parent's departure, the server copies the family's rows and then waits a limited time for the export. */
 export const DEPARTURE_TIMEOUT_MS = 120_000
 
 export function isOnlyMember(family: FamilyRead): boolean {

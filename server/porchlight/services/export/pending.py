@@ -20,6 +20,8 @@ from porchlight.services.export.stored import store_export
 from porchlight.services.family.members import list_active_members
 
 MAX_WAIT_SECONDS = 8
+# Each export holds a connection of the write pool.
+EXPORT_SEMAPHORE = asyncio.Semaphore(2)
 # The event loop keeps only weak references to its tasks.
 RUNNING_EXPORTS: set[asyncio.Task[None]] = set()
 
@@ -38,7 +40,7 @@ async def schedule_export(
 
 
 async def start_export(database: Database, storage: FileStorage, *, export_id: UUID) -> None:
-    """A large family's archive takes longer than the app's request timeout, so it continues after the response."""
+    """A large family's archive takes tens of seconds, so it continues after the response."""
     task = asyncio.create_task(attempt_export(database, storage, export_id=export_id))
     RUNNING_EXPORTS.add(task)
     task.add_done_callback(RUNNING_EXPORTS.discard)
@@ -55,7 +57,7 @@ async def attempt_export(database: Database, storage: FileStorage, *, export_id:
 
 async def complete_export(database: Database, storage: FileStorage, *, export_id: UUID) -> None:
     """Do nothing if the export is complete, or if another transaction is writing it."""
-    async with database.begin() as session:
+    async with EXPORT_SEMAPHORE, database.begin() as session:
         export = await session.get(PendingExport, export_id, with_for_update={"skip_locked": True})
         if export is None:
             return
