@@ -22,7 +22,7 @@ class SearchResultRead(Schema):
     record_type: str
     area: Area
     title: str | None = Field(description="Null for a message and a timeline entry.")
-    text: str = Field(exclude=True)
+    text: str = Field(description="The whole message, update or notes. Earlier app versions show it for a message.")
     match_index: int = Field(exclude=True)
     author_id: UUID
     thread_id: UUID | None
@@ -34,7 +34,7 @@ class SearchResultRead(Schema):
     @computed_field  # type: ignore[prop-decorator]
     @property
     def excerpt(self) -> str:
-        """The message, update or notes, from a word shortly before the match. An ellipsis marks each cut."""
+        """The part of `text` from a word shortly before the match. An ellipsis marks each cut."""
         start = max(self.match_index - EXCERPT_LEAD_LENGTH, 0)
         if start > 0:
             start = max(self.text.find(" ", start, self.match_index), start)

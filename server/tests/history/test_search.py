@@ -99,6 +99,13 @@ async def test_excerpt_surrounds_the_match(owner_client, child):
     assert (excerpt[:8], "Crêpes" in excerpt, excerpt[-1]) == ("…before ", True, "…")
 
 
+async def test_result_has_the_whole_text_for_earlier_app_versions(owner_client):
+    text = "Dentist at four. " * 20 + "Bring the letter."
+    await send_message(owner_client, await get_family_thread(owner_client), text)
+
+    assert await search(owner_client, "dentist", "text") == [text]
+
+
 async def test_owner_does_not_find_another_pairs_messages(users, owner_client, coparent_client):
     guardian_client = await users.create_guardian(owner_client, messages="edit")
     await send_message(coparent_client, await get_pair_thread(coparent_client, guardian_client), "Surprise party")
