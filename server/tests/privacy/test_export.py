@@ -21,6 +21,12 @@ async def test_export_holds_records_as_json(owner_client, child):
     assert parse_rows(await download_export(owner_client), "children") == [child]
 
 
+async def test_export_omits_the_generated_search_text(users, demo):
+    export = await download_export(await users.sign_in(demo.owner.user_id))
+
+    assert [name for name, content in export.items() if b"searchText" in content] == []
+
+
 async def test_export_holds_files_and_links_to_them(owner_client):
     file_name = await create_document(owner_client)
 
