@@ -49,6 +49,7 @@ export const history = {
     left: '{{actor}} left the family',
     removed: '{{actor}} removed a member',
     eventAdded: '{{actor}} added {{subject}} to the calendar',
+    holidayAdded: '{{subject}} was approved and added to the calendar',
     moved: '{{actor}} moved {{subject}} from {{from}} to {{to}}',
     requestSent: '{{actor}} sent {{subject}}',
     updateShared: '{{actor}} shared {{subject}}',

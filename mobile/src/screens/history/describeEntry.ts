@@ -60,6 +60,8 @@ function findSpecificPhrase(entry: ActivityEntryRead, formatter: EntryFormatter)
   if (recordType === 'packing_item' && action === 'created' && label) {
     return { key: 'packingItemAdded', values: { subject: label } }
   }
+  // The actor is the parent who approved the holiday, not the one who asked for it.
+  if (changes.sourceRequestId) return { key: 'holidayAdded' }
   if (changes.responseNote) return { key: action, details: [quoteText(changes.responseNote.to)] }
   if (action !== 'updated') return undefined
 

@@ -66,6 +66,15 @@ it.each([
   expect(describeUpdate(recordType, changes).details).toEqual(details)
 })
 
+it('does not say that the approver added a holiday', () => {
+  const fields = { action: 'created', label: 'Holiday: Whitby' }
+
+  expect(describeUpdate('event', { sourceRequestId: [null, 'request'] }, fields)).toEqual({
+    sentence: 'Holiday: Whitby was approved and added to the calendar',
+    details: [],
+  })
+})
+
 it('names a purged record by its type', () => {
   expect(describeUpdate('document', {}, { action: 'deleted', label: null }).sentence).toBe('Sam deleted a document')
 })
