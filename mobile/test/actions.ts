@@ -13,6 +13,12 @@ export function pressButton(name: Name) {
   return pressControl('button', name)
 }
 
+/** Both presses arrive before the screen renders again. */
+export async function doubleTapButton(name: Name) {
+  const button = await screen.findByRole('button', { name })
+  await act(() => [1, 2].forEach(() => button.props.onClick({ nativeEvent: {} })))
+}
+
 export async function openTab(title: string) {
   await fireEvent.press(await screen.findByTestId(`tab-${title}`))
 }

@@ -1,4 +1,5 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 
 import { App } from '../App'
 import { createFakeServices, type FakeServices } from './fakeServices'
@@ -20,6 +21,14 @@ export async function renderApp({ signedInAs, services = createFakeServices() }:
   return services
 }
 
+/** A phone on which `user` has enabled the app lock. It unlocks at launch, and `setAppState` covers it again. */
+export async function createLockedServices({ userId }: TestUser) {
+  jest.mocked(AppState.addEventListener).mockClear()
+  const services = createFakeServices()
+  await services.keyValueStorage.setItem('appLockUserId', userId)
+  return services
+}
+
 /** Ends the process without warning and launches the app again on the same phone. */
 export async function restartApp(services: FakeServices) {
   await screen.unmount()
@@ -35,7 +44,14 @@ export async function waitUntilCached(services: FakeServices, text: string) {
   await waitFor(() => expect([...services.cacheStorage.entries.values()].join()).toContain(text))
 }
 
+/** The `action` of each stored write. */
+export function listQueuedActions(services: FakeServices): string[] {
+  return [...services.keyValueStorage.entries]
+    .filter(([key]) => key.includes('/queue/'))
+    .map(([, json]) => JSON.parse(json).action)
+}
+
 /** Waits until every queued write is acknowledged and reflected in the cache. */
 export async function waitUntilSynced(services: FakeServices) {
-  await waitFor(() => expect([...services.keyValueStorage.entries.keys()].join()).not.toContain('/queue/'))
+  await waitFor(() => expect(listQueuedActions(services)).toEqual([]))
 }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { notificationAsync } from 'expo-haptics'
 
-import { fillField, openTab, pressButton, pressControl, waitUntilAbsent } from '@test/actions'
-import { renderApp, restartApp, setOnline, waitUntilCached, waitUntilSynced } from '@test/renderApp'
+import { doubleTapButton, fillField, openTab, pressButton, pressControl, waitUntilAbsent } from '@test/actions'
+import { listQueuedActions, renderApp, restartApp, setOnline, waitUntilCached, waitUntilSynced } from '@test/renderApp'
 import { createExpense, settleUp } from '@test/sampleExpenses'
 import {
   addCoparent,
@@ -315,6 +315,19 @@ describe('an expense', () => {
     await waitUntilSynced(services)
 
     expect(await listItems(owner, '/expenses')).toMatchObject([{ question: { answer: 'The farm' } }])
+  })
+
+  it('queues one withdrawal of its question for a double tap', async () => {
+    const expense = await createExpense(owner, '100.00', { title: 'Trip' })
+    await createRecord(coparent, `/expenses/${expense.id}/questions`, { text: 'Which trip?' })
+    const services = await openExpenses(coparent)
+    await pressButton(/Trip.*Question/)
+    await setOnline(services, false)
+
+    await doubleTapButton('Withdraw question')
+    await waitUntilAbsent('Withdraw question')
+
+    expect(listQueuedActions(services)).toHaveLength(1)
   })
 
   it('stops repeating when the other parent stops it', async () => {
