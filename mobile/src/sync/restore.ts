@@ -8,8 +8,8 @@ export function findQueuedDelete(queue: WriteQueue, recordId: string): QueuedWri
 }
 
 /**
- * Restores a record, online or not. Its queued delete is dropped, so the record reappears at once and an unsent
- * delete notifies nobody. The delete may have arrived unacknowledged, so the restore is sent in any case.
+ * Restores a record, online or not. An unacknowledged delete is dropped, so the record reappears at once and an unsent
+ * delete notifies nobody. That delete may have reached the server, so the restore is sent in any case.
  */
 export async function queueRestore(queue: WriteQueue, record: RecordReference): Promise<void> {
   const { scope, recordType, recordId, label } = record
@@ -25,5 +25,6 @@ export async function queueRestore(queue: WriteQueue, record: RecordReference): 
     method: 'POST',
     path: `/deleted-records/${recordType}/${recordId}/restore`,
   })
-  if (queuedDelete) await queue.remove([queuedDelete])
+  // An acknowledged delete has started a refetch, which would remove the record again until the restore's refetch.
+  if (queuedDelete && queuedDelete.status !== 'acknowledged') await queue.remove([queuedDelete])
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { openTab, pressButton, waitUntilAbsent } from '@test/actions'
-import { renderApp, restartApp, setOnline, waitUntilSynced } from '@test/renderApp'
+import { doubleTapButton, openTab, pressButton, waitUntilAbsent } from '@test/actions'
+import { listQueuedActions, renderApp, restartApp, setOnline, waitUntilSynced } from '@test/renderApp'
 import {
   addCoparent,
   addGuardian,
@@ -74,9 +74,9 @@ describe('undo', () => {
   }
 
   it('restores a record that the server has deleted', async () => {
-    const services = await openFromFamily(owner, /Mia/)
+    await openFromFamily(owner, /Mia/)
     await deleteChild()
-    await waitUntilSynced(services)
+    await waitFor(async () => expect(await listChildActions()).toContain('deleted'))
 
     await pressButton('Undo')
 
@@ -112,6 +112,18 @@ describe('recently deleted', () => {
 
     expect(await screen.findByText('Nothing deleted lately')).toBeOnTheScreen()
     expect(await listItems(owner, '/children')).toMatchObject([{ name: 'Mia', school: 'Hillside' }])
+  })
+
+  it('queues one restore for a double tap', async () => {
+    const services = await openFromFamily(owner, 'Activity')
+    await pressButton('Recently deleted')
+    await screen.findByText('Child · 30 days left')
+    await setOnline(services, false)
+
+    await doubleTapButton('Restore Mia')
+    await screen.findByText('Pending')
+
+    expect(listQueuedActions(services)).toEqual(['restore'])
   })
 
   it('offers no restore to a member who could not delete', async () => {
