@@ -5,6 +5,7 @@ import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { showErrorToast } from '@/components/Toast'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useIsInView } from '@/hooks/useIsInView'
 import { useMembers } from '@/hooks/useMembers'
 import { useMembership } from '@/sync/contexts'
 import { useFilteredWrites } from '@/sync/useWrites'
@@ -19,7 +20,7 @@ export function AlreadyBoughtNotices() {
     t('wishlist.alreadyBought', { name: getMemberName(String(failure?.currentValues?.boughtBy)), title: label })
   )
   const message = [...new Set(messages)].join('\n')
-  useAnnouncement(message)
+  useAnnouncement(useIsInView() ? message : null)
   if (!message) return null
 
   return (

@@ -3,11 +3,18 @@ import { setStringAsync } from 'expo-clipboard'
 import { tokenize } from 'linkifyjs'
 import { AccessibilityInfo, Linking } from 'react-native'
 
-import { fillField, openTab, pressButton, pressControl, waitUntilAbsent } from '@test/actions'
+import { fillField, openTab, pressButton, pressControl, setAppState, waitUntilAbsent } from '@test/actions'
 import { createFakeServices } from '@test/fakeServices'
 import { FakeSocketServer } from '@test/fakeSocketServer'
 import { findMessagesPath, listStoredTexts, sendMessages } from '@test/messageApi'
-import { renderApp, restartApp, setOnline, waitUntilCached, waitUntilSynced } from '@test/renderApp'
+import {
+  createLockedServices,
+  renderApp,
+  restartApp,
+  setOnline,
+  waitUntilCached,
+  waitUntilSynced,
+} from '@test/renderApp'
 import { uploadFile } from '@test/sampleFiles'
 import { addCoparent, addGuardian, createOwner, createRecord, listItems, type TestUser } from '@test/testApi'
 
@@ -194,6 +201,18 @@ describe('a chat', () => {
 
     await waitFor(() => expect(announce).toHaveBeenCalledWith('Sam: Two'))
     expect(announce).not.toHaveBeenCalledWith('Sam: One')
+  })
+
+  it('does not announce a message while the app lock covers it', async () => {
+    await sendMessages(coparent, path, 'One')
+    const services = await launchIntoChat(await createLockedServices(owner))
+    await waitForShownTexts('One')
+    await setAppState('background')
+
+    await sendMessages(coparent, path, 'Gate code 4821')
+    await waitUntilCached(services, 'Gate code 4821')
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Sam: Gate code 4821')
   })
 
   it('opens only web links', async () => {

@@ -1,9 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
-import { Linking } from 'react-native'
+import { screen, waitFor } from '@testing-library/react-native'
+import { notificationAsync } from 'expo-haptics'
+import { AccessibilityInfo, Linking } from 'react-native'
 
-import { WriteQueue } from '@/sync/WriteQueue'
-import { fillField, openTab, pressButton, waitUntilAbsent } from '@test/actions'
-import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp'
+import { doubleTapButton, fillField, openTab, pressButton, setAppState, waitUntilAbsent } from '@test/actions'
+import { createFakeServices } from '@test/fakeServices'
+import { createLockedServices, listQueuedActions, renderApp, setOnline, waitUntilSynced } from '@test/renderApp'
 import { addCoparent, addGuardian, createOwner, createRecord, listItems, type TestUser } from '@test/testApi'
 
 let owner: TestUser
@@ -14,8 +15,8 @@ beforeEach(async () => {
   childId = (await createRecord(owner, '/children', { name: 'Mia' })).id
 })
 
-async function openWishlist(user: TestUser) {
-  const services = await renderApp({ signedInAs: user })
+async function openWishlist(user: TestUser, services = createFakeServices()) {
+  await renderApp({ signedInAs: user, services })
   await openTab('Family')
   await pressButton(/^Wishlist/)
   return services
@@ -71,18 +72,30 @@ describe('marking a wish bought', () => {
 
   it('queues one write for a double tap', async () => {
     const services = await openWishlist(owner)
-    const button = await screen.findByRole('button', { name: 'Mark bought: Bike' })
+    await screen.findByText('Bike')
     await setOnline(services, false)
-    const enqueueSpy = jest.spyOn(WriteQueue.prototype, 'enqueue')
 
-    await act(() => [1, 2].forEach(() => button.props.onClick({ nativeEvent: {} })))
+    await doubleTapButton('Mark bought: Bike')
     await screen.findByText('Log it as an expense?')
 
-    expect(enqueueSpy).toHaveBeenCalledTimes(1)
+    expect(listQueuedActions(services)).toEqual(['mark-bought'])
+  })
+
+  it('is confirmed with haptic feedback', async () => {
+    await openWishlist(owner)
+    jest.mocked(notificationAsync).mockClear()
+
+    await pressButton('Mark bought: Bike')
+    await screen.findByText('Log it as an expense?')
+
+    expect(notificationAsync).toHaveBeenCalledWith('success')
   })
 
   describe('after another member has', () => {
+    const EXPECTED_NOTICE = 'Sam had already marked “Bike” as bought.'
+
     beforeEach(async () => {
+      jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear()
       const coparent = await addCoparent(owner)
       const services = await openWishlist(owner)
       await screen.findByText('Bike')
@@ -95,7 +108,11 @@ describe('marking a wish bought', () => {
     })
 
     it('tells the second buyer who was first', async () => {
-      expect(await screen.findByText('Sam had already marked “Bike” as bought.')).toBeOnTheScreen()
+      expect(await screen.findByText(EXPECTED_NOTICE)).toBeOnTheScreen()
+    })
+
+    it('announces the notice to a screen reader', async () => {
+      await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(EXPECTED_NOTICE))
     })
 
     it('does not mark the wish as not sent', () => {
@@ -107,6 +124,23 @@ describe('marking a wish bought', () => {
 
       await waitFor(() => expect(screen.queryAllByText("1 change wasn't sent")).toHaveLength(0))
     })
+  })
+
+  it("does not announce another member's purchase during the app lock", async () => {
+    const coparent = await addCoparent(owner)
+    const services = await openWishlist(owner, await createLockedServices(owner))
+    await screen.findByText('Bike')
+    await setOnline(services, false)
+    await pressButton('Mark bought: Bike')
+    await coparent.api.post(`${itemPath}/mark-bought`)
+    await setAppState('background')
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear()
+
+    await setOnline(services, true)
+    await screen.findByText(/had already marked/, { includeHiddenElements: true })
+    await waitFor(() => expect(announce).toHaveBeenCalledWith("1 change wasn't sent"))
+
+    expect(announce).not.toHaveBeenCalledWith(expect.stringContaining('Bike'))
   })
 
   it('offers no expense to a guardian without expenses', async () => {
