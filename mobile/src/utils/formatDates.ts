@@ -48,7 +48,11 @@ function getFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
 export function formatDate(date: DateString, style: DateStyle): string {
   const options: Intl.DateTimeFormatOptions = DATE_STYLES[style]
   const needsYear = options.day !== undefined && date.slice(0, 4) !== getToday().slice(0, 4)
-  return formatWithOptions(date, { ...options, year: needsYear ? 'numeric' : options.year })
+  const text = formatWithOptions(date, options)
+  if (!needsYear) return text
+  const textWithYear = formatWithOptions(date, { ...options, year: 'numeric' })
+  // en-GB puts a comma after the weekday only in a date with a year: "Sun 20 Dec", but "Sun, 20 Dec 2026".
+  return textWithYear.includes(text) ? textWithYear : textWithYear.replace(',', '')
 }
 
 function formatWithOptions(date: DateString, options: Intl.DateTimeFormatOptions): string {

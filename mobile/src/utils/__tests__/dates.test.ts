@@ -63,3 +63,7 @@ it.each([
 ])('formats the range from %s to %s as %s', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate, 'short')).toBe(expected)
 })
+
+it('punctuates both ends of a range alike when only one has a year', () => {
+  expect(formatDateRange('2020-12-19', '2020-12-20', 'weekdayShort')).toBe('Sat 19 Dec – Sun 20 Dec 2020')
+})
