@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
 
 import { getQueueKeyPrefix } from '@/sync/localData'
+import { queueRestore } from '@/sync/restore'
 import { WriteQueue } from '@/sync/WriteQueue'
 import { fillField, openTab, pickDate, pressButton, waitUntilAbsent } from '@test/actions'
-import { createFakeServices } from '@test/fakeServices'
+import { createFakeServices, type FakeServices } from '@test/fakeServices'
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp'
 import { createExpense } from '@test/sampleExpenses'
 import { createOwner, createRecord, listItems, patchRecord, type TestUser } from '@test/testApi'
@@ -13,6 +14,26 @@ let owner: TestUser
 
 beforeEach(async () => {
   owner = await createOwner()
+})
+
+async function createQueue(services: FakeServices) {
+  const { userId, api } = owner
+  const keyPrefix = getQueueKeyPrefix(userId, (await api.get('/family')).data.membershipId)
+  return new WriteQueue({ storage: services.keyValueStorage, keyPrefix, userId })
+}
+
+it('mounts only the visible part of 200 refused changes', async () => {
+  const services = createFakeServices()
+  const queue = await createQueue(services)
+  for (let index = 0; index < 200; index++) {
+    await queueRestore(queue, { scope: 'contacts', recordType: 'contact', recordId: `${index}`, label: 'Dr Patel' })
+  }
+  for (const { id } of queue.getWrites()) await queue.update(id, { status: 'failed' })
+  await renderApp({ signedInAs: owner, services })
+
+  await pressButton("200 changes weren't sent")
+
+  expect((await screen.findAllByText('Dr Patel')).length).toBeLessThan(50)
 })
 
 it('counts the changes that wait for a connection', async () => {
@@ -30,7 +51,7 @@ it('counts the changes that wait for a connection', async () => {
   expect(await screen.findByText('1 change is waiting to send.')).toBeOnTheScreen()
 })
 
-describe('an edit that a later one overtook', () => {
+describe('an edit that conflicts with a later one', () => {
   async function openConflict() {
     const child = await createRecord(owner, '/children', { name: 'Mia' })
     const services = await renderApp({ signedInAs: owner })
@@ -73,11 +94,10 @@ describe('an edit that a later one overtook', () => {
 describe('"Keep saved" for fields that conflict as a group', () => {
   /** Queues `edit`, lets `laterEdit` reach the server first, and returns the record as it ends up. */
   async function keepSavedValues(path: string, edit: object, laterEdit: object) {
-    const { userId, api } = owner
     const services = createFakeServices()
-    const keyPrefix = getQueueKeyPrefix(userId, (await api.get('/family')).data.membershipId)
+    const queue = await createQueue(services)
     const isEvent = path.startsWith('/events')
-    await new WriteQueue({ storage: services.keyValueStorage, keyPrefix, userId }).enqueue({
+    await queue.enqueue({
       channel: 'record',
       scope: isEvent ? 'calendar' : 'expenses',
       recordType: isEvent ? 'event' : 'expense',
@@ -94,7 +114,7 @@ describe('"Keep saved" for fields that conflict as a group', () => {
     await pressButton("1 change wasn't sent")
     await pressButton('Keep saved')
     await waitUntilSynced(services)
-    return (await api.get(path)).data
+    return (await owner.api.get(path)).data
   }
 
   it("keeps an event's whole timing", async () => {
