@@ -30,6 +30,8 @@ const filePicker: FilePicker = {
     return { uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size, signature }
   },
 
+  discardDocument: (uri) => URL.revokeObjectURL(uri),
+
   async compressImage(uri, type) {
     const bitmap = await createImageBitmap(await (await fetch(uri)).blob())
     const scale = Math.min(1, MAX_PHOTO_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height))

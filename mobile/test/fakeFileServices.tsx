@@ -57,6 +57,7 @@ export function createFakeFileServices() {
   const filePicker = {
     pickPhotos: jest.fn<ReturnType<FilePicker['pickPhotos']>, []>(async () => [addPickedFile(JPEG_CONTENT)]),
     pickDocument: jest.fn<ReturnType<FilePicker['pickDocument']>, []>(async () => undefined),
+    discardDocument: jest.fn(),
     compressImage: jest.fn(async () => addPickedFile(JPEG_CONTENT)),
     setNextDocument(name: string, content: Buffer) {
       const signature = content.subarray(0, SIGNATURE_BYTES)

@@ -51,11 +51,13 @@ export function useFilePicker(): FilePicking {
     if (mimeType && mimeType !== 'application/pdf') {
       return [{ ...(await stageImage(uri, mimeType === 'image/png' ? mimeType : 'image/jpeg')), name }]
     }
+    if (mimeType && sizeBytes <= MAX_FILE_BYTES) return [{ ...(await files.stageFile(uri)), mimeType, name }]
+
+    filePicker.discardDocument(uri)
     if (sizeBytes > MAX_FILE_BYTES) {
       throw new ApiError(null, { code: 'file_too_large', detail: `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_BYTES}` })
     }
-    if (!mimeType) throw new ApiError(null, { code: 'unsupported_file_type', detail: 'The signature is unknown' })
-    return [{ ...(await files.stageFile(uri)), mimeType, name }]
+    throw new ApiError(null, { code: 'unsupported_file_type', detail: 'The signature is unknown' })
   }
 
   async function stagePhotos(source: 'camera' | 'library', maxCount: number): Promise<StagedFile[]> {

@@ -65,6 +65,8 @@ export const filePicker: FilePicker = {
     return { uri: file.uri, name, sizeBytes: file.size, signature: readSignature(file) }
   },
 
+  discardDocument: (uri) => new File(uri).delete(),
+
   async compressImage(uri, mimeType) {
     const context = ImageManipulator.manipulate(uri)
     // The rendered size is upright, whereas a picker can report the size before EXIF rotation.

@@ -90,6 +90,8 @@ export interface PickedDocument {
 export interface FilePicker {
   pickPhotos(source: 'camera' | 'library', maxCount: number): Promise<string[]>
   pickDocument(): Promise<PickedDocument | undefined>
+  /** Deletes the copy that `pickDocument` made, which would otherwise outlive a sign-out. */
+  discardDocument(uri: string): void
   /** Returns the URI of an upright copy of at most 2048 px without metadata, which replaces the picked file. */
   compressImage(uri: string, mimeType: 'image/jpeg' | 'image/png'): Promise<string>
 }

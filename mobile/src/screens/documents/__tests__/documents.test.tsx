@@ -66,6 +66,13 @@ describe('adding a document', () => {
     expect(await screen.findByText('Please choose a PDF, JPG, PNG or HEIC file.')).toBeOnTheScreen()
   })
 
+  it("deletes the picker's copy of a refused file", async () => {
+    const services = await pickFile('Letter.pdf', Buffer.from('<html></html>'))
+    await screen.findByText("That couldn't be added")
+
+    expect(services.filePicker.discardDocument).toHaveBeenCalledTimes(1)
+  })
+
   it('needs a file', async () => {
     await openDocuments()
 
