@@ -15,6 +15,7 @@ import { PendingDestinationProvider } from '@/navigation/PendingDestination'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { ServicesContext } from '@/services/context'
 import type { Services } from '@/services/types'
+import { deleteSessionCache } from '@/stores/session'
 import { SessionProvider } from '@/stores/SessionProvider'
 
 export function App({ services }: { services: Services }) {
@@ -28,7 +29,7 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <StatusBar style="auto" />
-            <ErrorBoundary>
+            <ErrorBoundary deleteCache={() => deleteSessionCache(services)}>
               <SessionProvider>
                 <PendingDestinationProvider>
                   <RootNavigator />

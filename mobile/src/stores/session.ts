@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand'
 
 import type { Services } from '@/services/types'
-import { deleteAccountData, deleteOtherAccountsData, markAccount } from '@/sync/localData'
+import { deleteAccountData, deleteOtherAccountsData, getCacheKey, markAccount } from '@/sync/localData'
 
 export const SESSION_STORAGE_KEY = 'session'
 
@@ -24,6 +24,17 @@ export interface SessionState {
   expireSession(token: string): Promise<void>
 }
 
+async function readSession({ secureStorage }: Services): Promise<Session | null> {
+  const json = await secureStorage.getItem(SESSION_STORAGE_KEY)
+  return json ? (JSON.parse(json) as Session) : null
+}
+
+/** Deletes the signed-in user's stored query cache. Their queue, drafts and files remain. */
+export async function deleteSessionCache(services: Services): Promise<void> {
+  const session = await readSession(services)
+  if (session) await services.cacheStorage.removeItem(getCacheKey(session.userId))
+}
+
 export function createSessionStore(services: Services): StoreApi<SessionState> {
   return createStore<SessionState>((set, get) => {
     async function closeSession({ isExpired }: { isExpired: boolean }): Promise<void> {
@@ -41,11 +52,10 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
 
       async restoreSession() {
         // The keystore can become unreadable, for example after a device restore. The user then signs in again.
-        const json = await services.secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => undefined)
-        const session = json ? (JSON.parse(json) as Session) : null
+        const session = await readSession(services).catch(() => undefined)
         // The failure can be temporary, so nothing is deleted while it is unknown who is signed in.
-        if (json !== undefined) await deleteOtherAccountsData(services, session?.userId).catch(console.warn)
-        set({ session })
+        if (session !== undefined) await deleteOtherAccountsData(services, session?.userId).catch(console.warn)
+        set({ session: session ?? null })
       },
 
       async startSession(session) {

@@ -29,6 +29,8 @@ export const common = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Everything you saved is safe.',
   crashAction: 'Back to the start',
+  crashReset: 'Download everything again',
+  crashResetHint: 'This needs a connection. Changes that are waiting to send are kept.',
 } as const
 
 export const dates = {
