@@ -44,6 +44,9 @@ test('new family', async ({ openApp }) => {
   await chooseFiles(page, 'Choose from your photos', { 'a.jpg': (await downloadDemoPhotos())[0] })
   await findButton(page, 'Remove photo').waitFor()
   await captureScreen(page, 'chat-attachment')
+  await pressButton(page, 'Send')
+  await findButton(page, /Sent · Message details$/).waitFor()
+  await captureScreen(page, 'chat-photo')
 })
 
 test('long text, a closed thread and view-only access', async ({ openApp }) => {

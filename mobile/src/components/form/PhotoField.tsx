@@ -2,18 +2,15 @@ import { useController, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import { PhotoTile } from '../files/PhotoTile'
+import { RemovablePhoto, TILE_SIZE } from '../files/RemovablePhoto'
 import { Icon } from '../Icon'
 import { Touchable } from '../Touchable'
 import { Field, type FieldProps } from './Field'
 import { useSubmitBlock } from './useSubmitBlock'
 import type { Area } from '@/api/areas'
-import { elevation, MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout'
+import { radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
 import { useFilePicker } from '@/hooks/useFilePicker'
-
-/** Four tiles fit in one row of a 390-point screen. */
-const TILE_SIZE = 82
 
 type PhotoFieldProps<Values extends FieldValues> = FieldProps<Values, unknown> & {
   area: Area
@@ -42,26 +39,22 @@ export function PhotoField<Values extends FieldValues>(props: PhotoFieldProps<Va
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <View style={styles.tiles}>
         {photoUrls.map((fileUrl, index) => (
-          <View key={fileUrl}>
-            <PhotoTile area={area} fileUrl={fileUrl} photoUrls={photoUrls} style={styles.tile} />
-            <Touchable
-              aria-label={t('files.removePhoto', { position: index + 1 })}
-              disabled={isPicking}
-              onPress={() => setPhotoUrls(photoUrls.filter((url) => url !== fileUrl))}
-              style={styles.removeButton}
-            >
-              <View style={[styles.removeIcon, { backgroundColor: colors.surface }]}>
-                <Icon name="x" size={16} />
-              </View>
-            </Touchable>
-          </View>
+          <RemovablePhoto
+            key={fileUrl}
+            area={area}
+            fileUrl={fileUrl}
+            photoUrls={photoUrls}
+            removeLabel={t('files.removePhoto', { position: index + 1 })}
+            isDisabled={isPicking}
+            onRemove={() => setPhotoUrls(photoUrls.filter((url) => url !== fileUrl))}
+          />
         ))}
         {remainingCount > 0 && (
           <Touchable
             aria-label={t('files.addPhoto')}
             disabled={isPicking}
             onPress={addPhotos}
-            style={[styles.tile, styles.addButton, { backgroundColor: colors.primaryTint }]}
+            style={[styles.addButton, { backgroundColor: colors.primaryTint }]}
           >
             {isPicking ? (
               <ActivityIndicator color={colors.primary} aria-hidden />
@@ -75,12 +68,13 @@ export function PhotoField<Values extends FieldValues>(props: PhotoFieldProps<Va
   )
 }
 
-const centered = { alignItems: 'center', justifyContent: 'center' } as const
-
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { width: TILE_SIZE, height: TILE_SIZE },
-  addButton: { borderRadius: radii.badge, ...centered },
-  removeButton: { position: 'absolute', top: 0, right: 0, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, ...centered },
-  removeIcon: { width: 28, height: 28, borderRadius: radii.pill, ...centered, ...elevation.card },
+  addButton: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: radii.badge,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 })

@@ -19,7 +19,6 @@ export const messages = {
     family: '{{names}} can read this',
     closed: 'Only you can read this now',
   },
-  youInList: 'you',
   offline: "You're offline. Messages will send later.",
   emptyTitle: 'Say hello',
   emptyMessage: 'Messages stay as they were sent. Nobody can edit or delete them.',

@@ -1,12 +1,15 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { MessageStatus } from './describeStatus'
 import { Chip } from '@/components/Chip'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
+import { Touchable } from '@/components/Touchable'
 import type { Tone } from '@/constants/colors'
-import { spacing } from '@/constants/layout'
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout'
+import { joinDetails } from '@/utils/text'
 
 export const DaySeparator = memo(function DaySeparator({ label }: { label: string }) {
   return (
@@ -24,20 +27,36 @@ export const SenderLabel = memo(function SenderLabel({ name, tone }: { name: str
   )
 })
 
-export const StatusLine = memo(function StatusLine({
-  label,
-  icon,
-  isWarning,
-  isOwn,
-}: MessageStatus & { isOwn: boolean }) {
+interface StatusLineProps extends MessageStatus {
+  messageId: string
+  isOwn: boolean
+  /** Makes the line a button. */
+  onShowDetails?(messageId: string): void
+}
+
+export const StatusLine = memo(function StatusLine(props: StatusLineProps) {
+  const { label, icon, isWarning, messageId, isOwn, onShowDetails } = props
+  const { t } = useTranslation()
   const color = isWarning ? 'warning' : 'textTertiary'
-  return (
-    <View style={[styles.status, isOwn && styles.ownStatus]}>
+  const style = [styles.status, isOwn && styles.ownStatus]
+  const content = (
+    <>
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text variant="caption" color={color} style={styles.statusLabel}>
         {label}
       </Text>
-    </View>
+    </>
+  )
+  if (!onShowDetails) return <View style={style}>{content}</View>
+  return (
+    <Touchable
+      aria-label={joinDetails(label, t('messages.details'))}
+      onPress={() => onShowDetails(messageId)}
+      style={[style, styles.statusButton]}
+    >
+      {content}
+      <Icon name="chevron-right" size={16} color={color} />
+    </Touchable>
   )
 })
 
@@ -54,5 +73,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   ownStatus: { justifyContent: 'flex-end' },
+  statusButton: { minHeight: MIN_TOUCH_SIZE, paddingBottom: spacing.xl },
   statusLabel: { flexShrink: 1, fontSize: 13 },
 })

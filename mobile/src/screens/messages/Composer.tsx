@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native'
 
 import { useDraft } from './useDraft'
 import { useMessageWriter } from '@/api/messages'
-import { PhotoTile } from '@/components/files/PhotoTile'
+import { RemovablePhoto } from '@/components/files/RemovablePhoto'
 import { IconButton } from '@/components/IconButton'
 import { ErrorNotice, Notice } from '@/components/Notice'
 import { MAX_FONT_SCALE } from '@/components/Text'
@@ -50,15 +50,12 @@ export function Composer({ threadId }: { threadId: string }) {
       <ErrorNotice error={sending.error} />
       {excessLength > 0 && <Notice message={t('messages.tooLong', { count: excessLength })} />}
       {attachmentUrl && (
-        <View style={styles.attachment}>
-          <PhotoTile area="messages" fileUrl={attachmentUrl} style={styles.photo} />
-          <IconButton
-            icon="x"
-            variant="tinted"
-            label={t('messages.removePhoto')}
-            onPress={() => setAttachmentUrl(null)}
-          />
-        </View>
+        <RemovablePhoto
+          area="messages"
+          fileUrl={attachmentUrl}
+          removeLabel={t('messages.removePhoto')}
+          onRemove={() => setAttachmentUrl(null)}
+        />
       )}
       <View style={styles.row}>
         <IconButton
@@ -97,8 +94,6 @@ export function Composer({ threadId }: { threadId: string }) {
 const styles = StyleSheet.create({
   composer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, gap: spacing.sm, borderTopWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  attachment: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  photo: { width: 74, height: 74 },
   input: {
     flex: 1,
     minWidth: 0,

@@ -2,6 +2,7 @@ import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
 
+import type { ChatItem } from './chatItems'
 import { useChatItems } from './useChatItems'
 import type { MessageContextRead, ThreadRead } from '@/api/schema'
 import { Button } from '@/components/Button'
@@ -30,6 +31,8 @@ export function MessageContextList(props: MessageContextListProps) {
   const { height } = useWindowDimensions()
   const scrollViewRef = useRef<ScrollView>(null)
   const { items, renderItem, detailsSheet } = useChatItems(thread, messages)
+  const isHighlighted = (item: ChatItem) =>
+    (item.type === 'bubble' || item.type === 'status') && item.message.id === highlightedId
 
   function scrollToAnchor({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, layout.y - height * ANCHOR_POSITION), animated: false })
@@ -42,17 +45,24 @@ export function MessageContextList(props: MessageContextListProps) {
           <Button label={t('messages.loadOlder')} variant="plain" onPress={() => onAnchorChange(messages[0]!.id)} />
         )}
         {items.map((item) => (
-          <View key={item.key} onLayout={item.key === anchorId ? scrollToAnchor : undefined}>
-            {item.type === 'bubble' && item.key === highlightedId ? (
-              <View style={[styles.highlight, { backgroundColor: primaryTint }]}>
-                <Text variant="label" color="primary" role="heading" isCentered maxFontSizeMultiplier={1.4}>
-                  {t('messages.searchMatch', { date: formatDateOfInstant(item.message.sentAt, 'medium') })}
-                </Text>
-                {renderItem(item)}
-              </View>
-            ) : (
-              renderItem(item)
+          <View
+            key={item.key}
+            onLayout={item.key === anchorId ? scrollToAnchor : undefined}
+            style={isHighlighted(item) && { backgroundColor: primaryTint }}
+          >
+            {item.type === 'bubble' && isHighlighted(item) && (
+              <Text
+                variant="label"
+                color="primary"
+                role="heading"
+                isCentered
+                maxFontSizeMultiplier={1.4}
+                style={styles.matchLabel}
+              >
+                {t('messages.searchMatch', { date: formatDateOfInstant(item.message.sentAt, 'medium') })}
+              </Text>
             )}
+            {renderItem(item)}
           </View>
         ))}
         {hasLater && (
@@ -66,5 +76,5 @@ export function MessageContextList(props: MessageContextListProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'flex-end' },
-  highlight: { gap: spacing.sm, paddingVertical: spacing.sm, marginBottom: spacing.xs },
+  matchLabel: { paddingVertical: spacing.sm },
 })

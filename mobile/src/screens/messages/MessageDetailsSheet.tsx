@@ -26,7 +26,8 @@ const formatInstant = (instant: string) => `${formatDateOfInstant(instant, 'week
 export function MessageDetailsSheet({ message, thread, onHidden }: MessageDetailsSheetProps) {
   const { t } = useTranslation()
   const { getMemberName } = useMembers()
-  const isOwn = useAccount().userId === message.senderId
+  const ownUserId = useAccount().userId
+  const isOwn = message.senderId === ownUserId
   const [isVisible, setIsVisible] = useState(true)
   const { senderId, sentAt, readTimes, readBy, syncStatus, text } = message
   const recipientIds = [...new Set([...readBy, ...thread.readerIds])].filter((userId) => userId !== senderId)
@@ -48,7 +49,7 @@ export function MessageDetailsSheet({ message, thread, onHidden }: MessageDetail
           <ListRow
             key={userId}
             leading={<MemberAvatar userId={userId} />}
-            title={getMemberName(userId)}
+            title={userId === ownUserId ? t('common.you') : getMemberName(userId)}
             subtitle={
               readTimes[userId]
                 ? t('messages.readAt', { time: formatInstant(readTimes[userId]) })

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { ChatSkeleton } from './ChatSkeleton'
+import { ReadersButton } from './ReadersButton'
 import { ThreadAvatar } from './ThreadAvatar'
 import { useThreadDescription } from './useThreadDescription'
 import { useThreads } from '@/api/messages'
 import type { ThreadRead } from '@/api/schema'
-import { useDialogs } from '@/components/Dialog'
-import { IconButton } from '@/components/IconButton'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -45,15 +43,6 @@ export function ThreadScreen({ threadId, offlineMessage, children }: ThreadScree
 function ThreadHeader({ thread }: { thread: ThreadRead }) {
   const { title, audience, otherUserId } = useThreadDescription(thread)
   const avatar = <ThreadAvatar otherUserId={otherUserId} size={40} />
-  const readersButton = thread.kind === 'family' && <ReadersButton audience={audience} />
+  const readersButton = thread.kind === 'family' && <ReadersButton readerIds={thread.readerIds} />
   return <ScreenHeader title={title} subtitle={audience} leading={avatar} actions={readersButton} />
-}
-
-/** The header truncates a long list of readers, so this shows all of it. */
-function ReadersButton({ audience }: { audience: string }) {
-  const { t } = useTranslation()
-  const { chooseOption } = useDialogs()
-  const title = t('messages.readers.title')
-  const showReaders = () => chooseOption({ title, message: audience, options: [], cancelLabel: t('common.close') })
-  return <IconButton icon="info" label={title} onPress={showReaders} />
 }

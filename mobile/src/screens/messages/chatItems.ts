@@ -28,7 +28,10 @@ function isSameGroup(earlier: Message | undefined, later: Message | undefined): 
   )
 }
 
-/** `messages` is oldest first. Each group ends with the time and status of its last message. */
+/**
+ * `messages` is oldest first. Each group ends with the time and status of its last message. A photo without a caption
+ * always has its own status, which opens its details.
+ */
 export function buildChatItems(messages: Message[], showsSender: (message: Message) => boolean): ChatItem[] {
   const items: ChatItem[] = []
   let latestDate = ''
@@ -43,7 +46,9 @@ export function buildChatItems(messages: Message[], showsSender: (message: Messa
       items.push({ type: 'sender', key: `sender-${message.id}`, message })
     }
     items.push({ type: 'bubble', key: message.id, message })
-    if (!isSameGroup(message, messages[index + 1])) items.push({ type: 'status', key: `status-${message.id}`, message })
+    if (!message.text || !isSameGroup(message, messages[index + 1])) {
+      items.push({ type: 'status', key: `status-${message.id}`, message })
+    }
   })
   return items
 }

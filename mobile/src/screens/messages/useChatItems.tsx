@@ -45,7 +45,13 @@ export function useChatItems(thread: ThreadRead, messages: Synced<MessageRead>[]
         return <MessageBubble {...{ id, text, attachmentUrl, isOwn, senderName }} onShowDetails={setDetailsMessageId} />
       case 'status':
         return (
-          <StatusLine isOwn={isOwn} {...describeStatus(item.message, { isOwn, kind: thread.kind, getMemberName })} />
+          <StatusLine
+            {...describeStatus(item.message, { isOwn, kind: thread.kind, getMemberName })}
+            messageId={id}
+            isOwn={isOwn}
+            // A press on a photo opens the viewer, so without a caption only this line can open the details.
+            onShowDetails={text ? undefined : setDetailsMessageId}
+          />
         )
     }
   }

@@ -21,7 +21,7 @@ export function useThreadDescription(thread: ThreadRead): ThreadDescription {
   const hasOtherReaders = otherReaderNames.length > 0
 
   if (thread.kind === 'family') {
-    const names = joinNames([...otherReaderNames, t('messages.youInList')])
+    const names = joinNames([t('common.you'), ...otherReaderNames])
     const audience = hasOtherReaders ? t('messages.readers.family', { names }) : t('messages.readers.onlyYou')
     return { title: t('messages.familyThread'), audience }
   }
