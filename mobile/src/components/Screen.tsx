@@ -7,8 +7,8 @@ import { useColors } from '@/hooks/useColors'
 
 interface ScreenProps {
   header?: ReactNode
-  /** Replaces the default text of the offline banner. */
-  offlineMessage?: string
+  /** Replaces the default text of the offline banner. `null` hides that banner. */
+  offlineMessage?: string | null
 }
 
 /** The frame of every screen. Its children are a ScreenScrollView or a ScreenList, and any floating controls. */

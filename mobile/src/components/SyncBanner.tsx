@@ -13,7 +13,7 @@ import { useFilteredWrites } from '@/sync/useWrites'
 const MAX_BANNER_FONT_SCALE = 1.4
 
 interface SyncBannerProps {
-  offlineMessage?: string
+  offlineMessage?: string | null
 }
 
 /** Says that the phone is offline or that writes were not sent. Outside a family it renders nothing. */
@@ -25,14 +25,14 @@ function MembershipBanner({ offlineMessage }: SyncBannerProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isNotSentScreen = useRoute().name === 'NotSent'
-  const isOnline = useIsOnline()
+  const showsOffline = !useIsOnline() && offlineMessage !== null
   const failedCount = useFilteredWrites((write) => write.status === 'failed').length
   const showsFailures = failedCount > 0 && !isNotSentScreen
-  if (isOnline && !showsFailures) return null
+  if (!showsOffline && !showsFailures) return null
 
   return (
     <View style={styles.banner}>
-      {!isOnline && (
+      {showsOffline && (
         <Notice icon="wifi-off" message={offlineMessage ?? t('sync.offline')} maxFontScale={MAX_BANNER_FONT_SCALE} />
       )}
       {showsFailures && (

@@ -12,6 +12,7 @@ import { Screen } from '../Screen'
 import { ScreenScrollView } from '../ScreenScrollView'
 import { Text } from '../Text'
 import { SubmitBlockContext } from './useSubmitBlock'
+import { hasErrorCode } from '@/api/errors'
 import { spacing } from '@/constants/layout'
 import { useAction } from '@/hooks/useAction'
 
@@ -101,8 +102,11 @@ export function FormScreen<Input extends FieldValues, Output>(
     </View>
   )
 
+  // The notice of a network error replaces the offline banner, which has the same meaning.
+  const hasNetworkError = hasErrorCode(submission.error, 'network_error')
+
   return (
-    <Screen header={header} offlineMessage={offlineMessage}>
+    <Screen header={header} offlineMessage={hasNetworkError ? null : offlineMessage}>
       <ScreenScrollView>
         <View style={styles.fields}>
           <SubmitBlockContext value={setIsSubmitBlocked}>{children}</SubmitBlockContext>
