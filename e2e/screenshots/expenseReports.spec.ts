@@ -34,7 +34,7 @@ for (const { name, menuItem, url, emptyTitle } of REPORTS) {
 test('settled expenses', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
   await openExpensesMenuItem(page, 'Settlements')
-  await pressButton(page, '6 expenses')
+  await pressButton(page, 'View 6 expenses')
   await captureScreen(page, 'settled-expenses', { isMainScreen: true })
 })
 
@@ -47,16 +47,16 @@ test('settlements that are view only, undone offline, and whose expenses fail to
   }
   const guardianPage = await openApp(await addGuardian(owner, { expenses: 'view' }))
   await openExpensesMenuItem(guardianPage, 'Settlements')
-  await findText(guardianPage, '1 expense').waitFor()
+  await findText(guardianPage, 'View 1 expense').waitFor()
   await captureScreen(guardianPage, 'settlements-view-only')
   await captureLoadingAndError(guardianPage, 'settled-expenses', {
     url: /\/expenses/,
-    openScreen: () => openFromActivity(guardianPage, /settled up/, '1 expense'),
+    openScreen: () => openFromActivity(guardianPage, /settled up/, 'View 1 expense'),
   })
 
   const page = await openApp(owner)
   await openExpensesMenuItem(page, 'Settlements')
-  await findText(page, '1 expense').waitFor()
+  await findText(page, 'View 1 expense').waitFor()
   await page.context().setOffline(true)
   await pressButton(page, 'Undo')
   await pressButton(page, 'Undo settlement')

@@ -22,7 +22,7 @@ export function Stepper({ valueText, previous, next, onStep }: StepperProps) {
   return (
     <View style={styles.stepper}>
       <IconButton {...previous} variant="tinted" onPress={() => onStep(-1)} />
-      <Text variant="rowTitle" isCentered aria-live="polite" style={styles.value}>
+      <Text variant="rowTitle" isCentered aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.value}>
         {valueText}
       </Text>
       <IconButton {...next} variant="tinted" onPress={() => onStep(1)} />

@@ -10,6 +10,7 @@ import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
+import { useFontScale } from '@/hooks/useFontScale'
 import { usePermissions } from '@/hooks/usePermissions'
 import { useFilteredWrites } from '@/sync/useWrites'
 import { joinDetails } from '@/utils/text'
@@ -19,6 +20,7 @@ export function BalanceCard({ filter }: { filter: ExpenseFilter }) {
   const { t } = useTranslation()
   const colors = useColors()
   const { isParent } = usePermissions()
+  const { isLargeText } = useFontScale()
   const getBalanceText = useBalanceText()
   const balances = useQuery(balanceQuery).data?.items
   const preview = useQuery({ ...defineSettlementPreviewQuery(NO_FILTER), enabled: isParent }).data
@@ -33,9 +35,10 @@ export function BalanceCard({ filter }: { filter: ExpenseFilter }) {
     sourceCount > 0 && t('expenses.balance.sourceCount', { count: sourceCount }),
     pendingCount > 0 && t('expenses.balance.pendingCount', { count: pendingCount })
   )
+  const settleUpButton = isParent && <SettleUpButton filter={filter} />
 
   return (
-    <Card style={[styles.card, { backgroundColor: colors.primary }]}>
+    <Card style={[!isLargeText && styles.compactCard, { backgroundColor: colors.primary }]}>
       <View style={styles.row}>
         <View style={styles.lines}>
           {balances.length === 0 && (
@@ -47,13 +50,14 @@ export function BalanceCard({ filter }: { filter: ExpenseFilter }) {
             return <BalanceLine key={index} caption={caption} value={text.amount} isProminent={balances.length === 1} />
           })}
         </View>
-        {isParent && <SettleUpButton filter={filter} />}
+        {!isLargeText && settleUpButton}
       </View>
       {details ? (
         <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.5}>
           {details}
         </Text>
       ) : null}
+      {isLargeText && settleUpButton}
     </Card>
   )
 }
@@ -72,7 +76,7 @@ function BalanceLine({ caption, value, isProminent }: { caption: string; value: 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  compactCard: { gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
   lines: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
 })

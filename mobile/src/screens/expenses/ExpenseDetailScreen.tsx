@@ -71,7 +71,7 @@ function ExpenseHeading({ expense }: { expense: Expense }) {
   return (
     <View style={styles.heading}>
       <IconBadge {...CATEGORY_APPEARANCES[category]} />
-      <Text variant="heading" role="heading" isCentered>
+      <Text variant="heading" role="heading" isCentered style={styles.title}>
         {getExpenseLabel(expense)}
       </Text>
       <Text variant="display" isCentered maxFontSizeMultiplier={1.2}>
@@ -120,5 +120,6 @@ function DeleteButton({ expense }: { expense: Expense }) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs },
+  title: { marginTop: spacing.xs },
   receipt: { width: 150, height: 210, alignSelf: 'center' },
 })

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { CATEGORIES } from './categories'
+import { usePayerText } from './usePayerText'
 import { NO_FILTER, type ExpenseFilter } from '@/api/expenses'
 import { Button } from '@/components/Button'
 import { ChoiceChip, ChoiceChipBar } from '@/components/ChoiceChip'
@@ -29,7 +30,8 @@ export function isFilterActive(filter: ExpenseFilter): boolean {
 function useFilterGroups(): FilterGroup[] {
   const { t } = useTranslation()
   const { children } = useChildNames()
-  const { activeMembers, getMemberName } = useMembers()
+  const { activeMembers } = useMembers()
+  const getPayerText = usePayerText()
   const groups: FilterGroup[] = [
     {
       field: 'status',
@@ -49,10 +51,7 @@ function useFilterGroups(): FilterGroup[] {
     {
       field: 'payerId',
       label: t('expenses.filter.payer'),
-      options: activeMembers.map(({ userId }) => ({
-        value: userId,
-        label: t('expenses.paidBy', { name: getMemberName(userId) }),
-      })),
+      options: activeMembers.map(({ userId }) => ({ value: userId, label: getPayerText(userId) })),
     },
   ]
   return groups.filter((group) => group.options.length > 0)

@@ -28,6 +28,7 @@ import { useZodForm } from '@/components/form/useZodForm'
 import { showErrorToast } from '@/components/Toast'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useFamily } from '@/hooks/useFamily'
+import { useMembers } from '@/hooks/useMembers'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAccount, useMembership } from '@/sync/contexts'
@@ -88,6 +89,9 @@ function ExpenseForm({ draft, isNew, onSave }: ExpenseFormProps) {
   const { userId } = useAccount()
   const membership = useMembership()
   const { isParent } = usePermissions()
+  const { otherParent } = useMembers()
+  // A stored expense can be shared with a former member, or with nobody.
+  const isSharedWithOtherParent = isNew || [draft.payerId, draft.counterpartyId].includes(otherParent?.userId)
   const form = useZodForm(createExpenseFormSchema(userId), getExpenseFormDefaults(draft, userId))
   const { control } = form
   const [currency, date, isMonthly] = useWatch({ control, name: ['currency', 'date', 'isMonthly'] })
@@ -127,7 +131,7 @@ function ExpenseForm({ draft, isNew, onSave }: ExpenseFormProps) {
         }))}
       />
       <ChildrenField control={control} name="childIds" label={t('fields.childIds')} />
-      <SplitFields control={control} />
+      <SplitFields control={control} otherName={isSharedWithOtherParent ? otherParent?.displayName : undefined} />
       <DateField control={control} name="date" label={t('fields.date')} />
       <PhotoField control={control} name="receiptUrl" label={t('expenses.receipt')} area="expenses" />
       <CurrencyField control={control} />

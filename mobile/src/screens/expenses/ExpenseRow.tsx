@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { CATEGORY_APPEARANCES } from './categories'
 import { ExpenseStateChip, listExpenseStates } from './ExpenseStateChip'
 import { useBalanceText } from './useBalanceText'
+import { usePayerText } from './usePayerText'
 import { getExpenseLabel, type Expense } from '@/api/expenses'
 import { IconBadge } from '@/components/IconBadge'
 import { Text } from '@/components/Text'
@@ -35,14 +36,11 @@ export const ExpenseRow = memo(function ExpenseRow({
 }: ExpenseRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { userId } = useAccount()
-  const { getMemberName } = useMembers()
+  const getPayerText = usePayerText()
   const { fontScale, isLargeText } = useFontScale()
   const getBalanceText = useBalanceText()
   const { payerId, runningBalance } = expense
   const state = listExpenseStates(expense).find((item) => !(hidesSettledChip && item === 'settled'))
-  const payerText =
-    payerId === userId ? t('expenses.paidByYou') : t('expenses.paidBy', { name: getMemberName(payerId) })
 
   return (
     <Touchable onPress={() => navigation.navigate('ExpenseDetail', { expenseId: expense.id })} style={styles.row}>
@@ -55,7 +53,7 @@ export const ExpenseRow = memo(function ExpenseRow({
           <Text variant="rowTitle">{formatMoney(expense.amount, expense.currency)}</Text>
         </View>
         <View style={styles.line}>
-          <Text variant="caption">{joinDetails(formatDate(expense.date, 'short'), payerText)}</Text>
+          <Text variant="caption">{joinDetails(formatDate(expense.date, 'short'), getPayerText(payerId))}</Text>
           {state ? <ExpenseStateChip state={state} /> : <OwedShare expense={expense} />}
         </View>
         {showsRunningBalance && runningBalance && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useBalanceText } from './useBalanceText'
 import { useConfirmedSettlement } from './useConfirmedSettlement'
 import { useExpenseRights } from './useExpenseRights'
+import { usePayerText } from './usePayerText'
 import type { Expense } from '@/api/expenses'
 import type { Balance } from '@/api/schema'
 import { Button } from '@/components/Button'
@@ -29,6 +30,7 @@ export function ExpenseShares({ expense }: { expense: Expense }) {
   const navigation = useNavigation()
   const ownUserId = useAccount().userId
   const { getMemberName } = useMembers()
+  const getPayerText = usePayerText()
   const { canSettle } = useExpenseRights(expense)
   const confirmSettlement = useConfirmedSettlement()
   const { amount, currency, payerId, payerSharePct, counterpartyId, runningBalance, settledAt } = expense
@@ -52,10 +54,7 @@ export function ExpenseShares({ expense }: { expense: Expense }) {
         {counterpartyId ? (
           renderShare(payerId, payerAmount, payerSharePct)
         ) : (
-          <ListRow
-            leading={<MemberAvatar userId={payerId} />}
-            title={t('expenses.paidBy', { name: getMemberName(payerId) })}
-          />
+          <ListRow leading={<MemberAvatar userId={payerId} />} title={getPayerText(payerId)} />
         )}
         {counterpartyId && renderShare(counterpartyId, owedAmount, 100 - payerSharePct)}
         {runningBalance && <RunningBalanceRow balance={runningBalance} />}
@@ -86,8 +85,14 @@ export function ExpenseShares({ expense }: { expense: Expense }) {
 function RunningBalanceRow({ balance }: { balance: Balance }) {
   const { t } = useTranslation()
   const text = useBalanceText()(balance)
-  const title = toHundredths(balance.amount) ? t('expenses.balance.owesAmount', text) : t('expenses.balance.allSquare')
-  return <ListRow icon="trending-up" title={title} subtitle={t('expenses.balance.afterThis')} />
+  const isOwed = toHundredths(balance.amount) > 0
+  return (
+    <ListRow
+      icon="trending-up"
+      title={isOwed ? text.amount : t('expenses.balance.allSquare')}
+      subtitle={joinDetails(t('expenses.balance.afterThis'), isOwed && t('expenses.balance.owes', text))}
+    />
+  )
 }
 
 function OutsideBalanceNotice({ expense }: { expense: Expense }) {

@@ -13,6 +13,7 @@ import { showErrorToast } from '@/components/Toast'
 import { spacing } from '@/constants/layout'
 import { useAction } from '@/hooks/useAction'
 import { useMembers } from '@/hooks/useMembers'
+import { useAccount } from '@/sync/contexts'
 import { formatElapsedTime } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
 
@@ -62,12 +63,14 @@ export function QuestionSection({ expense }: { expense: Expense }) {
 }
 
 function Comment({ userId, instant, text }: { userId: string | null; instant: string; text: string }) {
+  const { t } = useTranslation()
   const { getMemberName } = useMembers()
+  const authorName = useAccount().userId === userId ? t('common.you') : getMemberName(userId)
   return (
     <View style={styles.comment}>
       <MemberAvatar userId={userId} />
       <View style={styles.texts}>
-        <Text variant="caption">{joinDetails(getMemberName(userId), formatElapsedTime(instant))}</Text>
+        <Text variant="caption">{joinDetails(authorName, formatElapsedTime(instant))}</Text>
         <Text selectable>{text}</Text>
       </View>
     </View>

@@ -22,13 +22,14 @@ import { formatDateOfInstant, formatTime } from '@/utils/formatDates'
 
 export function SettlementCard({ settlement }: { settlement: Synced<SettlementRead> }) {
   const { t } = useTranslation()
+  const ownUserId = useAccount().userId
   const { getMemberName } = useMembers()
   const { isLargeText } = useFontScale()
   const getBalanceText = useBalanceText()
   const { balances, createdBy, createdAt, undoneBy, undoneAt, syncStatus } = settlement
   const payments = balances.map((balance) => t('expenses.settlement.paid', getBalanceText(balance)))
   const describeChange = (userId: string | null, instant: string) => ({
-    name: getMemberName(userId),
+    name: userId === ownUserId ? t('expenses.settlement.you') : getMemberName(userId),
     time: `${formatDateOfInstant(instant, 'short')}, ${formatTime(instant)}`,
   })
 
@@ -78,7 +79,7 @@ function SettlementActions({ settlement }: { settlement: SettlementRead }) {
   return (
     <View style={styles.actions}>
       <Button
-        label={t('expenses.settlement.expenseCount', { count })}
+        label={t('expenses.settlement.viewExpenses', { count })}
         variant="secondary"
         isCompact
         onPress={() => navigation.navigate('SettledExpenses', { settlementId: settlement.id })}

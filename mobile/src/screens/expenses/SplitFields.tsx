@@ -13,10 +13,12 @@ import { formatMoney, splitAmount } from '@/utils/money'
 
 interface SplitFieldsProps {
   control: Control<ExpenseFormInput, unknown, unknown>
+  /** The parent who shares the expense. Without it the texts say "they". */
+  otherName?: string | null
 }
 
 /** Who paid, how it is shared, and what that comes to. A guardian can only name themselves, and shares nothing. */
-export function SplitFields({ control }: SplitFieldsProps) {
+export function SplitFields({ control, otherName }: SplitFieldsProps) {
   const { t } = useTranslation()
   const { userId } = useAccount()
   const { isParent } = usePermissions()
@@ -49,7 +51,10 @@ export function SplitFields({ control }: SplitFieldsProps) {
           options={[
             { value: 'equal', label: t('expenses.form.splitEqual') },
             { value: 'own', label: t('expenses.form.splitOwn') },
-            { value: 'other', label: t('expenses.form.splitOther') },
+            {
+              value: 'other',
+              label: otherName ? t('expenses.form.splitNamed', { name: otherName }) : t('expenses.form.splitOther'),
+            },
             { value: 'custom', label: t('expenses.form.splitCustom') },
           ]}
         />
@@ -64,12 +69,12 @@ export function SplitFields({ control }: SplitFieldsProps) {
           selectTextOnFocus
         />
       )}
-      {!isPaidByGuardian && <SplitPreview control={control} />}
+      {!isPaidByGuardian && <SplitPreview control={control} otherName={otherName} />}
     </>
   )
 }
 
-function SplitPreview({ control }: SplitFieldsProps) {
+function SplitPreview({ control, otherName }: SplitFieldsProps) {
   const { t } = useTranslation()
   const { userId } = useAccount()
   const [amountText, currency, payerId, split, customShare] = useWatch({
@@ -82,9 +87,12 @@ function SplitPreview({ control }: SplitFieldsProps) {
 
   const { payerAmount, owedAmount } = splitAmount(amount, currency, payerSharePct)
   const isOwnPayment = payerId === userId
-  const message = t('expenses.form.splitPreview', {
+  const amounts = {
     ownAmount: formatMoney(isOwnPayment ? payerAmount : owedAmount, currency),
     otherAmount: formatMoney(isOwnPayment ? owedAmount : payerAmount, currency),
-  })
+  }
+  const message = otherName
+    ? t('expenses.form.namedSplitPreview', { ...amounts, name: otherName })
+    : t('expenses.form.splitPreview', amounts)
   return <Notice tone="primary" icon="pie-chart" message={message} />
 }

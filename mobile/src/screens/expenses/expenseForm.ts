@@ -61,7 +61,9 @@ export function createExpenseFormSchema(userId: string) {
 }
 
 export type ExpenseDraft = Pick<ExpenseRead, 'currency' | 'childIds' | 'payerId' | 'payerSharePct'> &
-  Partial<Pick<ExpenseRead, 'amount' | 'title' | 'category' | 'date' | 'receiptUrl'>> & { isMonthly?: boolean }
+  Partial<Pick<ExpenseRead, 'amount' | 'title' | 'category' | 'date' | 'receiptUrl' | 'counterpartyId'>> & {
+    isMonthly?: boolean
+  }
 
 export function getOwnSharePct({ payerId, payerSharePct }: ExpenseDraft, userId: string): number {
   return convertShare(payerSharePct, payerId === userId)

@@ -141,13 +141,25 @@ describe('the form', () => {
     await pressControl('radio', 'Custom')
     await fillField('Your share (%)', '30')
     await pressControl('radio', 'Sam')
-    await screen.findByText('You pay £3.00, they pay £7.01')
+    await screen.findByText('You pay £3.00, Sam pays £7.01')
     await submitForm()
     await waitUntilSynced(services)
 
     expect(await listItems(owner, '/expenses')).toMatchObject([
       { amount: '10.01', payerId: coparent.userId, payerSharePct: 70, owedAmount: '3.00' },
     ])
+  })
+
+  it('does not name a new co-parent in an expense that was shared with a former one', async () => {
+    await createExpense(owner, '100.00', { title: 'Trip' })
+    await coparent.api.post('/family/leave')
+    await addCoparent(owner, 'Robin')
+    await openExpenses(owner)
+    await pressButton(/Trip/)
+
+    await pressButton('Edit expense')
+
+    expect(await screen.findByText('You pay £50.00, they pay £50.00')).toBeOnTheScreen()
   })
 
   it('explains an amount with three decimals', async () => {
@@ -268,7 +280,7 @@ describe('settling', () => {
     await openExpenses(owner)
     await pressMenuItem('Settlements')
 
-    await pressButton('1 expense')
+    await pressButton('View 1 expense')
 
     expect(await screen.findByText("Sam's share £50.00")).toBeOnTheScreen()
   })
@@ -282,7 +294,7 @@ describe('settling', () => {
 
     await pressButton('Undo')
     await pressButton('Undo settlement')
-    await screen.findByText(/^Undone by Alex/)
+    await screen.findByText(/^Undone by you/)
     await waitUntilSynced(services)
 
     expect(await listItems(owner, '/expenses/balance')).toMatchObject([{ amount: '50.00' }])
@@ -290,6 +302,15 @@ describe('settling', () => {
 })
 
 describe('an expense', () => {
+  it('shows the balance after it', async () => {
+    await createExpense(owner, '100.00', { title: 'Trip' })
+    await openExpenses(owner)
+
+    await pressButton(/Trip/)
+
+    expect(await screen.findByText('Balance after this · Sam owes Alex')).toBeOnTheScreen()
+  })
+
   it("takes the other parent's question", async () => {
     await createExpense(owner, '100.00', { title: 'Trip' })
     const services = await openExpenses(coparent)
@@ -392,6 +413,19 @@ describe('reports', () => {
 
     expect(await screen.findByText('Nothing in these months')).toBeOnTheScreen()
     expect(screen.queryByLabelText('Spending by month')).not.toBeOnTheScreen()
+  })
+
+  it('show one notice for an export that is attempted offline', async () => {
+    await createExpense(owner, '60.00')
+    const services = await openExpenses(owner)
+    await pressMenuItem('Export expenses')
+    await setOnline(services, false)
+    await screen.findByText(/An export needs a connection/)
+
+    await pressButton('Export')
+
+    await screen.findByText(/We can't reach Porchlight/)
+    expect(screen.queryByText(/An export needs a connection/)).not.toBeOnTheScreen()
   })
 
   it('share a CSV file with a byte order mark and no formula', async () => {
