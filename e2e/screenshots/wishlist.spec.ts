@@ -54,6 +54,7 @@ test('wishlist that is empty, view only, and marked by two members', async ({ op
   await pressButton(page, /^Mark bought/)
   await captureScreen(page, 'wishlist-offer')
   await pressButton(page, 'Not now')
+  await findText(page, 'Marked as bought').waitFor()
   await captureScreen(page, 'wishlist-pending')
   await coparent.api.post(`/wishlist-items/${item.id}/mark-bought`)
   await page.context().setOffline(false)

@@ -12,6 +12,7 @@ const MAX_INPUT_LENGTH = 20
 
 type AmountFieldProps<Values extends FieldValues> = FieldProps<Values, string> & {
   currency: string
+  placeholder?: string
   isProminent?: boolean
   autoFocus?: boolean
   onNext?(): void
@@ -22,10 +23,10 @@ export function AmountField<Values extends FieldValues>({ currency, isProminent,
   const { amount } = parseAmount(useWatch({ control: props.control, name: props.name }), currency)
   return (
     <TextField
+      placeholder="0"
       {...props}
       inputMode="decimal"
       maxLength={MAX_INPUT_LENGTH}
-      placeholder="0"
       style={isProminent && styles.prominent}
       trailing={
         <Text variant="rowTitle" color="textTertiary" maxFontSizeMultiplier={1.3}>

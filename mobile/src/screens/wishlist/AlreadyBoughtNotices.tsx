@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Text } from '@/components/Text'
+import { Notice } from '@/components/Notice'
 import { showErrorToast } from '@/components/Toast'
+import { spacing } from '@/constants/layout'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useIsInView } from '@/hooks/useIsInView'
 import { useMembers } from '@/hooks/useMembers'
@@ -24,8 +26,8 @@ export function AlreadyBoughtNotices() {
   if (!message) return null
 
   return (
-    <Card>
-      <Text>{message}</Text>
+    <Card style={styles.card}>
+      <Notice icon="gift" message={message} />
       <Button
         label={t('wishlist.dismiss')}
         variant="secondary"
@@ -35,3 +37,7 @@ export function AlreadyBoughtNotices() {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+})

@@ -52,6 +52,7 @@ function WishlistForm({ item, childId }: { item?: WishlistItem; childId?: string
         control={control}
         name="estPrice"
         label={t('fields.estPrice')}
+        placeholder={t('wishlist.optionalPlaceholder')}
         currency={currency}
         onNext={() => setFocus('url')}
       />
@@ -59,7 +60,7 @@ function WishlistForm({ item, childId }: { item?: WishlistItem; childId?: string
         control={control}
         name="url"
         label={t('fields.url')}
-        placeholder={t('wishlist.linkPlaceholder')}
+        placeholder={t('wishlist.optionalPlaceholder')}
         icon="link"
         inputMode="url"
         autoCapitalize="none"

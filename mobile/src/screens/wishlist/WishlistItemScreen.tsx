@@ -80,13 +80,14 @@ function ItemDetails({ item: { childId, createdBy, estPrice, url, expenseId } }:
   const { canView } = usePermissions()
   const { formatChildNames } = useChildNames()
   const { getMemberName } = useMembers()
+  const isOwn = useAccount().userId === createdBy
 
   return (
     <RowCard>
       <ListRow
         leading={<ChildAvatar childId={childId} />}
         title={t('wishlist.forChild', { name: formatChildNames([childId]) })}
-        subtitle={t('wishlist.addedBy', { name: getMemberName(createdBy) })}
+        subtitle={isOwn ? t('wishlist.addedByYou') : t('wishlist.addedBy', { name: getMemberName(createdBy) })}
       />
       {estPrice && <ListRow icon="tag" title={formatMoney(estPrice, currency)} subtitle={t('fields.estPrice')} />}
       {url && (

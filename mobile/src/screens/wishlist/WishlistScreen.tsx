@@ -37,14 +37,16 @@ export function WishlistScreen({ route, navigation }: ScreenProps<'Wishlist'>) {
   }
 
   const header = (
-    <View style={styles.header}>
+    <>
       <AlreadyBoughtNotices />
       {children.length > 1 && (
-        <ChoiceChipBar>
-          <ChildFilterChips childId={selectedChild?.id} onChange={setChildId} />
-        </ChoiceChipBar>
+        <View style={styles.filter}>
+          <ChoiceChipBar>
+            <ChildFilterChips childId={selectedChild?.id} onChange={setChildId} />
+          </ChoiceChipBar>
+        </View>
       )}
-    </View>
+    </>
   )
   const emptyState =
     children.length === 0 ? (
@@ -116,6 +118,6 @@ function NoChildrenState() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  filter: { paddingBottom: spacing.md },
   laterCard: { paddingTop: spacing.md },
 })

@@ -37,6 +37,15 @@ it('adds a wish whose link opens as https', async () => {
   expect(openUrl).toHaveBeenCalledWith('https://example.com/bike')
 })
 
+it('names the user as the author of their own wish', async () => {
+  await createRecord(owner, '/wishlist-items', { childId, title: 'Bike' })
+  await openWishlist(owner)
+
+  await pressButton(/^Bike/)
+
+  expect(await screen.findByText('Added by you')).toBeOnTheScreen()
+})
+
 describe('marking a wish bought', () => {
   let itemPath: string
 
