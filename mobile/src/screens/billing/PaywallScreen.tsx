@@ -13,6 +13,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import { useFamily } from '@/hooks/useFamily'
+import { useFontScale } from '@/hooks/useFontScale'
 
 const BENEFITS = [
   { name: 'coparent', icon: 'user-plus' },
@@ -26,13 +27,19 @@ const MIN_HEIGHT_WITH_MARK = 700
 export function PaywallScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { height, fontScale } = useWindowDimensions()
+  const { height } = useWindowDimensions()
+  const { fontScale, isLargeText } = useFontScale()
   const { unlocked: isUnlocked } = useFamily()
   const state = isUnlocked ? 'unlocked' : 'locked'
 
   const header = (
     <View style={styles.header}>
       <IconButton icon="x" label={t('common.close')} onPress={navigation.goBack} />
+    </View>
+  )
+  const actions = (
+    <View style={styles.actions}>
+      {isUnlocked ? <Button label={t('billing.continue')} onPress={navigation.goBack} /> : <PurchaseActions />}
     </View>
   )
 
@@ -48,20 +55,20 @@ export function PaywallScreen() {
             {t(`billing.${state}.message`)}
           </Text>
         </View>
+        {/* With large text the benefits fill the screen, and would push the price out of view. */}
+        {isLargeText && actions}
         <RowCard>
           {BENEFITS.map(({ name, icon }) => (
             <ListRow
               key={name}
-              icon={isUnlocked ? 'check' : icon}
+              icon={icon}
               tone={isUnlocked ? 'success' : 'primary'}
               title={t(`billing.benefits.${name}.title`)}
               subtitle={t(`billing.benefits.${name}.detail`)}
             />
           ))}
         </RowCard>
-        <View style={styles.actions}>
-          {isUnlocked ? <Button label={t('billing.continue')} onPress={navigation.goBack} /> : <PurchaseActions />}
-        </View>
+        {!isLargeText && actions}
       </ScreenScrollView>
     </Screen>
   )
