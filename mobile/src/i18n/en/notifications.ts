@@ -9,18 +9,18 @@ export const notifications = {
 
   permission: {
     askTitle: 'Know when something needs you',
-    askMessage: 'For messages, requests and changes. Your lock screen shows no details unless you choose.',
+    askMessage: 'Get alerts for messages and requests. You choose what your lock screen shows.',
     ask: 'Turn on notifications',
     deniedTitle: 'Notifications are off on this phone',
     deniedMessage: "You'll still see what's new on the bell and the Messages tab.",
     openSettings: 'Open Settings',
   },
 
-  delivery: 'How you hear',
+  delivery: 'How to tell me',
   previews: 'Show previews',
   previewsDetail: 'Names and text on your lock screen',
   email: 'Email reminders',
-  emailDetail: 'If a message or request waits 5 minutes. No details, and at most one an hour.',
+  emailDetail: 'When a message or request has waited 5 minutes. No details, and one an hour at most.',
   quietHours: 'Quiet hours',
   quietHoursDetail: 'No alerts or emails. The bell still lists everything.',
   quietStart: 'From',

@@ -9,7 +9,7 @@ export const sync = {
   status: { pending: 'Pending', failed: 'Not sent' },
   title: 'Not sent',
   emptyTitle: 'Nothing needs your attention',
-  emptyMessage: "If a change can't be sent, it waits here for you.",
+  emptyMessage: "If a change can't be sent, you can send it again or discard it here.",
   actions: { create: 'Added', update: 'Edited', delete: 'Deleted', restore: 'Restored', other: 'Changed' },
   yourVersion: 'Yours',
   currentVersion: 'Saved now',

@@ -9,17 +9,21 @@ import { Card } from '@/components/Card'
 import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
+import { useFontScale } from '@/hooks/useFontScale'
 import type { QueuedWrite } from '@/sync/types'
 import { formatElapsedTime } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
 
 const NAMED_ACTIONS = ['create', 'update', 'delete', 'restore'] as const
+/** At a font scale of 1. The buttons of a row have equal widths, like the two versions above them. */
+const MIN_BUTTON_WIDTH = 120
 
 export function FailedWriteCard({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation()
   const { dependentCount, resendWrite, editWrite, discardWrite } = useFailedWriteActions(write)
   const isStale = write.failure?.code === 'stale_write'
   const action = NAMED_ACTIONS.find((name) => name === write.action) ?? 'other'
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale().fontScale }
 
   return (
     <Card>
@@ -38,17 +42,17 @@ export function FailedWriteCard({ write }: { write: QueuedWrite }) {
           variant="secondary"
           isCompact
           onPress={discardWrite}
-          style={styles.action}
+          style={buttonStyle}
         />
         {editWrite && (
-          <Button label={t('common.edit')} variant="secondary" isCompact onPress={editWrite} style={styles.action} />
+          <Button label={t('common.edit')} variant="secondary" isCompact onPress={editWrite} style={buttonStyle} />
         )}
         {resendWrite && (
           <Button
             label={isStale ? t('sync.useMine') : t('sync.resend')}
             isCompact
             onPress={resendWrite}
-            style={styles.action}
+            style={buttonStyle}
           />
         )}
       </View>
@@ -58,5 +62,4 @@ export function FailedWriteCard({ write }: { write: QueuedWrite }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 })
