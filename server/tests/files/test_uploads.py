@@ -233,3 +233,10 @@ async def test_body_that_ends_inside_the_file_is_invalid(owner_client):
     response = await owner_client.post("/files", content=b"".join(chunks[:-1]), headers=MULTIPART_HEADERS)
 
     assert get_error(response) == (422, "invalid_input")
+
+
+@pytest.mark.parametrize("levels", [{}, {"calendar": "edit", "documents": "view"}])
+async def test_guardian_who_can_attach_no_file_cannot_upload(users, owner_client, levels):
+    guardian_client = await users.create_guardian(owner_client, **levels)
+
+    assert get_error(await post_file(guardian_client, PDF_CONTENT)) == (403, "action_forbidden")

@@ -17,10 +17,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.clock import get_current_time
 from porchlight.database import Database, Executor
-from porchlight.errors import ConflictError, FileTooLargeError, ServiceUnavailableError, UnsupportedFileTypeError
+from porchlight.errors import (
+    ActionForbiddenError,
+    ConflictError,
+    FileTooLargeError,
+    ServiceUnavailableError,
+    UnsupportedFileTypeError,
+)
 from porchlight.gateways.file_storage import FileStorage
-from porchlight.models.files import File, MimeType
-from porchlight.permissions import Member
+from porchlight.models.files import File, MimeType, get_file_owner_models
+from porchlight.permissions import Level, Member
 from porchlight.schemas.files import FileRead
 from porchlight.services.family.members import lock_family_as_member
 from porchlight.services.files.file_attachments import UNATTACHED_FILE_LIFETIME
@@ -46,6 +52,7 @@ async def upload_file(
     database: Database, settings: Settings, storage: FileStorage, member: Member, *, file_id: UUID, content: BinaryIO
 ) -> CreateResult[FileRead]:
     """The content is durable before the transaction starts, so no connection is held for decoding or saving."""
+    require_editable_file_area(member)
     async with database.connect() as connection:
         await require_free_storage(connection, settings, member, file_id=file_id)
     file = await store_content(storage, member, file_id=file_id, content=content)
@@ -63,6 +70,12 @@ async def upload_file(
     if not is_created:
         await delete_content(storage, file)
     return CreateResult(FileRead.model_validate(stored_file), is_created)
+
+
+def require_editable_file_area(member: Member) -> None:
+    """A member who can attach a file nowhere must not use up the family's storage."""
+    if not any(member.permissions[model.area] is Level.EDIT for model in get_file_owner_models()):
+        raise ActionForbiddenError("The operation requires level 'edit' for an area whose records have files.")
 
 
 async def require_free_storage(executor: Executor, settings: Settings, member: Member, *, file_id: UUID) -> None:
