@@ -1,6 +1,6 @@
 import { ApiError, createNetworkError } from './errors'
 import type { MessageRead } from './schema'
-import type { ClientFrame, OutgoingMessage, ServerFrame } from './socketFrames'
+import type { ClientFrame, OutgoingMessage, ServerFrame, ThreadFrame } from './socketFrames'
 import type { OpenSocket, SocketConnection } from '@/services/types'
 import { calculateBackoffMs } from '@/utils/backoff'
 
@@ -73,7 +73,17 @@ export class SocketClient {
     })
   }
 
-  /** Every client frame has a response, so a connection without one in time is dead. */
+  /** Sends `frame` if the socket is ready, and again on each new connection until the returned function is called. */
+  sendOnEachConnection(frame: ThreadFrame): () => void {
+    const send = () => {
+      this.sendFrame(frame)
+      this.sendFrame({ type: 'ping' })
+    }
+    if (this.isReady) send()
+    return this.subscribe(({ type }) => type === 'ready' && send())
+  }
+
+  /** A connection without a response in time is dead, so a `ping` must follow a frame that may have none. */
   private sendFrame(frame: ClientFrame): void {
     this.setTimer(() => this.reconnectLater(), RESPONSE_TIMEOUT_MS)
     this.connection?.send(JSON.stringify(frame))

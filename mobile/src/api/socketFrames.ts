@@ -4,8 +4,14 @@ import type { Alert, MessageCreate, MessageRead } from './schema'
 
 export type OutgoingMessage = MessageCreate & { threadId: string }
 
+/** The server does not always answer these, and a repeated one changes nothing. */
+export type ThreadFrame = { type: 'join'; threadId: string } | { type: 'read'; messageId: string }
+
 export type ClientFrame =
-  { type: 'auth'; token: string; membershipId: string } | ({ type: 'message' } & OutgoingMessage) | { type: 'ping' }
+  | { type: 'auth'; token: string; membershipId: string }
+  | ({ type: 'message' } & OutgoingMessage)
+  | ThreadFrame
+  | { type: 'ping' }
 
 export interface ReadReceipt {
   threadId: string

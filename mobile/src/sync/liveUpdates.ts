@@ -26,6 +26,8 @@ async function handleFrame(membership: Membership, frame: ServerFrame): Promise<
     case 'error':
       // The family request meets the same refusal, and its handling signs out or purges.
       if (frame.status === 401 || frame.status === 403) await refresher.refreshScope('account')
+      // A thread in the cache is no longer readable.
+      if (frame.status === 404) await refresher.refreshScope('messages')
   }
 }
 

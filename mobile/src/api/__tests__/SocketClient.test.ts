@@ -66,6 +66,52 @@ it('rejects a send without an acknowledgement, although other frames arrive', as
   expect(await outcome).toBe('network_error')
 })
 
+describe('a frame for each connection', () => {
+  const joinFrame = { type: 'join', threadId: 'thread' } as const
+  const listJoinFrames = () => server.receivedFrames.filter((frame) => frame.type === 'join')
+
+  async function reconnect() {
+    server.dropConnection()
+    await jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS)
+  }
+
+  it('waits until the socket is ready', async () => {
+    client.sendOnEachConnection(joinFrame)
+
+    await connect()
+
+    expect(server.receivedFrames.map((frame) => frame.type)).toEqual(['auth', 'join', 'ping'])
+  })
+
+  it('keeps the connection although the server does not answer it', async () => {
+    await connect()
+
+    client.sendOnEachConnection(joinFrame)
+    await jest.advanceTimersByTimeAsync(2 * RESPONSE_TIMEOUT_MS)
+
+    expect(server.urls).toHaveLength(1)
+  })
+
+  it('is sent again after a reconnect', async () => {
+    await connect()
+    client.sendOnEachConnection(joinFrame)
+
+    await reconnect()
+
+    expect(listJoinFrames()).toEqual([joinFrame, joinFrame])
+  })
+
+  it('is not sent again once stopped', async () => {
+    await connect()
+    const stop = client.sendOnEachConnection(joinFrame)
+
+    stop()
+    await reconnect()
+
+    expect(listJoinFrames()).toEqual([joinFrame])
+  })
+})
+
 it('stays closed after disconnect', async () => {
   await connect()
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -11,6 +12,7 @@ import { spacing } from '@/constants/layout'
 import { useBottomInset } from '@/hooks/useBottomInset'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { ScreenProps } from '@/navigation/routes'
+import { useMembership } from '@/sync/contexts'
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { threadId } = route.params
@@ -18,6 +20,9 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const bottomInset = useBottomInset()
   const isClosed = useThreads().data?.find((thread) => thread.id === threadId)?.isClosed
   const canSend = usePermissions().canEdit('messages') && !isClosed
+  const { socket } = useMembership()
+
+  useEffect(() => socket.sendOnEachConnection({ type: 'join', threadId }), [socket, threadId])
 
   return (
     <ThreadScreen threadId={threadId} offlineMessage={canSend ? t('messages.offline') : undefined}>

@@ -16,17 +16,15 @@ export function useReadReceipt(messages: MessageRead[], { isLatestVisible }: { i
   const latestReceived = messages.findLast((message) => message.senderId !== account.userId)
   const unreadMessageId = latestReceived?.readBy.includes(account.userId) ? undefined : latestReceived?.id
 
-  const { mutate: markRead } = useMutation({
+  const { mutate: postReceipt } = useMutation({
     mutationFn: (messageId: string) => account.api.post(`/messages/${messageId}/mark-read`),
     retry: (failureCount, error) => failureCount < RETRY_COUNT && !toApiError(error).isRefusal,
-    onSuccess() {
-      // An open socket delivers the receipt as a frame.
-      if (!socket.isReady)
-        void Promise.all([refresher.refreshScope('messages'), refresher.refreshScope('notifications')])
-    },
+    onSuccess: () => Promise.all([refresher.refreshScope('messages'), refresher.refreshScope('notifications')]),
   })
 
   useEffect(() => {
-    if (canMarkRead && unreadMessageId) markRead(unreadMessageId)
-  }, [canMarkRead, unreadMessageId, markRead])
+    if (!canMarkRead || !unreadMessageId) return
+    if (!socket.isReady) postReceipt(unreadMessageId)
+    return socket.sendOnEachConnection({ type: 'read', messageId: unreadMessageId })
+  }, [canMarkRead, unreadMessageId, socket, postReceipt])
 }
