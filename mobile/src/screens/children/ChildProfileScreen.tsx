@@ -8,8 +8,8 @@ import { EmergencyNumbers } from './EmergencyNumbers'
 import { useChildren, useChildWriter } from '@/api/children'
 import type { ChildRead } from '@/api/schema'
 import { Button } from '@/components/Button'
+import { DetailSkeleton } from '@/components/DetailSkeleton'
 import { IconButton } from '@/components/IconButton'
-import { ProfileSkeleton } from '@/components/ProfileSkeleton'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -34,7 +34,7 @@ export function ChildProfileScreen({ route, navigation }: ScreenProps<'ChildProf
   return (
     <Screen header={<ScreenHeader actions={editButton} />}>
       <ScreenScrollView onRefresh={query.refetch}>
-        <QueryContent query={query} skeleton={<ProfileSkeleton />}>
+        <QueryContent query={query} skeleton={<DetailSkeleton hasAvatar />}>
           {(child) => (
             <>
               <ChildIdentity child={child} />

@@ -8,10 +8,10 @@ import type { ContactRead } from '@/api/schema'
 import { Avatar } from '@/components/Avatar'
 import { RowCard } from '@/components/Card'
 import { ChildAvatar } from '@/components/ChildAvatar'
+import { DetailSkeleton } from '@/components/DetailSkeleton'
 import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
 import { NotesCard } from '@/components/NotesCard'
-import { ProfileSkeleton } from '@/components/ProfileSkeleton'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -36,7 +36,7 @@ export function ContactScreen({ route }: ScreenProps<'Contact'>) {
   return (
     <Screen header={<ScreenHeader actions={menuButton} />}>
       <ScreenScrollView onRefresh={query.refetch}>
-        <QueryContent query={query} skeleton={<ProfileSkeleton />}>
+        <QueryContent query={query} skeleton={<DetailSkeleton hasAvatar />}>
           {(contact) => <ContactDetails contact={contact} />}
         </QueryContent>
       </ScreenScrollView>

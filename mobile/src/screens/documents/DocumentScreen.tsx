@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { DocumentActions } from './DocumentActions'
-import { SkeletonPage } from './SkeletonPage'
+import { PageSkeleton } from './PageSkeleton'
 import { useDocuments } from '@/api/documents'
 import type { DocumentRead } from '@/api/schema'
 import { UploadBadge } from '@/components/files/UploadBadge'
@@ -43,7 +43,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>) {
   return (
     <Screen header={header}>
       <View style={styles.content}>
-        <QueryContent query={query} skeleton={<SkeletonPage />}>
+        <QueryContent query={query} skeleton={<PageSkeleton />}>
           {(loadedDocument) =>
             loadedDocument.mimeType === 'application/pdf' ? (
               <PdfContent document={loadedDocument} />
@@ -62,7 +62,7 @@ function PdfContent({ document: { fileUrl, title, mimeType } }: { document: Docu
   const { PdfViewer } = useServices()
   const file = useLocalFile('documents', fileUrl, 'original', buildFilename(title, mimeType))
   return (
-    <QueryContent query={file} skeleton={<SkeletonPage />}>
+    <QueryContent query={file} skeleton={<PageSkeleton />}>
       {(uri) => <PdfViewer uri={uri} title={title} />}
     </QueryContent>
   )

@@ -1,19 +1,17 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { SkeletonBlock } from '@/components/Skeleton'
+import { SkeletonBlock, SkeletonView } from '@/components/Skeleton'
 import { radii, spacing } from '@/constants/layout'
 
 export function ChatSkeleton() {
-  const { t } = useTranslation()
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+    <SkeletonView style={styles.skeleton}>
       <SkeletonBlock width="70%" height={68} radius={radii.card} />
       <View style={styles.ownBubble}>
         <SkeletonBlock width="55%" height={44} radius={radii.card} />
       </View>
       <SkeletonBlock width="40%" height={44} radius={radii.card} />
-    </View>
+    </SkeletonView>
   )
 }
 

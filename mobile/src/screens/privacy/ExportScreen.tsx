@@ -11,7 +11,7 @@ import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
-import { SkeletonBlock } from '@/components/Skeleton'
+import { SkeletonBlock, SkeletonCard } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { radii } from '@/constants/layout'
 import { FamilyContext } from '@/hooks/useFamily'
@@ -51,21 +51,20 @@ function FamilyExport() {
 function AccountExport() {
   const { t } = useTranslation()
   return (
-    <QueryContent query={useStoredExports()} skeleton={<SkeletonExportCard />}>
+    <QueryContent query={useStoredExports()} skeleton={<ExportCardSkeleton />}>
       {(exports) => exports.length === 0 && <NewExportCard message={t('dataExport.accountMessage')} />}
     </QueryContent>
   )
 }
 
-function SkeletonExportCard() {
-  const { t } = useTranslation()
+function ExportCardSkeleton() {
   return (
-    <Card accessible role="progressbar" aria-label={t('common.loading')}>
+    <SkeletonCard>
       <SkeletonBlock height={132} />
       <SkeletonBlock height={21} width="50%" />
       <SkeletonBlock height={14} />
       <SkeletonBlock height={52} radius={radii.pill} />
-    </Card>
+    </SkeletonCard>
   )
 }
 

@@ -6,19 +6,19 @@ import { RequesterActions } from './RequesterActions'
 import { RequestOutcome } from './RequestOutcome'
 import { RequestSyncChip } from './RequestSyncChip'
 import { ResponseForm } from './ResponseForm'
-import { PatternSummary } from '../schedule/PatternSummary'
-import { SwapSummary } from '../schedule/SwapSummary'
 import type { ParentRequest } from '@/api/requests'
 import { Card } from '@/components/Card'
 import { Chip } from '@/components/Chip'
 import { ListRow } from '@/components/ListRow'
 import { MemberAvatar } from '@/components/MemberAvatar'
 import { Notice } from '@/components/Notice'
-import { SkeletonBlock } from '@/components/Skeleton'
+import { SkeletonBlock, SkeletonByline, SkeletonCard } from '@/components/Skeleton'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useMembers } from '@/hooks/useMembers'
+import { PatternSummary } from '@/screens/schedule/PatternSummary'
+import { SwapSummary } from '@/screens/schedule/SwapSummary'
 import { useAccount } from '@/sync/contexts'
 import type { Synced } from '@/sync/types'
 import { countDaysBetween } from '@/utils/dates'
@@ -72,22 +72,17 @@ export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
 }
 
 export function RequestCardSkeleton() {
-  const { t } = useTranslation()
   return (
-    <Card accessible role="progressbar" aria-label={t('common.loading')}>
-      <View style={styles.skeletonHeader}>
-        <SkeletonBlock width={40} height={40} radius={radii.pill} />
-        <SkeletonBlock width="45%" height={14} />
-      </View>
+    <SkeletonCard>
+      <SkeletonByline />
       <SkeletonBlock width="70%" height={22} />
       <SkeletonBlock width="40%" height={12} />
       <SkeletonBlock height={52} radius={radii.pill} />
-    </Card>
+    </SkeletonCard>
   )
 }
 
 const styles = StyleSheet.create({
   // The card's padding replaces the row's own.
   header: { marginVertical: -spacing.sm },
-  skeletonHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 })

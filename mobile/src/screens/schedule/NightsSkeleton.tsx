@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { DAYS_PER_WEEK } from './homeSequence'
 import { gridStyles } from './NightCell'
 import { Card } from '@/components/Card'
-import { SkeletonBlock } from '@/components/Skeleton'
+import { SkeletonBlock, SkeletonView } from '@/components/Skeleton'
 import { MIN_TOUCH_SIZE } from '@/constants/layout'
 
 export function NightRowsSkeleton({ rowCount }: { rowCount: number }) {
-  const { t } = useTranslation()
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={gridStyles.grid}>
+    <SkeletonView style={gridStyles.grid}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <View key={rowIndex} style={gridStyles.row}>
           {Array.from({ length: DAYS_PER_WEEK }, (_, columnIndex) => (
@@ -20,7 +18,7 @@ export function NightRowsSkeleton({ rowCount }: { rowCount: number }) {
           ))}
         </View>
       ))}
-    </View>
+    </SkeletonView>
   )
 }
 

@@ -1,24 +1,11 @@
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-
-import { Card } from '@/components/Card'
-import { SkeletonBlock } from '@/components/Skeleton'
-import { radii, spacing } from '@/constants/layout'
+import { SkeletonBlock, SkeletonByline, SkeletonCard } from '@/components/Skeleton'
 
 export function TimelineSkeleton() {
-  const { t } = useTranslation()
   return (
-    <Card accessible role="progressbar" aria-label={t('common.loading')}>
-      <View style={styles.header}>
-        <SkeletonBlock width={40} height={40} radius={radii.pill} />
-        <SkeletonBlock width="45%" height={14} />
-      </View>
+    <SkeletonCard>
+      <SkeletonByline />
       <SkeletonBlock width="85%" height={14} />
       <SkeletonBlock height={170} />
-    </Card>
+    </SkeletonCard>
   )
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-})

@@ -1,21 +1,18 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Card } from '@/components/Card'
-import { SkeletonBlock } from '@/components/Skeleton'
+import { SkeletonBlock, SkeletonCard } from '@/components/Skeleton'
 import { spacing } from '@/constants/layout'
 
 const LINE_WIDTHS = ['95%', '85%', '90%', '60%'] as const
 
-export function SkeletonPage() {
-  const { t } = useTranslation()
+export function PageSkeleton() {
   return (
-    <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.page}>
+    <SkeletonCard style={styles.page}>
       <SkeletonBlock width="50%" height={24} />
       {LINE_WIDTHS.map((width) => (
         <SkeletonBlock key={width} width={width} height={12} />
       ))}
-    </Card>
+    </SkeletonCard>
   )
 }
 
