@@ -19,6 +19,11 @@ export async function fetchFamily(api: AxiosInstance): Promise<FamilyRead | null
   }
 }
 
+/** Fetches the profile, the family and the other queries of the `account` scope again. */
+export function invalidateAccountQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['account'] })
+}
+
 /** Calls `listener` synchronously each time the family's query is updated. Returns the unsubscribe function. */
 export function subscribeToFamily(queryClient: QueryClient, listener: (family: FamilyRead | null) => void): () => void {
   return new QueryObserver(queryClient, { ...familyQuery, enabled: false }).subscribe(({ data: family }) => {

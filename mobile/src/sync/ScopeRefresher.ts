@@ -71,7 +71,7 @@ export class ScopeRefresher {
     if (!family || family.permissions[scope as Area] === 'none') return true
 
     const filters = { queryKey: [scope] }
-    // A response that is already under way can predate the change.
+    // A response that is already in flight can predate the change.
     await queryClient.cancelQueries(filters)
     const results = await Promise.allSettled([
       queryClient.invalidateQueries(filters),

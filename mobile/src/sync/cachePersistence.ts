@@ -14,7 +14,7 @@ type DehydratedQuery = DehydratedState['queries'][number]
 export interface CachePersistence {
   restore(): Promise<void>
   save(): Promise<void>
-  /** Saves shortly after each change of data, and when the app leaves the foreground. Returns the function that stops all saving. */
+  /** Saves shortly after each change of data, and on leaving the foreground. Returns the function that stops saving. */
   start(): () => void
 }
 

@@ -75,7 +75,7 @@ function updateSeries(occurrences: Occurrence[], patch: EventPatch, horizon: Dat
   ]
 }
 
-/** The occurrence from which the series was edited gives up its overrides of the patched fields. */
+/** The occurrence from which the series was edited drops its overrides of the patched fields. */
 function followSeries(occurrence: Occurrence, { weekIndex: originIndex, ...patch }: EventPatch): Occurrence {
   const timing = 'allDay' in patch && shiftTiming(patch as EventTiming, occurrence.weekIndex - (originIndex ?? 0))
   const changes = { ...patch, ...(timing && { ...timing, occurrenceDate: getFirstDate(timing) }) }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { passwordFormSchema } from './accountForms'
 import { getIdentityProofDefault, IdentityProofField } from './IdentityProofField'
-import { useProfile } from '@/api/family'
+import { invalidateAccountQueries, useProfile } from '@/api/family'
 import type { PasswordUpdate, UserRead } from '@/api/schema'
 import { FormScreen } from '@/components/form/FormScreen'
 import { RecordLoader } from '@/components/form/RecordLoader'
@@ -25,7 +25,7 @@ function PasswordForm({ profile }: { profile: UserRead }) {
   async function savePassword(body: PasswordUpdate): Promise<void> {
     await api.put('/me/password', body)
     showToast(t('account.passwordSaved'))
-    void queryClient.invalidateQueries({ queryKey: ['account'] })
+    void invalidateAccountQueries(queryClient)
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { profileFormSchema } from './accountForms'
-import { useProfile } from '@/api/family'
+import { invalidateAccountQueries, useProfile } from '@/api/family'
 import type { UserPatch, UserRead } from '@/api/schema'
 import { FormScreen } from '@/components/form/FormScreen'
 import { RecordLoader } from '@/components/form/RecordLoader'
@@ -20,7 +20,7 @@ function ProfileForm({ profile }: { profile: UserRead }) {
 
   async function saveProfile(values: UserPatch): Promise<void> {
     await api.patch('/me', values)
-    await queryClient.invalidateQueries({ queryKey: ['account'] })
+    await invalidateAccountQueries(queryClient)
   }
 
   return (

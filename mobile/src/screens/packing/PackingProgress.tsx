@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { countPackedItems } from './countPackedItems'
-import { NextHandover } from '../schedule/NextHandover'
-import { useScheduleOutlook } from '../schedule/useScheduleOutlook'
 import type { PackingItemRead } from '@/api/schema'
 import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { radii } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
+import { NextHandover } from '@/screens/schedule/NextHandover'
+import { useScheduleOutlook } from '@/screens/schedule/useScheduleOutlook'
 
 export function PackingProgress({ items }: { items: PackingItemRead[] }) {
   const { t } = useTranslation()

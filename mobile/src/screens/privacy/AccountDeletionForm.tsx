@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod/v3'
 
+import { invalidateAccountQueries } from '@/api/family'
 import { DELETION_REQUEST_PATH, deletionRequestQuery } from '@/api/privacy'
 import type { DeletionRequestRead, DeletionRequestCreate, UserRead } from '@/api/schema'
 import { Button } from '@/components/Button'
@@ -33,7 +34,7 @@ export function AccountDeletionForm({ profile }: { profile: UserRead }) {
     const { data: request } = await api.post<DeletionRequestRead>(DELETION_REQUEST_PATH, proof)
     queryClient.setQueryData(deletionRequestQuery.queryKey, request)
     // An owner's request starts the family's notice.
-    void queryClient.invalidateQueries({ queryKey: ['account'] })
+    void invalidateAccountQueries(queryClient)
   }
 
   const submission = useAction(() => form.handleSubmit(requestDeletion)())

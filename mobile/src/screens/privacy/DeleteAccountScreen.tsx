@@ -4,7 +4,7 @@ import { AccountDeletionEffects } from './AccountDeletionEffects'
 import { AccountDeletionForm } from './AccountDeletionForm'
 import { ExportFirstButton } from './ExportFirstButton'
 import { PendingDeletionCard } from './PendingDeletionCard'
-import { useProfile } from '@/api/family'
+import { invalidateAccountQueries, useProfile } from '@/api/family'
 import { DELETION_REQUEST_PATH, deletionRequestQuery, useDeletionRequest } from '@/api/privacy'
 import type { DeletionRequestRead } from '@/api/schema'
 import { QueryContent } from '@/components/QueryContent'
@@ -47,7 +47,7 @@ function PendingRequest({ request }: { request: DeletionRequestRead }) {
     await api.delete(DELETION_REQUEST_PATH)
     queryClient.setQueryData(deletionRequestQuery.queryKey, null)
     showToast(t('deletion.accountKept'))
-    void queryClient.invalidateQueries({ queryKey: ['account'] })
+    void invalidateAccountQueries(queryClient)
   })
   return (
     <PendingDeletionCard

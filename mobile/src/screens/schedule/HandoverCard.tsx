@@ -9,12 +9,12 @@ import { NightStrip } from './NightStrip'
 import { useScheduleOutlook } from './useScheduleOutlook'
 import { listWhereabouts, type Whereabouts } from './whereabouts'
 import { WhereaboutsHeadline } from './WhereaboutsHeadline'
-import { PackingLink } from '../packing/PackingLink'
 import { Card } from '@/components/Card'
 import { radii, spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useColors } from '@/hooks/useColors'
 import { useToday } from '@/hooks/useToday'
+import { PackingLink } from '@/screens/packing/PackingLink'
 import { addDaysToDate } from '@/utils/dates'
 
 const STRIP_DAY_COUNT = 8

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 
 import { ActivePatterns } from './ActivePatterns'
 import { NightCountsSection } from './NightCountsSection'
-import { PackingLink } from '../packing/PackingLink'
 import { activePatternsQuery } from '@/api/schedule'
 import { RowCard } from '@/components/Card'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { usePermissions } from '@/hooks/usePermissions'
+import { PackingLink } from '@/screens/packing/PackingLink'
 import { useMembership } from '@/sync/contexts'
 
 export function ScheduleScreen() {

@@ -2,9 +2,9 @@ import { z } from 'zod/v3'
 
 import { DEFAULT_HANDOVER_TIME, handoverOverridesSchema } from './handoverOverrides'
 import { getMonday, listHandoverIndexes, rotateSequence, SEQUENCE_BY_TEMPLATE } from './homeSequence'
-import { requestFormSchema } from '../requests/requestForms'
 import type { PatternValues } from '@/api/requests'
 import type { PatternRequestRead } from '@/api/schema'
+import { requestFormSchema } from '@/screens/requests/requestForms'
 import { countDaysBetween, type DateString } from '@/utils/dates'
 
 export type PatternDraft = Pick<

@@ -2,9 +2,9 @@ import { t } from 'i18next'
 import { z } from 'zod/v3'
 
 import { DEFAULT_HANDOVER_TIME, handoverOverridesSchema, type HandoverOverrideInput } from './handoverOverrides'
-import { MAX_REQUEST_DAYS, requestFormSchema } from '../requests/requestForms'
 import type { SwapValues } from '@/api/requests'
 import type { HandoverRead, SwapDraft, SwapRequestRead } from '@/api/schema'
+import { MAX_REQUEST_DAYS, requestFormSchema } from '@/screens/requests/requestForms'
 import { countDaysBetween, type DateString } from '@/utils/dates'
 
 export type SwapFormDraft = SwapDraft & Partial<Pick<SwapRequestRead, 'handoverOverrides'>>

@@ -7,7 +7,7 @@ export async function changeFamily({ queryClient }: Account, request: () => Prom
   const filters = { queryKey: familyQuery.queryKey }
   try {
     const family = await request()
-    // A fetch that is under way can predate the change.
+    // A fetch that is in flight can predate the change.
     await queryClient.cancelQueries(filters)
     queryClient.setQueryData(familyQuery.queryKey, family)
   } catch (error) {
