@@ -54,10 +54,15 @@ test('a render error', async ({ openApp }) => {
   await page.route(/\/me\/sessions/, (route) =>
     route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, json: malformedPage })
   )
-  await pressButton(page, 'Account')
-  await pressButton(page, 'Signed-in devices')
-  await findText(page, 'Something went wrong').waitFor()
-  await captureScreen(page, 'crash', { isMainScreen: true })
-  await pressButton(page, 'Back to the start')
+  for (const [name, button] of [
+    ['crash', 'Back to the start'],
+    ['crash-repeated', 'Download everything again'],
+  ] as const) {
+    await pressButton(page, 'Account')
+    await pressButton(page, 'Signed-in devices')
+    await findText(page, 'Something went wrong').waitFor()
+    await captureScreen(page, name, { isMainScreen: true })
+    await pressButton(page, button)
+  }
   await findText(page, 'Hello, Robin').waitFor()
 })
