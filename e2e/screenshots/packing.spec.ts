@@ -24,6 +24,6 @@ test('packing list of a guardian', async ({ openApp }) => {
 
 test('packing list loading, then failing to load', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
-  const openScreen = () => pressButton(page, /Handover bag/)
+  const openScreen = () => pressButton(page, /Packing list/)
   await captureLoadingAndError(page, 'packing-list', { url: /\/packing-items/, openScreen })
 })

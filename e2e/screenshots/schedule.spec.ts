@@ -68,16 +68,24 @@ test("restoring a deleted holiday's nights", async ({ openApp }) => {
   const holiday = { startDate: getDateFromMonday(6), endDate: getDateFromMonday(13), destination: 'Whitby' }
   await agreeRequest(family, '/holiday-requests', holiday)
   const page = await openApp(family.owner)
-  await pressButton(page, /^Holiday: Whitby/)
-  await captureScreen(page, 'event-detail-holiday')
   await page.clock.install()
-  await pressButton(page, 'Delete event')
-  await pressButton(page, 'Delete')
-  await captureScreen(page, 'restore-nights-prompt')
-  await pressButton(page, 'Ask to restore the nights')
-  await findText(page, 'Restore nights').waitFor()
-  // The toast that offers Undo would cover the form.
-  await page.clock.fastForward('01:00')
+
+  await captureLoadingAndError(page, 'restore-nights-form', {
+    url: /\/restoring-swaps/,
+    async openScreen() {
+      await pressButton(page, /^Holiday: Whitby/)
+      await captureScreen(page, 'event-detail-holiday')
+      await pressButton(page, 'Delete event')
+      await pressButton(page, 'Delete')
+      await captureScreen(page, 'restore-nights-prompt')
+      // The toast that offers Undo would cover the form.
+      await page.clock.fastForward('01:00')
+      await pressButton(page, 'Ask to restore the nights')
+      await findText(page, 'Restore nights').waitFor()
+    },
+  })
+  await pressButton(page, 'Try again')
+  await findText(page, 'Before').waitFor()
   await captureScreen(page, 'restore-nights-form', { isMainScreen: true })
 })
 

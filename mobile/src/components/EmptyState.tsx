@@ -10,7 +10,7 @@ interface EmptyStateProps {
   icon: IconName
   title: string
   message: string
-  action?: { label: string; icon?: IconName; onPress(): void }
+  action?: { label: string; icon?: IconName; isBusy?: boolean; onPress(): void }
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {

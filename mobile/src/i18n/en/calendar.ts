@@ -15,7 +15,7 @@ export const calendar = {
   handoverTo: 'Handover to {{home}}',
   birthday: '{{name}} turns {{age}}',
   birthdayCaption: 'Birthday',
-  observedHoliday: 'Day in lieu',
+  observedHoliday: 'In lieu',
   allDay: 'All day',
   fromTime: 'From {{time}}',
   untilTime: 'Until {{time}}',
@@ -54,7 +54,7 @@ export const events = {
   thisOne: 'This event only',
   wholeSeries: 'The whole series',
   changeScopeTitle: 'Change this event or the whole series?',
-  newSeriesTiming: 'For the whole series: {{rule}}.',
+  newSeriesTiming: 'The whole series would change to “{{rule}}”.',
   deleteEvent: 'Delete event',
   deleteScopeTitle: 'Delete this event or the whole series?',
   deleteSeriesMessage:

@@ -93,7 +93,8 @@ export const history = {
 
 export const recentlyDeleted = {
   title: 'Recently deleted',
-  hint: 'Anything deleted stays here for 30 days, in case you need it back.',
+  shortTitle: 'Deleted',
+  hint: 'Anything deleted stays here for 30 days. If you could edit it, you can restore it.',
   emptyTitle: 'Nothing deleted lately',
   restore: 'Restore',
   restoreLabel: 'Restore {{label}}',

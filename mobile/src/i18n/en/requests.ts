@@ -9,8 +9,8 @@ export const requests = {
   fromDate: 'From {{date}}',
   dayCount_one: '1 day',
   dayCount_other: '{{count}} days',
-  youAsked: 'you asked',
-  memberAsked: '{{name}} asked',
+  youAsked: 'you\u00A0asked',
+  memberAsked: '{{name}}\u00A0asked',
   askedFor: {
     holiday: '{{name}} asked for a holiday',
     swap: '{{name}} asked to swap',

@@ -10,8 +10,8 @@ export const schedule = {
   since: 'Since {{date}}',
   current: 'Now',
   upcoming: 'Coming up',
-  nightCount_one: '{{home}} · 1 night',
-  nightCount_other: '{{home}} · {{count}} nights',
+  nightCount_one: '{{home}} · 1\u00A0night',
+  nightCount_other: '{{home}} · {{count}}\u00A0nights',
   night: '{{day}}: {{home}}',
   noHome: 'No home set',
   templates: {
@@ -69,10 +69,10 @@ export const schedule = {
     before: 'Before',
     after: 'After',
     change: '{{dates}}: from {{before}} to {{after}}',
-    nightsGained_one: '{{home}} · 1 more night',
-    nightsGained_other: '{{home}} · {{count}} more nights',
-    nightsLost_one: '{{home}} · 1 night fewer',
-    nightsLost_other: '{{home}} · {{count}} fewer nights',
+    nightsGained_one: '{{home}} · 1\u00A0more\u00A0night',
+    nightsGained_other: '{{home}} · {{count}}\u00A0more\u00A0nights',
+    nightsLost_one: '{{home}} · 1\u00A0fewer\u00A0night',
+    nightsLost_other: '{{home}} · {{count}}\u00A0fewer\u00A0nights',
     evenEffect: 'Each home keeps the same number of nights.',
   },
   counts: {
@@ -93,7 +93,7 @@ export const schedule = {
 } as const
 
 export const packing = {
-  title: 'Handover bag',
+  title: 'Packing list',
   progress: '{{packedCount}} of {{count}} packed',
   todayProgress: 'Bag: {{packedCount}} of {{count}} packed',
   todayEmpty: 'Start a packing list',

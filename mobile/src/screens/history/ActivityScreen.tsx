@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import { EntryRow } from './EntryRow'
 import { useActivity } from '@/api/activity'
 import type { ActivityEntryRead } from '@/api/schema'
+import { Button } from '@/components/Button'
 import { RowCardSegment } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
-import { IconButton } from '@/components/IconButton'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -63,9 +63,12 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>) {
   }
 
   const deletedButton = (
-    <IconButton
-      icon="rotate-ccw"
-      label={t('recentlyDeleted.title')}
+    <Button
+      label={t('recentlyDeleted.shortTitle')}
+      accessibilityLabel={t('recentlyDeleted.title')}
+      variant="surface"
+      isCompact
+      maxFontScale={1.3}
       onPress={() => openDestination(RECENTLY_DELETED)}
     />
   )
@@ -88,7 +91,7 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>) {
         keyExtractor={(entry) => entry.id}
         onRefresh={activity.refetch}
         onEndReached={activity.loadMore}
-        ListFooterComponent={entries.length > 0 && !activity.hasMore ? footnote : null}
+        ListFooterComponent={!recordId && entries.length > 0 && !activity.hasMore ? footnote : null}
         ListEmptyComponent={
           <QueryContent query={activity}>
             {() => <EmptyState icon="clock" title={t('history.emptyTitle')} message={t('history.emptyMessage')} />}

@@ -9,12 +9,12 @@ export function UnreadTile() {
   const { t } = useTranslation()
   const openDestination = useOpenDestination()
   const count = useUnreadMessageCount()
-  const value = count ? t('messages.unreadCount', { count }) : t('messages.allRead')
+  if (count === undefined) return null
 
   return (
     <SummaryTile
       caption={t('modules.messages')}
-      value={count === undefined ? '–' : value}
+      value={count > 0 ? t('messages.unreadCount', { count }) : t('messages.allRead')}
       onPress={() => openDestination(linksByArea.messages.destination)}
     />
   )

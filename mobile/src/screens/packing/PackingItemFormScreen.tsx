@@ -8,12 +8,18 @@ import { RecordLoader } from '@/components/form/RecordLoader'
 import { SwitchField } from '@/components/form/SwitchField'
 import { TextField } from '@/components/form/TextField'
 import { useZodForm } from '@/components/form/useZodForm'
+import { SkeletonFields } from '@/components/Skeleton'
 import type { ScreenProps } from '@/navigation/routes'
 import { selectRecord } from '@/sync/useOverlaidList'
 
 export function PackingItemFormScreen({ route }: ScreenProps<'PackingItemForm'>) {
+  const { t } = useTranslation()
   const query = selectRecord(usePackingItems(), route.params.itemId)
-  return <RecordLoader query={query}>{(item) => <PackingItemForm item={item} />}</RecordLoader>
+  return (
+    <RecordLoader title={t('packing.editTitle')} query={query} skeleton={<SkeletonFields fieldCount={2} />}>
+      {(item) => <PackingItemForm item={item} />}
+    </RecordLoader>
+  )
 }
 
 function PackingItemForm({ item }: { item: PackingItemRead }) {

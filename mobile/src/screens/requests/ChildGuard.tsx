@@ -9,12 +9,12 @@ import { ScreenScrollView } from '@/components/ScreenScrollView'
 import { useChildNames } from '@/hooks/useChildNames'
 
 /** Renders the form in `children` only once the family has a child, since every request names one. */
-export function ChildGuard({ children }: PropsWithChildren) {
+export function ChildGuard({ title, children }: PropsWithChildren<{ title: string }>) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   if (useChildNames().children.length > 0) return children
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader title={title} />}>
       <ScreenScrollView>
         <EmptyState
           icon="smile"

@@ -16,8 +16,9 @@ import { addDaysToDate, countDaysBetween, getToday, type DateString } from '@/ut
 import { formatDate } from '@/utils/formatDates'
 
 export function HolidayRequestFormScreen({ route }: ScreenProps<'HolidayRequestForm'>) {
+  const { t } = useTranslation()
   return (
-    <ChildGuard>
+    <ChildGuard title={t('requests.holiday.title')}>
       <HolidayRequestForm initialDate={route.params?.startDate ?? getToday()} />
     </ChildGuard>
   )

@@ -16,6 +16,7 @@ import { SkeletonBlock, SkeletonByline, SkeletonCard } from '@/components/Skelet
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
+import { useFontScale } from '@/hooks/useFontScale'
 import { useMembers } from '@/hooks/useMembers'
 import { PatternSummary } from '@/screens/schedule/PatternSummary'
 import { SwapSummary } from '@/screens/schedule/SwapSummary'
@@ -31,6 +32,7 @@ export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
   const { t } = useTranslation()
   const { getMemberName } = useMembers()
   const { formatChildNames } = useChildNames()
+  const { isLargeText } = useFontScale()
   const isRequester = request.requesterId === useAccount().userId
   const isPending = request.status === 'pending'
   const requesterName = isRequester ? t('common.you') : getMemberName(request.requesterId)
@@ -42,7 +44,7 @@ export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
     <Card>
       <View style={styles.header}>
         <ListRow
-          leading={<MemberAvatar userId={request.requesterId} />}
+          leading={!isLargeText && <MemberAvatar userId={request.requesterId} />}
           title={formatRequestTitle(request)}
           subtitle={joinDetails(requesterName, formatElapsedTime(request.createdAt))}
           trailing={<Chip tone={TONE_BY_STATUS[request.status]} label={t(`requests.statuses.${request.status}`)} />}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { HomeTints } from './HomeTints'
 import type { Home } from '@/api/schema'
 import { Text } from '@/components/Text'
 import { MIN_TOUCH_SIZE, radii } from '@/constants/layout'
@@ -25,27 +26,35 @@ export function NightCell({ homes, date, isOutlined, isCompact }: NightCellProps
   const colors = useColors()
   const appearances = useHomes()
   const tone = homes.length === 1 ? appearances[homes[0]!].tone : 'neutral'
-  const fill = { backgroundColor: colors[`${tone}Tint`], borderColor: isOutlined ? colors.textPrimary : 'transparent' }
+  const isSplit = homes.length > 1
+  const color = isSplit ? 'textPrimary' : tone
+  const shape = { borderRadius: isCompact ? 10 : radii.badge }
 
   return (
-    <View aria-hidden style={[styles.cell, isCompact && styles.compact, fill]}>
+    <View
+      aria-hidden
+      style={[styles.cell, isCompact && styles.compact, shape, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      {isSplit && <HomeTints homes={homes} style={shape} />}
+      {isOutlined && (
+        <View style={[StyleSheet.absoluteFill, shape, styles.outline, { borderColor: colors.textPrimary }]} />
+      )}
       {date ? (
-        <Text variant="button" color={tone} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.day}>
+        <Text variant="button" color={color} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.day}>
           {Number(date.slice(8))}
         </Text>
       ) : null}
-      {homes.map((home) => (
+      {homes.length > 0 && (
         <Text
-          key={home}
           variant="chip"
-          color={appearances[home].tone}
+          color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          maxFontSizeMultiplier={isSplit ? 1 : MAX_CELL_FONT_SCALE}
           style={date ? styles.smallInitials : undefined}
         >
-          {appearances[home].initials}
+          {homes.map((home) => appearances[home].initials).join('/')}
         </Text>
-      ))}
+      )}
     </View>
   )
 }
@@ -79,12 +88,12 @@ const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
-    borderRadius: radii.badge,
-    borderWidth: 2,
+    paddingVertical: 2,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  compact: { minHeight: 32, borderRadius: 10 },
+  compact: { minHeight: 32 },
+  outline: { borderWidth: 2 },
   day: { lineHeight: 20 },
   smallInitials: { fontSize: 11, lineHeight: 14 },
 })

@@ -1,10 +1,21 @@
+<<<<<<< Updated upstream
 import { View } from 'react-native'
+=======
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+>>>>>>> Stashed changes
 
 import { DAYS_PER_WEEK } from './homeSequence'
 import { gridStyles } from './NightCell'
 import { Card } from '@/components/Card'
+<<<<<<< Updated upstream
 import { SkeletonBlock, SkeletonView } from '@/components/Skeleton'
 import { MIN_TOUCH_SIZE } from '@/constants/layout'
+=======
+import { ChipRow } from '@/components/ChipRow'
+import { SkeletonBlock } from '@/components/Skeleton'
+import { MIN_TOUCH_SIZE, radii } from '@/constants/layout'
+>>>>>>> Stashed changes
 
 export function NightRowsSkeleton({ rowCount }: { rowCount: number }) {
   return (
@@ -34,3 +45,26 @@ export function NightsCardSkeleton({ rowCount }: { rowCount: number }) {
     </Card>
   )
 }
+
+/** The shape of the children's chips above a month of nights. */
+export function SwapFormSkeleton() {
+  return (
+    <>
+      <SkeletonBlock width="20%" height={14} />
+      <ChipRow>
+        <SkeletonBlock width={82} height={MIN_TOUCH_SIZE} radius={radii.pill} />
+        <SkeletonBlock width={82} height={MIN_TOUCH_SIZE} radius={radii.pill} />
+      </ChipRow>
+      <Card>
+        <View style={styles.monthTitle}>
+          <SkeletonBlock width="40%" height={18} />
+        </View>
+        <NightRowsSkeleton rowCount={5} />
+      </Card>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  monthTitle: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+})

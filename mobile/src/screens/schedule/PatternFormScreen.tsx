@@ -34,6 +34,7 @@ import { addDaysToDate, getToday } from '@/utils/dates'
 import { formatDate } from '@/utils/formatDates'
 
 export function PatternFormScreen({ route }: ScreenProps<'PatternForm'>) {
+  const { t } = useTranslation()
   const { draft, childIds: requestedChildIds } = route.params ?? {}
   const childIds = useDefaultChildIds(draft?.childIds ?? requestedChildIds)
   const activePatterns = useQuery(activePatternsQuery).data?.items ?? []
@@ -42,7 +43,7 @@ export function PatternFormScreen({ route }: ScreenProps<'PatternForm'>) {
   const startDate = addDaysToDate(getMonday(getToday()), replacesPattern ? DAYS_PER_WEEK : 0)
 
   return (
-    <ChildGuard>
+    <ChildGuard title={t('schedule.title')}>
       <PatternForm draft={draft ? { ...draft, childIds } : createPatternDraft(childIds, startDate)} />
     </ChildGuard>
   )

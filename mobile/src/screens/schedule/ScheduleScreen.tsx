@@ -16,7 +16,7 @@ export function ScheduleScreen() {
   const { t } = useTranslation()
   const { isParent } = usePermissions()
   const { refresher } = useMembership()
-  const { isLoadingError } = useQuery({ ...activePatternsQuery, enabled: isParent })
+  const { data: patterns, isLoadingError } = useQuery({ ...activePatternsQuery, enabled: isParent })
   return (
     <Screen header={<ScreenHeader title={t('schedule.title')} />}>
       <ScreenScrollView onRefresh={() => refresher.refreshScope('calendar')}>
@@ -24,8 +24,8 @@ export function ScheduleScreen() {
         <RowCard>
           <PackingLink />
         </RowCard>
-        {/* One error state is enough. The counts load again with the retry. */}
-        {!isLoadingError && <NightCountsSection />}
+        {/* One error or empty state is enough. The counts load again with the retry. */}
+        {!isLoadingError && patterns?.items.length !== 0 && <NightCountsSection />}
       </ScreenScrollView>
     </Screen>
   )

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { createHomeLookup } from './nights'
+import { SwapFormSkeleton } from './NightsSkeleton'
 import { SwapForm } from './SwapForm'
 import type { SwapFormDraft } from './swapFormValues'
 import { cycleNight } from './swapNights'
@@ -22,9 +23,10 @@ import { useDefaultChildIds } from '@/screens/requests/useDefaultChildIds'
 import { getToday, type DateString } from '@/utils/dates'
 
 export function SwapFormScreen({ route }: ScreenProps<'SwapForm'>) {
+  const { t } = useTranslation()
   const { restoredHolidayId, date, draft } = route.params ?? {}
   return (
-    <ChildGuard>
+    <ChildGuard title={t('schedule.swap.title')}>
       {restoredHolidayId ? <HolidayRestoration holidayId={restoredHolidayId} /> : <NewSwap date={date} draft={draft} />}
     </ChildGuard>
   )
@@ -40,7 +42,7 @@ function NewSwap({ date, draft }: { date?: DateString; draft?: SwapFormDraft }) 
   const calendar = useCalendar(initialDate, draftDates.at(-1) ?? initialDate)
 
   return (
-    <RecordLoader query={calendar}>
+    <RecordLoader title={t('schedule.swap.title')} query={calendar} skeleton={<SwapFormSkeleton />}>
       {({ nights, handovers }) => {
         const getHome = createHomeLookup(nights)
         const selectedNights = date ? cycleNight([], { date, childIds, preferredHome, getHome }) : []
@@ -58,10 +60,15 @@ function NewSwap({ date, draft }: { date?: DateString; draft?: SwapFormDraft }) 
 }
 
 function HolidayRestoration({ holidayId }: { holidayId: string }) {
+  const { t } = useTranslation()
   const query = useQuery({ ...defineRestoringSwapsQuery(holidayId), refetchOnMount: 'always' })
   // A response from an earlier visit can name nights that have been restored since.
   const data = query.isFetchedAfterMount ? query.data : undefined
-  return <RecordLoader query={{ ...query, data }}>{({ items }) => <RestoringSwapForms drafts={items} />}</RecordLoader>
+  return (
+    <RecordLoader title={t('schedule.swap.restoreTitle')} query={{ ...query, data }} skeleton={<SwapFormSkeleton />}>
+      {({ items }) => <RestoringSwapForms drafts={items} />}
+    </RecordLoader>
+  )
 }
 
 /** Siblings with different schedules need one swap each, so their forms follow one another. */
@@ -73,7 +80,7 @@ function RestoringSwapForms({ drafts }: { drafts: SwapDraft[] }) {
 
   if (!draft) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={<ScreenHeader title={t('schedule.swap.restoreTitle')} />}>
         <ScreenScrollView>
           <EmptyState
             icon="check"

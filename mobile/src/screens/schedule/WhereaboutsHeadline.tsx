@@ -7,6 +7,7 @@ import { Text } from '@/components/Text'
 import { radii, spacing } from '@/constants/layout'
 import { useChildNames } from '@/hooks/useChildNames'
 import { useColors } from '@/hooks/useColors'
+import { useFontScale } from '@/hooks/useFontScale'
 import { useHomes } from '@/hooks/useHomes'
 import { formatTime } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
@@ -20,6 +21,7 @@ export function WhereaboutsHeadline({ whereabouts: { childIds, home, handover } 
   const { t } = useTranslation()
   const homes = useHomes()
   const { surface } = useColors()
+  const { isLargeText } = useFontScale()
   const { formatChildNames } = useChildNames()
   const values = { names: formatChildNames(childIds), home: homes[home].label, count: childIds.length }
   const sentence = t(handover ? 'schedule.today.goTo' : 'schedule.today.areAt', values)
@@ -37,7 +39,8 @@ export function WhereaboutsHeadline({ whereabouts: { childIds, home, handover } 
           {sentence}
         </Text>
       </View>
-      {childIds.length <= MAX_AVATAR_COUNT &&
+      {!isLargeText &&
+        childIds.length <= MAX_AVATAR_COUNT &&
         childIds.map((childId) => (
           <View key={childId} style={[styles.avatar, { borderColor: surface }]}>
             <ChildAvatar childId={childId} />

@@ -28,6 +28,7 @@ export function SearchResultRow({ result, query, onPress }: SearchResultRowProps
   const { area, title, excerpt, date, createdAt, authorId } = result
   const source = area === 'messages' ? t('search.messageFrom', { name: getMemberName(authorId) }) : t(`modules.${area}`)
   const dateText = date ? formatDate(date, 'short') : formatDateOfInstant(createdAt, 'short')
+  const nonBreakingDateText = dateText.replaceAll(' ', '\u00A0')
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -35,7 +36,7 @@ export function SearchResultRow({ result, query, onPress }: SearchResultRowProps
       <View style={styles.texts}>
         {title ? <HighlightedText text={title} query={query} variant="rowTitle" numberOfLines={2} /> : null}
         {excerpt ? <HighlightedText text={excerpt} query={query} numberOfLines={3} style={styles.excerpt} /> : null}
-        <Text variant="caption">{joinDetails(source, childName, area !== 'contacts' && dateText)}</Text>
+        <Text variant="caption">{joinDetails(source, childName, area !== 'contacts' && nonBreakingDateText)}</Text>
       </View>
     </Touchable>
   )

@@ -11,6 +11,7 @@ import { Section } from '@/components/Section'
 import { SkeletonRows } from '@/components/Skeleton'
 import { SyncChip } from '@/components/SyncChip'
 import { useChildNames } from '@/hooks/useChildNames'
+import { useFontScale } from '@/hooks/useFontScale'
 import { usePermissions } from '@/hooks/usePermissions'
 import type { Synced } from '@/sync/types'
 import { joinDetails } from '@/utils/text'
@@ -51,11 +52,12 @@ export function LatestUpdates() {
 function EntryRow({ entry }: { entry: Synced<TimelineEntryRead> }) {
   const navigation = useNavigation()
   const { formatChildNames } = useChildNames()
+  const { isLargeText } = useFontScale()
   const byline = useByline(entry)
   const { t } = useTranslation()
   return (
     <ListRow
-      leading={<ChildAvatar childId={entry.childId} />}
+      leading={!isLargeText && <ChildAvatar childId={entry.childId} />}
       title={getEntryLabel(entry)}
       titleLineCount={2}
       subtitle={joinDetails(t('timeline.about', { name: formatChildNames([entry.childId]) }), byline)}

@@ -25,8 +25,11 @@ export function EventFormScreen({ route: { params } }: ScreenProps<'EventForm'>)
 }
 
 function EventLoader({ locator }: { locator: OccurrenceLocator }) {
+  const { t } = useTranslation()
   return (
-    <RecordLoader query={useOccurrence(locator)}>{(occurrence) => <EventForm occurrence={occurrence} />}</RecordLoader>
+    <RecordLoader title={t('events.editTitle')} query={useOccurrence(locator)}>
+      {(occurrence) => <EventForm occurrence={occurrence} />}
+    </RecordLoader>
   )
 }
 

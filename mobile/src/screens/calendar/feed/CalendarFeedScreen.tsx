@@ -45,18 +45,16 @@ export function CalendarFeedScreen() {
         <QueryContent query={status} skeleton={<SkeletonRows rowCount={1} />}>
           {({ createdAt, lastUsedAt }) =>
             createdAt === null ? (
-              <>
-                <EmptyState
-                  icon="calendar"
-                  title={t('calendarFeed.introTitle')}
-                  message={t('calendarFeed.introMessage')}
-                />
-                <Button
-                  label={t('calendarFeed.create')}
-                  isBusy={change.isRunning}
-                  onPress={() => change.run('create')}
-                />
-              </>
+              <EmptyState
+                icon="calendar"
+                title={t('calendarFeed.introTitle')}
+                message={t('calendarFeed.introMessage')}
+                action={{
+                  label: t('calendarFeed.create'),
+                  isBusy: change.isRunning,
+                  onPress: () => change.run('create'),
+                }}
+              />
             ) : (
               <>
                 <RowCard>

@@ -12,6 +12,7 @@ import { radii } from '@/constants/layout'
 import { fonts } from '@/constants/typography'
 import { useColors } from '@/hooks/useColors'
 import { useHomes } from '@/hooks/useHomes'
+import { HomeTints } from '@/screens/schedule/HomeTints'
 import { formatDate } from '@/utils/formatDates'
 
 const MAX_DOT_COUNT = 4
@@ -45,8 +46,8 @@ export function DayCell({
   const { t } = useTranslation()
   const colors = useColors()
   const appearances = useHomes()
-  const homes = listHomes(day).map((home) => appearances[home])
-  const homeColor: ColorName = homes.length === 1 ? homes[0]!.tone : 'textPrimary'
+  const homes = listHomes(day)
+  const homeColor: ColorName = homes.length === 1 ? appearances[homes[0]!].tone : 'textPrimary'
   const color = isInMonth ? homeColor : 'textTertiary'
   // The change of colour already shows a handover.
   const dottedEntries = day.entries.filter((entry) => entry.kind !== 'handover').slice(0, MAX_DOT_COUNT)
@@ -66,13 +67,10 @@ export function DayCell({
       onPress={onPress}
       style={styles.cell}
     >
-      <View
-        style={[styles.tints, isRunStart && styles.runStart, isRunEnd && styles.runEnd, !isInMonth && styles.faded]}
-      >
-        {homes.map(({ tone }) => (
-          <View key={tone} style={[styles.tint, { backgroundColor: colors[`${tone}Tint`] }]} />
-        ))}
-      </View>
+      <HomeTints
+        homes={homes}
+        style={[isRunStart && styles.runStart, isRunEnd && styles.runEnd, !isInMonth && styles.faded]}
+      />
       <View
         style={[
           styles.number,
@@ -91,7 +89,7 @@ export function DayCell({
       </View>
       {isRunStart && homes.length > 0 && (
         <Text color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.initials}>
-          {homes.map((home) => home.initials).join('/')}
+          {homes.map((home) => appearances[home].initials).join('/')}
         </Text>
       )}
       {day.publicHolidays[0] && <PublicHolidayChip name={day.publicHolidays[0].name} />}
@@ -101,8 +99,6 @@ export function DayCell({
 
 const styles = StyleSheet.create({
   cell: { flex: 1, minHeight: 54, alignItems: 'center', paddingVertical: 3 },
-  tints: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, overflow: 'hidden' },
-  tint: { flex: 1 },
   runStart: { left: 1.5, borderTopLeftRadius: radii.badge, borderBottomLeftRadius: radii.badge },
   runEnd: { right: 1.5, borderTopRightRadius: radii.badge, borderBottomRightRadius: radii.badge },
   faded: { opacity: 0.4 },

@@ -5,22 +5,16 @@ import { Text } from '@/components/Text'
 import { fonts } from '@/constants/typography'
 import { useColors } from '@/hooks/useColors'
 
-/** From this screen width, "Christmas" fits on one line of a day cell at the larger font size. */
-const LARGER_FONT_MIN_WIDTH = 390
+/** Below this screen width, "Christmas" needs the full width of a day cell. */
+const MIN_INSET_WIDTH = 390
 
 /** Fills the width of a day cell. The day's section below the grid has the full name, in text that scales. */
 export function PublicHolidayChip({ name }: { name: string }) {
   const { neutralTint, surface } = useColors()
-  const fontSize = useWindowDimensions().width < LARGER_FONT_MIN_WIDTH ? 10 : 11
+  const marginHorizontal = useWindowDimensions().width < MIN_INSET_WIDTH ? 0.25 : 2.5
   return (
-    <View style={[styles.chip, { backgroundColor: neutralTint, outlineColor: surface }]}>
-      <Text
-        color="textPrimary"
-        isCentered
-        numberOfLines={3}
-        allowFontScaling={false}
-        style={[styles.name, { fontSize }]}
-      >
+    <View style={[styles.chip, { marginHorizontal, backgroundColor: neutralTint, outlineColor: surface }]}>
+      <Text color="textPrimary" isCentered numberOfLines={3} allowFontScaling={false} style={styles.name}>
         {shortenHolidayName(name)}
       </Text>
     </View>
@@ -32,11 +26,10 @@ const styles = StyleSheet.create({
   chip: {
     alignSelf: 'stretch',
     marginTop: 'auto',
-    marginHorizontal: 0.25,
     paddingVertical: 2,
     borderRadius: 7,
     outlineWidth: 1,
     outlineStyle: 'solid',
   },
-  name: { fontFamily: fonts.bold, lineHeight: 12, letterSpacing: -0.4 },
+  name: { fontFamily: fonts.bold, fontSize: 10, lineHeight: 12, letterSpacing: -0.4 },
 })

@@ -75,6 +75,7 @@ describe('the pattern editor', () => {
     await pressButton(/Set the home schedule/)
 
     expect(await screen.findByText('Add a child first')).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: 'Home schedule' })).toBeOnTheScreen()
   })
 })
 
@@ -94,6 +95,14 @@ describe('the overview', () => {
     await openOverview(family)
 
     expect(await screen.findByText(/Maple Road · 36[56] nights/)).toBeOnTheScreen()
+  })
+
+  it('omits the night counts until there is a schedule', async () => {
+    await openOverview(await createFamily())
+
+    await screen.findByText('No home schedule yet')
+
+    expect(screen.queryByText('Nights in each home')).not.toBeOnTheScreen()
   })
 
   it('names the next date of a fortnightly handover with its own details', async () => {

@@ -41,6 +41,15 @@ describe('the search screen', () => {
     expect(await screen.findByRole('heading', { name: 'Spring gala' })).toBeOnTheScreen()
   })
 
+  it('lets a URL wrap after its slashes', async () => {
+    await createRecord(owner, '/contacts', { name: 'https://example.com/term-dates' })
+    await openSearch(owner)
+
+    await fillField('Search your family', 'dates')
+
+    expect(await screen.findByText('https://\u200Bexample.com/\u200Bterm-dates')).toBeOnTheScreen()
+  })
+
   it('announces the number of results', async () => {
     await openSearch(owner)
 
