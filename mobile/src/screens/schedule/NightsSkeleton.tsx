@@ -1,21 +1,11 @@
-<<<<<<< Updated upstream
-import { View } from 'react-native'
-=======
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
->>>>>>> Stashed changes
 
 import { DAYS_PER_WEEK } from './homeSequence'
 import { gridStyles } from './NightCell'
 import { Card } from '@/components/Card'
-<<<<<<< Updated upstream
-import { SkeletonBlock, SkeletonView } from '@/components/Skeleton'
-import { MIN_TOUCH_SIZE } from '@/constants/layout'
-=======
 import { ChipRow } from '@/components/ChipRow'
-import { SkeletonBlock } from '@/components/Skeleton'
+import { SkeletonBlock, SkeletonView } from '@/components/Skeleton'
 import { MIN_TOUCH_SIZE, radii } from '@/constants/layout'
->>>>>>> Stashed changes
 
 export function NightRowsSkeleton({ rowCount }: { rowCount: number }) {
   return (
