@@ -11,6 +11,7 @@ RESTORABLE_TABLES = (
     "documents",
     "events",
     "expenses",
+    "occurrence_exceptions",
     "packing_items",
     "timeline_entries",
     "wishlist_items",

@@ -75,6 +75,7 @@ class OccurrenceException(Base):
     """How one occurrence differs from its series. `week_index` is 0 for the first occurrence."""
 
     __tablename__ = "occurrence_exceptions"
+    __table_args__ = (build_deletion_index(),)
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), primary_key=True)
     week_index: Mapped[int] = mapped_column(primary_key=True)
