@@ -65,12 +65,19 @@ export function formatDateOfInstant(instant: string, style: DateStyle): string {
   return formatDate(toDateString(new Date(instant)), style)
 }
 
-/** A range within one year names that year only at its end, and likewise the month if the day comes first: "1–5 Feb". */
+/**
+ * A range within one year names that year only at its end, and likewise the month if the day precedes it: "1–5 Feb",
+ * "Mon 1 – Fri 5 Feb".
+ */
 export function formatDateRange(startDate: DateString, endDate: DateString, style: DateStyle): string {
   if (startDate === endDate) return formatDate(startDate, style)
   const end = formatDate(endDate, style)
   const isWithinOneMonth = startDate.slice(0, 7) === endDate.slice(0, 7)
-  if (isWithinOneMonth && end.startsWith(`${Number(endDate.slice(8))} `)) return `${Number(startDate.slice(8))}–${end}`
+  const startDay = String(Number(startDate.slice(8)))
+  const startWithoutMonth = new RegExp(`^\\D*${startDay}(?= )`).exec(formatDate(startDate, style))?.[0]
+  if (isWithinOneMonth && startWithoutMonth) {
+    return startWithoutMonth === startDay ? `${startDay}–${end}` : `${startWithoutMonth} – ${end}`
+  }
   const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4)
   const start = isWithinOneYear
     ? formatWithOptions(startDate, { ...DATE_STYLES[style], year: undefined })

@@ -64,6 +64,10 @@ it.each([
   expect(formatDateRange(startDate, endDate, 'short')).toBe(expected)
 })
 
+it('names the month once in a range with weekdays', () => {
+  expect(formatDateRange('2020-02-03', '2020-02-07', 'weekdayShort')).toBe('Mon 3 – Fri 7 Feb 2020')
+})
+
 it('punctuates both ends of a range alike when only one has a year', () => {
-  expect(formatDateRange('2020-12-19', '2020-12-20', 'weekdayShort')).toBe('Sat 19 Dec – Sun 20 Dec 2020')
+  expect(formatDateRange('2020-10-31', '2020-11-01', 'weekdayShort')).toBe('Sat 31 Oct – Sun 1 Nov 2020')
 })
