@@ -63,6 +63,7 @@ describe('activity', () => {
     await pressButton('Show all')
 
     expect(await screen.findByText("You added Mia's profile")).toBeOnTheScreen()
+    expect(screen.queryByText(/Messages aren't part of it/)).not.toBeOnTheScreen()
   })
 })
 
