@@ -14,13 +14,15 @@ interface PickerButtonProps {
   valueText: string | null
   placeholder?: string
   hasError?: boolean
+  hasChevron?: boolean
   onPress(): void
   /** Shows a clear button while there is a value. */
   onClear?(): void
 }
 
 /** Looks like a text input and opens a picker. */
-export function PickerButton({ label, icon, valueText, placeholder, hasError, onPress, onClear }: PickerButtonProps) {
+export function PickerButton(props: PickerButtonProps) {
+  const { label, icon, valueText, placeholder, hasError, hasChevron, onPress, onClear } = props
   const { t } = useTranslation()
   const text = valueText ?? placeholder ?? t('common.notSet')
 
@@ -36,6 +38,7 @@ export function PickerButton({ label, icon, valueText, placeholder, hasError, on
         <Text color={valueText ? 'textPrimary' : 'textTertiary'} style={styles.text}>
           {text}
         </Text>
+        {hasChevron && <Icon name="chevron-down" color="textTertiary" />}
       </Touchable>
       {onClear && valueText ? (
         <View style={styles.clear}>

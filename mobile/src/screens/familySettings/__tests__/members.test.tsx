@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 
 import { fillField, openTab, pressButton, waitUntilAbsent } from '@test/actions'
 import { renderApp, setOnline, waitUntilCached } from '@test/renderApp'
@@ -40,9 +41,9 @@ it("offers the time zones of the family's country by name", async () => {
   await owner.api.patch('/family', { countryCode: 'US' })
   await openFamilySettings(owner)
   await pressButton('Edit family details')
-  await pressButton('Time zone, London time')
+  if (Platform.OS === 'ios') await pressButton('Time zone, London time')
 
-  const picker = await screen.findByTestId('select-picker')
+  const picker = await screen.findByTestId('timeZone-picker', { includeHiddenElements: true })
 
   expect(picker.props.items).toContainEqual(expect.objectContaining({ label: 'New York time' }))
 })
