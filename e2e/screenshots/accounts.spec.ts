@@ -24,8 +24,9 @@ test('account', async ({ openApp }) => {
 test('devices and the app lock', async ({ openApp }) => {
   const password = 'correct horse battery'
   const user = await createUser('Robin', password)
-  await createApi().post('/auth/sign-in', { email: user.email, password, deviceName: 'iPhone 16' })
-  const page = await openApp(user)
+  const signIn = (deviceName: string) => createApi().post('/auth/sign-in', { email: user.email, password, deviceName })
+  await signIn('Pixel 9')
+  const page = await openApp({ ...user, token: (await signIn('iPhone 16')).data.token })
   await pressButton(page, 'Account')
   await pressButton(page, 'Signed-in devices')
   await captureScreen(page, 'devices', { isMainScreen: true })
@@ -34,7 +35,8 @@ test('devices and the app lock', async ({ openApp }) => {
   await page.getByRole('switch', { name: 'App lock' }).click()
   await captureScreen(page, 'account-without-family')
   await page.reload()
-  await findText(page, 'Porchlight is locked').waitFor()
+  // After a click, Chromium draws no focus ring around the modal's first control.
+  await findText(page, 'Porchlight is locked').click()
   await captureScreen(page, 'app-locked')
 })
 
@@ -42,6 +44,10 @@ test('loading and errors', async ({ openApp }) => {
   const page = await openApp(await createUser())
   const openAccount = () => pressButton(page, 'Account')
   await captureLoadingAndError(page, 'account', { url: /\/me$/, openScreen: openAccount })
+  await captureLoadingAndError(page, 'password-form', {
+    url: /\/me$/,
+    openScreen: () => openAccount().then(() => pressButton(page, 'Change password')),
+  })
   await captureLoadingAndError(page, 'devices', {
     url: /\/me\/sessions/,
     openScreen: () => openAccount().then(() => pressButton(page, 'Signed-in devices')),

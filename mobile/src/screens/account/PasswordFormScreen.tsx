@@ -8,12 +8,18 @@ import { FormScreen } from '@/components/form/FormScreen'
 import { RecordLoader } from '@/components/form/RecordLoader'
 import { TextField } from '@/components/form/TextField'
 import { useZodForm } from '@/components/form/useZodForm'
+import { SkeletonFields } from '@/components/Skeleton'
 import { showToast } from '@/components/Toast'
 import { usePasswordInputProps } from '@/screens/auth/inputProps'
 import { useAccount } from '@/sync/contexts'
 
 export function PasswordFormScreen() {
-  return <RecordLoader query={useProfile()}>{(profile) => <PasswordForm profile={profile} />}</RecordLoader>
+  const { t } = useTranslation()
+  return (
+    <RecordLoader title={t('account.changePassword')} skeleton={<SkeletonFields fieldCount={2} />} query={useProfile()}>
+      {(profile) => <PasswordForm profile={profile} />}
+    </RecordLoader>
+  )
 }
 
 function PasswordForm({ profile }: { profile: UserRead }) {

@@ -7,10 +7,16 @@ import { FormScreen } from '@/components/form/FormScreen'
 import { RecordLoader } from '@/components/form/RecordLoader'
 import { TextField } from '@/components/form/TextField'
 import { useZodForm } from '@/components/form/useZodForm'
+import { SkeletonFields } from '@/components/Skeleton'
 import { useAccount } from '@/sync/contexts'
 
 export function ProfileFormScreen() {
-  return <RecordLoader query={useProfile()}>{(profile) => <ProfileForm profile={profile} />}</RecordLoader>
+  const { t } = useTranslation()
+  return (
+    <RecordLoader title={t('account.profileTitle')} skeleton={<SkeletonFields fieldCount={2} />} query={useProfile()}>
+      {(profile) => <ProfileForm profile={profile} />}
+    </RecordLoader>
+  )
 }
 
 function ProfileForm({ profile }: { profile: UserRead }) {

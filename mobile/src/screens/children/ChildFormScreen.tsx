@@ -18,9 +18,14 @@ import { selectRecord } from '@/sync/useOverlaidList'
 import { getToday } from '@/utils/dates'
 
 export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
+  const { t } = useTranslation()
   const query = selectRecord(useChildren(), route.params?.childId)
   if (!route.params) return <ChildForm />
-  return <RecordLoader query={query}>{(child) => <ChildForm child={child} />}</RecordLoader>
+  return (
+    <RecordLoader title={t('children.editTitle')} query={query}>
+      {(child) => <ChildForm child={child} />}
+    </RecordLoader>
+  )
 }
 
 function ChildForm({ child }: { child?: ChildRead }) {

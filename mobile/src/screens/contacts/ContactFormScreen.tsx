@@ -16,10 +16,15 @@ import type { ScreenProps } from '@/navigation/routes'
 import { selectRecord } from '@/sync/useOverlaidList'
 
 export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
+  const { t } = useTranslation()
   const { contactId, childId } = route.params
   const query = selectRecord(useContacts(), contactId)
   if (!contactId) return <ContactForm childIds={childId ? [childId] : []} />
-  return <RecordLoader query={query}>{(contact) => <ContactForm contact={contact} />}</RecordLoader>
+  return (
+    <RecordLoader title={t('contacts.edit')} query={query}>
+      {(contact) => <ContactForm contact={contact} />}
+    </RecordLoader>
+  )
 }
 
 function ContactForm({ contact, childIds }: { contact?: ContactRead; childIds?: string[] }) {

@@ -19,10 +19,15 @@ import { queueUploads } from '@/sync/uploads'
 import { selectRecord } from '@/sync/useOverlaidList'
 
 export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>) {
+  const { t } = useTranslation()
   const { documentId, defaults } = route.params
   const query = selectRecord(useDocuments(), documentId)
   if (!documentId) return <DocumentForm defaults={defaults} />
-  return <RecordLoader query={query}>{(document) => <DocumentForm document={document} />}</RecordLoader>
+  return (
+    <RecordLoader title={t('documents.editTitle')} query={query}>
+      {(document) => <DocumentForm document={document} />}
+    </RecordLoader>
+  )
 }
 
 function DocumentForm({ document, defaults = {} }: { document?: DocumentRead; defaults?: Partial<DocumentRead> }) {

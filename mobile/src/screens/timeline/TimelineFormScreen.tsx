@@ -22,7 +22,12 @@ export function TimelineFormScreen({ route }: ScreenProps<'TimelineForm'>) {
 }
 
 function EditForm({ entryId }: { entryId: string }) {
-  return <RecordLoader query={useTimelineEntry(entryId)}>{(entry) => <TimelineForm entry={entry} />}</RecordLoader>
+  const { t } = useTranslation()
+  return (
+    <RecordLoader title={t('timeline.edit')} query={useTimelineEntry(entryId)}>
+      {(entry) => <TimelineForm entry={entry} />}
+    </RecordLoader>
+  )
 }
 
 function TimelineForm({ entry, defaults = {} }: { entry?: TimelineEntryRead; defaults?: TimelineFilter }) {
