@@ -32,7 +32,7 @@ interface ListRowProps {
   trailing?: ReactNode
   /** Shown below the subtitle, for example chips. */
   footer?: ReactNode
-  /** A second control beside a pressable row, in place of the chevron. */
+  /** A button at the trailing edge, in place of the chevron. It never moves below the texts. */
   control?: ReactNode
   isDisabled?: boolean
   onPress?(): void
@@ -66,16 +66,18 @@ export function ListRow(props: ListRowProps) {
       {onPress && !trailing && !control && <Icon name="chevron-right" color="textTertiary" />}
     </>
   )
-  if (!onPress) return <View style={styles.row}>{content}</View>
-  const pressableRow = (
-    <Touchable onPress={onPress} disabled={isDisabled} style={[styles.row, Boolean(control) && styles.fill]}>
+  const rowStyle = [styles.row, Boolean(control) && styles.fill]
+  const row = onPress ? (
+    <Touchable onPress={onPress} disabled={isDisabled} style={rowStyle}>
       {content}
     </Touchable>
+  ) : (
+    <View style={rowStyle}>{content}</View>
   )
-  if (!control) return pressableRow
+  if (!control) return row
   return (
     <View style={styles.controlRow}>
-      {pressableRow}
+      {row}
       {control}
     </View>
   )

@@ -24,3 +24,8 @@ export function joinNames(names: string[]): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ')
 }
+
+/** For display only: inserts zero-width spaces, so that a long address wraps after its "@" or before a dot. */
+export function formatEmailAddress(email: string): string {
+  return email.replace('@', '@\u200B').replaceAll('.', '\u200B.')
+}

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native'
 
+import { Button } from '../Button'
 import { ListRow } from '../ListRow'
 
 it.each([
@@ -9,4 +10,10 @@ it.each([
   await render(<ListRow title="June" subtitle={subtitle} />)
 
   expect(screen.getByText(subtitle)).toHaveProp('maxFontSizeMultiplier', expectedScale)
+})
+
+it('shows the control of a row that is not pressable', async () => {
+  await render(<ListRow title="Sam" control={<Button label="Call" onPress={jest.fn()} />} />)
+
+  expect(screen.getByRole('button', { name: 'Call' })).toBeOnTheScreen()
 })

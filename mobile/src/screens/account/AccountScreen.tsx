@@ -21,6 +21,7 @@ import { Text } from '@/components/Text'
 import { FamilyContext } from '@/hooks/useFamily'
 import type { ScreenProps } from '@/navigation/routes'
 import { formatDateOfInstant } from '@/utils/formatDates'
+import { formatEmailAddress } from '@/utils/text'
 
 const AVATAR_SIZE = 52
 
@@ -46,7 +47,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
                   )
                 }
                 title={displayName}
-                subtitle={email}
+                subtitle={formatEmailAddress(email)}
                 onPress={() => navigation.navigate('ProfileForm')}
               />
             </RowCard>

@@ -81,7 +81,7 @@ function DeviceRow({ device, onSignOut }: { device: AuthSessionRead; onSignOut()
           </Text>
         )
       }
-      trailing={
+      control={
         !device.isCurrent && (
           <IconButton
             icon="log-out"

@@ -13,6 +13,7 @@ import { spacing } from '@/constants/layout'
 import { useAction } from '@/hooks/useAction'
 import { codeInputProps, usePasswordInputProps } from '@/screens/auth/inputProps'
 import { ResendCodeButton } from '@/screens/auth/ResendCodeButton'
+import { formatEmailAddress } from '@/utils/text'
 
 export interface IdentityProof {
   method: 'password' | 'unsentCode' | 'code'
@@ -49,8 +50,8 @@ export function IdentityProofField<Values extends FieldValues>({
   const label = method === 'password' ? t('account.currentPassword') : t('auth.code')
   const hints = {
     password: undefined,
-    unsentCode: t('account.codeNeeded', { email }),
-    code: t('auth.codeSent', { email }),
+    unsentCode: t('account.codeNeeded', { email: formatEmailAddress(email) }),
+    code: t('auth.codeSent', { email: formatEmailAddress(email) }),
   }
 
   const codeRequest = useAction(async () => {

@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/TextField'
 import { useZodForm } from '@/components/form/useZodForm'
 import { useAction } from '@/hooks/useAction'
 import type { ScreenProps } from '@/navigation/routes'
+import { formatEmailAddress } from '@/utils/text'
 
 export function EmailCodeScreen({ route, navigation }: ScreenProps<'EmailCode'>) {
   const { email } = route.params
@@ -34,7 +35,7 @@ export function EmailCodeScreen({ route, navigation }: ScreenProps<'EmailCode'>)
   }
 
   return (
-    <StepScreen title={t('auth.codeTitle')} message={t('auth.codeSent', { email })}>
+    <StepScreen title={t('auth.codeTitle')} message={t('auth.codeSent', { email: formatEmailAddress(email) })}>
       <TextField
         control={form.control}
         name="code"

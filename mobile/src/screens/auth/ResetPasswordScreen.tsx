@@ -10,6 +10,7 @@ import { TextField } from '@/components/form/TextField'
 import { useZodForm } from '@/components/form/useZodForm'
 import { useAction } from '@/hooks/useAction'
 import type { ScreenProps } from '@/navigation/routes'
+import { formatEmailAddress } from '@/utils/text'
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const { email } = route.params
@@ -20,7 +21,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const submission = useAction<[]>(form.handleSubmit((values) => signIn('/auth/reset-password', { email, ...values })))
 
   return (
-    <StepScreen title={t('auth.resetTitle')} message={t('auth.codeSent', { email })}>
+    <StepScreen title={t('auth.resetTitle')} message={t('auth.codeSent', { email: formatEmailAddress(email) })}>
       <TextField
         control={form.control}
         name="code"

@@ -10,6 +10,7 @@ import { TextField } from '@/components/form/TextField'
 import { useZodForm } from '@/components/form/useZodForm'
 import { useAction } from '@/hooks/useAction'
 import type { ScreenProps } from '@/navigation/routes'
+import { formatEmailAddress } from '@/utils/text'
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation()
@@ -29,7 +30,10 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   )
 
   return (
-    <StepScreen title={t('auth.profileTitle')} message={t('auth.profileMessage', { email: route.params.email })}>
+    <StepScreen
+      title={t('auth.profileTitle')}
+      message={t('auth.profileMessage', { email: formatEmailAddress(route.params.email) })}
+    >
       <TextField
         control={form.control}
         name="displayName"

@@ -24,7 +24,7 @@ export function EmergencyNumbers() {
             leading={<MemberAvatar userId={userId} />}
             title={name}
             subtitle={phone}
-            trailing={<CallButton name={name} phone={phone} />}
+            control={<CallButton name={name} phone={phone} />}
           />
         ))}
       </RowCard>

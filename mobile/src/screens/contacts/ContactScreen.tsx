@@ -27,6 +27,7 @@ import type { ScreenProps } from '@/navigation/routes'
 import { HistorySection } from '@/screens/history/HistorySection'
 import type { Synced } from '@/sync/types'
 import { selectRecord } from '@/sync/useOverlaidList'
+import { formatEmailAddress } from '@/utils/text'
 
 export function ContactScreen({ route }: ScreenProps<'Contact'>) {
   const { canEditRecord } = usePermissions()
@@ -60,7 +61,7 @@ function ContactDetails({ contact }: { contact: Synced<ContactRead> }) {
       <ContactActions contact={contact} />
       <RowCard>
         {phone ? <ListRow icon="phone" title={phone} subtitle={t('fields.phone')} /> : null}
-        {email ? <ListRow icon="at-sign" title={email} subtitle={t('fields.email')} /> : null}
+        {email ? <ListRow icon="at-sign" title={formatEmailAddress(email)} subtitle={t('fields.email')} /> : null}
       </RowCard>
       <NotesCard notes={notes} />
       <LinkedChildren childIds={contact.childIds} />

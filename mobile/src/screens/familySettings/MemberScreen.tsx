@@ -63,7 +63,7 @@ function MemberDetails({ member }: { member: MemberRead }) {
             icon="phone"
             title={member.phone}
             subtitle={t('fields.phone')}
-            trailing={!isSelf && <CallButton name={name} phone={member.phone} />}
+            control={!isSelf && <CallButton name={name} phone={member.phone} />}
           />
         ) : null}
       </RowCard>

@@ -1,6 +1,6 @@
 import openApi from '../../../../server/openapi.json'
 import { toDialableNumber } from '../phone'
-import { getDistinctInitials, joinNames } from '../text'
+import { formatEmailAddress, getDistinctInitials, joinNames } from '../text'
 import { TEXT_LIMITS } from '../validation'
 
 it.each([
@@ -32,4 +32,8 @@ it("uses the server's text limits", () => {
     shortText: ChildCreate.properties.school.anyOf[0].maxLength,
     longText: ChildCreate.properties.notes.anyOf[0].maxLength,
   })
+})
+
+it('lets an email address wrap between its parts', () => {
+  expect(formatEmailAddress('ada.lane@example.com').split('\u200B')).toEqual(['ada', '.lane@', 'example', '.com'])
 })

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native'
-import { Linking } from 'react-native'
+import { act, screen } from '@testing-library/react-native'
+import { Dimensions, Linking } from 'react-native'
 
 import { PermissionDeniedError } from '@/services/devicePermissions'
 import type { AddressBookEntry } from '@/services/types'
+import { formatEmailAddress } from '@/utils/text'
 import { fillField, openTab, pressButton, pressControl, waitUntilAbsent } from '@test/actions'
 import type { FakeServices } from '@test/fakeServices'
 import { renderApp, waitUntilSynced } from '@test/renderApp'
@@ -124,7 +125,25 @@ it('gives a view-only guardian no edit control', async () => {
   await openFamilyRow(/^Contacts/, await addGuardian(owner, { contacts: 'view' }))
   await pressButton(/Riverside Surgery.*Doctor/)
 
-  await screen.findByText('desk@example.com')
+  await screen.findByText(formatEmailAddress('desk@example.com'))
 
   expect(screen.queryByRole('button', { name: /Edit or delete contact|Add a contact/ })).toBeNull()
+})
+
+describe("a row's avatar", () => {
+  const originalWindow = Dimensions.get('window')
+
+  afterEach(() => act(() => Dimensions.set({ window: originalWindow })))
+
+  it.each([
+    [390, 1],
+    [320, 0],
+  ])('at a window width of %d is rendered %d times', async (width, expectedCount) => {
+    Dimensions.set({ window: { ...originalWindow, width, fontScale: 1 } })
+    await openFamilyRow(/^Contacts/)
+
+    await screen.findByText('Riverside Surgery')
+
+    expect(screen.queryAllByText('R', { includeHiddenElements: true })).toHaveLength(expectedCount)
+  })
 })
