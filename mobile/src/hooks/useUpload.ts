@@ -11,3 +11,8 @@ export function useUpload(fileUrl: string): QueuedWrite | undefined {
     writes.find((write) => write.recordId === fileId && write.status !== 'acknowledged')
   )
 }
+
+/** The sent fraction of `fileUrl`, from 0 to 1, while its upload runs. */
+export function useUploadProgress(fileUrl: string): number | undefined {
+  return useStore(useMembership().files.uploadProgress, (fractions) => fractions[getFileId(fileUrl)])
+}

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 
 import { Chip } from '../Chip'
 import { showErrorToast } from '../Toast'
 import { Touchable } from '../Touchable'
 import { MIN_TOUCH_SIZE } from '@/constants/layout'
-import { useUpload } from '@/hooks/useUpload'
+import { useUpload, useUploadProgress } from '@/hooks/useUpload'
 import { useMembership } from '@/sync/contexts'
-import { getFileId } from '@/utils/files'
 
 /** The progress of a running upload, or the retry button of a failed one. */
 export function UploadBadge({ fileUrl }: { fileUrl: string }) {
   const { t } = useTranslation()
-  const { queue, files } = useMembership()
+  const { queue } = useMembership()
   const upload = useUpload(fileUrl)
-  const progress = useStore(files.uploadProgress, (fractions) => fractions[getFileId(fileUrl)])
+  const progress = useUploadProgress(fileUrl)
 
   if (upload?.status === 'failed') {
     const retryUpload = () => void queue.resend(upload.id).catch(showErrorToast)

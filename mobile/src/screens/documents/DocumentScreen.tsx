@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -5,6 +6,7 @@ import { DocumentActions } from './DocumentActions'
 import { PageSkeleton } from './PageSkeleton'
 import { useDocuments } from '@/api/documents'
 import type { DocumentRead } from '@/api/schema'
+import { Button } from '@/components/Button'
 import { UploadBadge } from '@/components/files/UploadBadge'
 import { QueryContent } from '@/components/QueryContent'
 import { Screen } from '@/components/Screen'
@@ -18,7 +20,6 @@ import { useLocalFile } from '@/hooks/useLocalFile'
 import { useMembers } from '@/hooks/useMembers'
 import type { ScreenProps } from '@/navigation/routes'
 import { FullSizePhoto } from '@/screens/files/FullSizePhoto'
-import { HistoryButton } from '@/screens/history/HistoryButton'
 import { useServices } from '@/services/context'
 import type { Synced } from '@/sync/types'
 import { selectRecord } from '@/sync/useOverlaidList'
@@ -70,28 +71,30 @@ function PdfContent({ document: { fileUrl, title, mimeType } }: { document: Docu
 
 function DocumentFooter({ document }: { document: Synced<DocumentRead> }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const name = useMembers().getMemberName(document.createdBy)
   const date = formatDateOfInstant(document.createdAt, 'medium')
   return (
     <View style={[styles.footer, { paddingBottom: useBottomInset() + spacing.md }]}>
-      <Text variant="caption" isCentered>
-        {t('documents.addedBy', { name, date })}
-      </Text>
-      <SyncChip status={document.syncStatus} />
-      <UploadBadge fileUrl={document.fileUrl} />
-      <HistoryButton recordId={document.id} />
+      <View style={styles.status}>
+        <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          {t('documents.addedBy', { name, date })}
+        </Text>
+        <SyncChip status={document.syncStatus} />
+        <UploadBadge fileUrl={document.fileUrl} />
+      </View>
+      <Button
+        label={t('history.title')}
+        variant="plain"
+        isCompact
+        onPress={() => navigation.navigate('Activity', { recordId: document.id })}
+      />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1, justifyContent: 'center' },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-  },
+  footer: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.md, paddingLeft: spacing.lg },
+  status: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 })
