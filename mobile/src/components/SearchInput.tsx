@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { TextInput } from './form/TextInput'
 import { IconButton } from './IconButton'
+import { spacing } from '@/constants/layout'
 
 interface SearchInputProps {
   label: string
@@ -14,7 +16,9 @@ interface SearchInputProps {
 export function SearchInput({ label, value, onChange, ...inputProps }: SearchInputProps) {
   const { t } = useTranslation()
   const clearButton = (
-    <IconButton icon="x" variant="plain" label={t('common.clearField', { label })} onPress={() => onChange('')} />
+    <View style={styles.clear}>
+      <IconButton icon="x" variant="plain" label={t('common.clearField', { label })} onPress={() => onChange('')} />
+    </View>
   )
   return (
     <TextInput
@@ -31,3 +35,7 @@ export function SearchInput({ label, value, onChange, ...inputProps }: SearchInp
     />
   )
 }
+
+const styles = StyleSheet.create({
+  clear: { marginRight: -spacing.md },
+})

@@ -47,7 +47,7 @@ export const familySettings = {
   removeConfirm: 'Remove',
   removed: '{{name}} is no longer a member',
   leave: 'Leave this family',
-  leaveTitle: 'Leave {{name}}?',
+  leaveTitle: 'Leave “{{name}}”?',
   leaveMessage: "What you added stays, labelled “Former member”. You'll need a new invite to come back.",
   leaveCoparentMessage: 'Your pending requests are withdrawn, and you can download a copy of your records for 30 days.',
   leaveConfirm: 'Leave',

@@ -15,6 +15,6 @@ export const start = {
   joined: 'Welcome to {{name}}',
   replaceTitle: 'Delete your family and join?',
   replaceMessage:
-    "Your code works, but you can only be in one family. You're the only member of {{name}}. Everything in it will be deleted for good.",
+    "Your code works, but you can only be in one family. You're the only member of “{{name}}”. Everything in it will be deleted for good.",
   replaceConfirm: 'Delete and join',
 } as const

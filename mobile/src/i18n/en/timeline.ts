@@ -1,6 +1,6 @@
 export const timeline = {
   add: 'Add an update',
-  addFirst: 'Share an update',
+  addFirst: 'Add your first update',
   addFirstHint: 'A photo, a milestone or a note from school',
   edit: 'Edit update',
   delete: 'Delete update',
@@ -13,7 +13,7 @@ export const timeline = {
   showTimelineOf: "See {{name}}'s timeline",
   placeholder: 'What would the other home like to know?',
   photos: 'Photos',
-  photosHint: 'Up to {{count}}. Where a photo was taken is never shared.',
+  photosHint: "Up to {{count}}. A photo's location is never shared.",
   photoCount_one: 'A photo',
   photoCount_other: '{{count}} photos',
   uploadLabel: 'A photo for an update',

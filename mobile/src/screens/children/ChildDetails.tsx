@@ -10,6 +10,7 @@ import { NotesCard } from '@/components/NotesCard'
 import { Text } from '@/components/Text'
 import { radii, spacing } from '@/constants/layout'
 import { useColors } from '@/hooks/useColors'
+import { useFontScale } from '@/hooks/useFontScale'
 
 export function ChildDetails({ child, onAddDetails }: { child: ChildRead; onAddDetails?(): void }) {
   const { t } = useTranslation()
@@ -37,9 +38,10 @@ export function ChildDetails({ child, onAddDetails }: { child: ChildRead; onAddD
 
 function AllergyCard({ allergies }: { allergies: string }) {
   const { t } = useTranslation()
+  const { isLargeText } = useFontScale()
   return (
     <View accessible style={[styles.allergies, { backgroundColor: useColors().dangerTint }]}>
-      <Icon name="alert-circle" size={24} color="danger" />
+      {!isLargeText && <Icon name="alert-circle" size={24} color="danger" />}
       <View style={styles.allergyTexts}>
         <Text variant="label" color="danger">
           {t('fields.allergies')}

@@ -23,8 +23,7 @@ export function ChildrenSection() {
   const navigation = useNavigation()
   const { isParent } = usePermissions()
   const query = useChildren()
-  const buildAddAction = (label: string) =>
-    isParent ? { label, onPress: () => navigation.navigate('ChildForm') } : undefined
+  const openForm = isParent ? () => navigation.navigate('ChildForm') : undefined
 
   if (query.data?.length === 0) {
     return (
@@ -33,13 +32,13 @@ export function ChildrenSection() {
           icon="smile"
           title={t('children.emptyTitle')}
           message={t('children.emptyMessage')}
-          action={buildAddAction(t('children.addFirst'))}
+          action={openForm && { label: t('children.addFirst'), icon: 'plus', onPress: openForm }}
         />
       </RowCard>
     )
   }
   return (
-    <Section title={t('modules.children')} action={buildAddAction(t('children.add'))}>
+    <Section title={t('modules.children')} action={openForm && { label: t('children.add'), onPress: openForm }}>
       <QueryContent query={query} skeleton={<SkeletonRows rowCount={2} />}>
         {(children) => (
           <RowCard>

@@ -7,6 +7,7 @@ import { isOnlyMember } from './members'
 import { MembersSection } from './MembersSection'
 import { Button } from '@/components/Button'
 import { RowCard } from '@/components/Card'
+import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -21,11 +22,18 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
   const family = useFamily()
   const { isOwner } = usePermissions()
   const { refresher } = useMembership()
+  const editButton = isOwner && (
+    <IconButton
+      icon="edit-2"
+      label={t('familySettings.editDetails')}
+      onPress={() => navigation.navigate('FamilyForm')}
+    />
+  )
 
   return (
     <Screen
       offlineMessage={t('sync.offlineWithoutQueue')}
-      header={<ScreenHeader title={t('modules.familySettings')} />}
+      header={<ScreenHeader title={t('modules.familySettings')} actions={editButton} />}
     >
       <ScreenScrollView onRefresh={() => refresher.refreshScope('family')}>
         <FamilyDetailsCard />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { EarlierInvites } from './EarlierInvites'
 import { InviteOptions } from './InviteOptions'
@@ -13,6 +14,7 @@ import { ListRow } from '@/components/ListRow'
 import { QueryContent } from '@/components/QueryContent'
 import { Section } from '@/components/Section'
 import { SkeletonRows } from '@/components/Skeleton'
+import { spacing } from '@/constants/layout'
 import { useFamily } from '@/hooks/useFamily'
 
 export function InvitePanel() {
@@ -52,12 +54,16 @@ function LockedCard() {
 function Invites({ invites }: { invites: InviteRead[] }) {
   const openInvites = invites.filter((invite) => invite.status === 'open')
   return (
-    <>
+    <View style={styles.cards}>
       <InviteOptions openInvites={openInvites} />
       {openInvites.map((invite) => (
         <OpenInviteCard key={invite.id} invite={invite} />
       ))}
       <EarlierInvites invites={invites.filter((invite) => invite.status !== 'open')} />
-    </>
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+})

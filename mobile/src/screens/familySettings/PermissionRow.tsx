@@ -30,6 +30,7 @@ export function PermissionRow({ userId, area, level, isEditable }: PermissionRow
   const update = useUpdateLevels(userId)
   const [requestedLevel, setRequestedLevel] = useState(level)
   const shownLevel = update.isRunning ? requestedLevel : level
+  const levels = listLevels(area)
   const isHidden = shownLevel === 'none'
 
   function selectLevel(value: Level): void {
@@ -46,13 +47,15 @@ export function PermissionRow({ userId, area, level, isEditable }: PermissionRow
           <Text variant="button">{t(`modules.${area}`)}</Text>
         </View>
         {isEditable ? (
-          <SegmentedControl
-            label={t(`modules.${area}`)}
-            options={listLevels(area).map((value) => ({ value, label: t(`familySettings.levels.${value}`) }))}
-            value={shownLevel}
-            onChange={selectLevel}
-            style={styles.control}
-          />
+          <View style={styles.control}>
+            <SegmentedControl
+              label={t(`modules.${area}`)}
+              options={levels.map((value) => ({ value, label: t(`familySettings.levels.${value}`) }))}
+              value={shownLevel}
+              onChange={selectLevel}
+              style={!levels.includes('edit') && styles.twoSegments}
+            />
+          </View>
         ) : (
           <Chip tone={isHidden ? 'neutral' : 'primary'} label={t(`familySettings.levels.${level}`)} />
         )}
@@ -76,4 +79,6 @@ const styles = StyleSheet.create({
   },
   area: { minWidth: 114, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   control: { minWidth: 184, flexGrow: 1, flexShrink: 1 },
+  // Keeps each level in the same column as in the rows with three segments.
+  twoSegments: { width: '71%' },
 })

@@ -9,6 +9,7 @@ import { ErrorNotice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { spacing } from '@/constants/layout'
 import type { Action } from '@/hooks/useAction'
+import { useFontScale } from '@/hooks/useFontScale'
 
 interface PendingDeletionCardProps {
   title: string
@@ -19,10 +20,11 @@ interface PendingDeletionCardProps {
 export function PendingDeletionCard({ title, message, cancellation }: PendingDeletionCardProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { isLargeText } = useFontScale()
   return (
     <Card>
       <View style={styles.heading}>
-        <IconBadge icon="clock" tone="warning" />
+        {!isLargeText && <IconBadge icon="clock" tone="warning" />}
         <Text variant="rowTitle" role="heading" style={styles.title}>
           {title}
         </Text>

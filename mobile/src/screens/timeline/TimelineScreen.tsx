@@ -88,13 +88,15 @@ function NoEntries({ filter, onAdd }: { filter: TimelineFilter; onAdd?(): void }
 function NoChildren() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const action = { label: t('children.addFirst'), onPress: () => navigation.navigate('ChildForm') }
+  const openForm = () => navigation.navigate('ChildForm')
   return (
     <EmptyState
       icon="smile"
       title={t('timeline.emptyTitle')}
       message={t('timeline.needsChild')}
-      action={usePermissions().isParent ? action : undefined}
+      action={
+        usePermissions().isParent ? { label: t('children.addFirst'), icon: 'plus', onPress: openForm } : undefined
+      }
     />
   )
 }

@@ -102,7 +102,7 @@ describe('deleting the family', () => {
     const coparent = await addCoparent(owner)
     await openDeletion()
     await pressButton('Delete in 14 days')
-    await screen.findByText('Delete The Harpers?')
+    await screen.findByText('Delete “The Harpers”?')
     await pressButton('Delete family')
 
     await pressButton('Keep this family')
