@@ -73,6 +73,17 @@ describe('adding a document', () => {
     expect(services.filePicker.discardDocument).toHaveBeenCalledTimes(1)
   })
 
+  it('retries a failed upload from its row', async () => {
+    const services = await pickFile('Letter.pdf', createPdfContent())
+    jest.spyOn(services.fileStore, 'createFormPart').mockResolvedValueOnce(new File(['not a PDF'], 'file'))
+    await screen.findByText('Letter.pdf')
+    await pressButton('Save')
+
+    await pressButton('Retry upload')
+
+    await waitFor(async () => expect(await listItems(owner, '/documents')).toHaveLength(1))
+  })
+
   it('needs a file', async () => {
     await openDocuments()
 
@@ -140,6 +151,15 @@ describe('with documents', () => {
         'application/pdf'
       )
     )
+  })
+
+  it("opens a document's history", async () => {
+    await openDocuments()
+    await pressButton(/passport/)
+
+    await pressButton('History')
+
+    expect(await screen.findByText(/^You added .*passport/)).toBeOnTheScreen()
   })
 
   it('renames a document', async () => {
