@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright'
-import { expect, type Page } from '@playwright/test'
+import { expect, type Locator, type Page } from '@playwright/test'
 
 import { scaleText } from './largeText'
 
@@ -12,7 +12,14 @@ const CONTROL_SELECTOR = '[role=button], [role=radio], [role=checkbox], [role=ta
 // On a phone the system scrolls these views without a keyboard, and the app has no web document to title.
 const INAPPLICABLE_RULES = ['scrollable-region-focusable', 'document-title']
 
-async function saveScreenshot(page: Page, fileName: string) {
+interface CaptureOptions {
+  isMainScreen?: boolean
+  /** Scrolled into view at each size. */
+  subject?: Locator
+}
+
+async function saveScreenshot(page: Page, fileName: string, subject?: Locator) {
+  await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }))
   await page.waitForTimeout(SETTLE_TIME_MS)
   await page.screenshot({ path: `screenshots/${fileName}.png` })
 }
@@ -44,9 +51,9 @@ async function checkTouchTargets(page: Page, name: string) {
  * Saves the screen in both themes, and checks it with axe and for small touch targets. A main screen is also saved on
  * a small phone and at 200% text.
  */
-export async function captureScreen(page: Page, name: string, { isMainScreen = false } = {}) {
+export async function captureScreen(page: Page, name: string, { isMainScreen, subject }: CaptureOptions = {}) {
   // The theme changes only once the screen has settled: Chromium drops the event if a render reads the theme first.
-  await saveScreenshot(page, `${name}.light`)
+  await saveScreenshot(page, `${name}.light`, subject)
   await checkAccessibility(new AxeBuilder({ page }).disableRules(INAPPLICABLE_RULES), `${name}.light`)
   await checkTouchTargets(page, name)
   await page.emulateMedia({ colorScheme: 'dark' })
@@ -57,11 +64,11 @@ export async function captureScreen(page: Page, name: string, { isMainScreen = f
   if (isMainScreen) {
     const viewport = page.viewportSize()!
     await page.setViewportSize(SMALL_VIEWPORT)
-    await saveScreenshot(page, `${name}.small`)
+    await saveScreenshot(page, `${name}.small`, subject)
     await page.setViewportSize(viewport)
     await page.waitForTimeout(SETTLE_TIME_MS)
     const restoreText = await scaleText(page, 2)
-    await saveScreenshot(page, `${name}.large-text`)
+    await saveScreenshot(page, `${name}.large-text`, subject)
     await restoreText()
   }
 }
