@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { createOwner } from '../../mobile/test/testApi'
 import { findText, pressButton } from '../support/actions'
-import { test } from '../support/fixtures'
+import { expect, test } from '../support/fixtures'
 import { captureScreen } from '../support/screenshots'
 
 const BUY_LABEL = 'Unlock for £9.99'
@@ -32,5 +32,7 @@ for (const outcome of ['pending', 'failed', 'cancelled', 'unavailable']) {
     await openPaywall(page, outcome)
     if (outcome !== 'unavailable') await pressButton(page, BUY_LABEL)
     await captureScreen(page, `paywall-${outcome}`, { isMainScreen: outcome === 'pending' })
+    // The capture changes the text size, which must keep the outcome.
+    if (outcome === 'pending') await expect(findText(page, 'Check again')).toBeVisible()
   })
 }

@@ -37,10 +37,18 @@ export function PaywallScreen() {
       <IconButton icon="x" label={t('common.close')} onPress={navigation.goBack} />
     </View>
   )
-  const actions = (
-    <View style={styles.actions}>
-      {isUnlocked ? <Button label={t('billing.continue')} onPress={navigation.goBack} /> : <PurchaseActions />}
-    </View>
+  const benefits = (
+    <RowCard>
+      {BENEFITS.map(({ name, icon }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          tone={isUnlocked ? 'success' : 'primary'}
+          title={t(`billing.benefits.${name}.title`)}
+          subtitle={t(`billing.benefits.${name}.detail`)}
+        />
+      ))}
+    </RowCard>
   )
 
   return (
@@ -56,19 +64,11 @@ export function PaywallScreen() {
           </Text>
         </View>
         {/* With large text the benefits fill the screen, and would push the price out of view. */}
-        {isLargeText && actions}
-        <RowCard>
-          {BENEFITS.map(({ name, icon }) => (
-            <ListRow
-              key={name}
-              icon={icon}
-              tone={isUnlocked ? 'success' : 'primary'}
-              title={t(`billing.benefits.${name}.title`)}
-              subtitle={t(`billing.benefits.${name}.detail`)}
-            />
-          ))}
-        </RowCard>
-        {!isLargeText && actions}
+        {!isLargeText && benefits}
+        <View style={styles.actions}>
+          {isUnlocked ? <Button label={t('billing.continue')} onPress={navigation.goBack} /> : <PurchaseActions />}
+        </View>
+        {isLargeText && benefits}
       </ScreenScrollView>
     </Screen>
   )
