@@ -2,7 +2,6 @@ import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
 
-import type { ChatItem } from './chatItems'
 import { useChatItems } from './useChatItems'
 import type { MessageContextRead, ThreadRead } from '@/api/schema'
 import { Button } from '@/components/Button'
@@ -31,8 +30,9 @@ export function MessageContextList(props: MessageContextListProps) {
   const { height } = useWindowDimensions()
   const scrollViewRef = useRef<ScrollView>(null)
   const { items, renderItem, detailsSheet } = useChatItems(thread, messages)
-  const isHighlighted = (item: ChatItem) =>
-    (item.type === 'bubble' || item.type === 'status') && item.message.id === highlightedId
+  const highlightedItems = items.filter(
+    (item) => (item.type === 'bubble' || item.type === 'status') && item.message.id === highlightedId
+  )
 
   function scrollToAnchor({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, layout.y - height * ANCHOR_POSITION), animated: false })
@@ -48,9 +48,12 @@ export function MessageContextList(props: MessageContextListProps) {
           <View
             key={item.key}
             onLayout={item.key === anchorId ? scrollToAnchor : undefined}
-            style={isHighlighted(item) && { backgroundColor: primaryTint }}
+            style={[
+              highlightedItems.includes(item) && { backgroundColor: primaryTint },
+              item === highlightedItems.at(-1) && styles.lastHighlightedItem,
+            ]}
           >
-            {item.type === 'bubble' && isHighlighted(item) && (
+            {item.type === 'bubble' && item.key === highlightedId && (
               <Text
                 variant="label"
                 color="primary"
@@ -76,5 +79,6 @@ export function MessageContextList(props: MessageContextListProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'flex-end' },
+  lastHighlightedItem: { marginBottom: spacing.sm },
   matchLabel: { paddingVertical: spacing.sm },
 })
