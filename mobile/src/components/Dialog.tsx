@@ -74,21 +74,21 @@ function DialogSheet({ request, onFinish }: { request: DialogRequest; onFinish(v
   const chosenValue = useRef<unknown>(undefined)
   const defaultVariant = request.options.length === 1 ? 'primary' : 'secondary'
 
-  function close(value?: unknown): void {
+  function closeSheet(value?: unknown): void {
     if (isVisible) chosenValue.current = value
     setIsVisible(false)
   }
 
   function selectOption({ value, isDestructive }: DialogOption<unknown>): void {
     if (isDestructive) void impactAsync(ImpactFeedbackStyle.Medium)
-    close(value)
+    closeSheet(value)
   }
 
   return (
     <Sheet
       isVisible={isVisible}
       title={request.title}
-      onClose={() => close()}
+      onClose={() => closeSheet()}
       onHidden={() => onFinish(chosenValue.current)}
     >
       {request.message ? <Text>{request.message}</Text> : null}
@@ -101,7 +101,12 @@ function DialogSheet({ request, onFinish }: { request: DialogRequest; onFinish(v
           onPress={() => selectOption(option)}
         />
       ))}
-      <Button label={request.cancelLabel ?? t('common.cancel')} variant="plain" isCompact onPress={() => close()} />
+      <Button
+        label={request.cancelLabel ?? t('common.cancel')}
+        variant="plain"
+        isCompact
+        onPress={() => closeSheet()}
+      />
     </Sheet>
   )
 }

@@ -17,20 +17,20 @@ afterEach(() => {
   jest.restoreAllMocks()
 })
 
-async function connect() {
+async function connectClient() {
   client.connect()
   await jest.advanceTimersByTimeAsync(0)
 }
 
 it('sends the token in the first frame and not in the URL', async () => {
-  await connect()
+  await connectClient()
 
   expect(server.urls).toEqual(['wss://api.example.com/ws'])
   expect(server.receivedFrames).toEqual([{ type: 'auth', token: 'secret', membershipId: 'membership' }])
 })
 
 it('keeps a connection that answers pings', async () => {
-  await connect()
+  await connectClient()
 
   await jest.advanceTimersByTimeAsync(10 * PING_INTERVAL_MS)
 
@@ -38,7 +38,7 @@ it('keeps a connection that answers pings', async () => {
 })
 
 it('replaces a connection that stops answering', async () => {
-  await connect()
+  await connectClient()
   server.mode = 'silent'
 
   await jest.advanceTimersByTimeAsync(PING_INTERVAL_MS + RESPONSE_TIMEOUT_MS + 1000)
@@ -49,7 +49,7 @@ it('replaces a connection that stops answering', async () => {
 it('doubles the delay between failed attempts', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(1)
   server.mode = 'refusing'
-  await connect()
+  await connectClient()
 
   await jest.advanceTimersByTimeAsync(1000 + 2000 + 4000 + 7999)
 
@@ -57,7 +57,7 @@ it('doubles the delay between failed attempts', async () => {
 })
 
 it('rejects a send without an acknowledgement, although other frames arrive', async () => {
-  await connect()
+  await connectClient()
   const outcome = client.sendMessage({ id: 'message', threadId: 'thread', text: 'Hello' }).catch((error) => error.code)
 
   server.sendFrame({ type: 'change', area: 'calendar' })
@@ -78,13 +78,13 @@ describe('a frame for each connection', () => {
   it('waits until the socket is ready', async () => {
     client.sendOnEachConnection(joinFrame)
 
-    await connect()
+    await connectClient()
 
     expect(server.receivedFrames.map((frame) => frame.type)).toEqual(['auth', 'join', 'ping'])
   })
 
   it('keeps the connection although the server does not answer it', async () => {
-    await connect()
+    await connectClient()
 
     client.sendOnEachConnection(joinFrame)
     await jest.advanceTimersByTimeAsync(2 * RESPONSE_TIMEOUT_MS)
@@ -93,7 +93,7 @@ describe('a frame for each connection', () => {
   })
 
   it('is sent again after a reconnect', async () => {
-    await connect()
+    await connectClient()
     client.sendOnEachConnection(joinFrame)
 
     await reconnect()
@@ -102,7 +102,7 @@ describe('a frame for each connection', () => {
   })
 
   it('is not sent again once stopped', async () => {
-    await connect()
+    await connectClient()
     const stop = client.sendOnEachConnection(joinFrame)
 
     stop()
@@ -113,7 +113,7 @@ describe('a frame for each connection', () => {
 })
 
 it('stays closed after disconnect', async () => {
-  await connect()
+  await connectClient()
 
   client.disconnect()
   await jest.advanceTimersByTimeAsync(10 * PING_INTERVAL_MS)

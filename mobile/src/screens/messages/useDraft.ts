@@ -7,25 +7,28 @@ import { getAreaKeyPrefix } from '@/sync/localData'
 const SAVE_DELAY_MS = 400
 
 /** Stores the text once typing pauses. An empty text is removed at once, so a sent message never returns as a draft. */
-function createDraftWriter(storage: TextStorage, key: string): { schedule(text: string): void; flush(): void } {
+function createDraftWriter(
+  storage: TextStorage,
+  key: string
+): { scheduleSave(text: string): void; flushDraft(): void } {
   let unsavedText: string | undefined
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  function flush(): void {
+  function flushDraft(): void {
     clearTimeout(timer)
     if (unsavedText === undefined) return
     ;(unsavedText ? storage.setItem(key, unsavedText) : storage.removeItem(key)).catch(console.warn)
     unsavedText = undefined
   }
 
-  function schedule(text: string): void {
+  function scheduleSave(text: string): void {
     clearTimeout(timer)
     unsavedText = text
-    if (text) timer = setTimeout(flush, SAVE_DELAY_MS)
-    else flush()
+    if (text) timer = setTimeout(flushDraft, SAVE_DELAY_MS)
+    else flushDraft()
   }
 
-  return { schedule, flush }
+  return { scheduleSave, flushDraft }
 }
 
 /** The thread's unsent text, which survives leaving the chat and restarting the app. */
@@ -38,12 +41,12 @@ export function useDraft(threadId: string): [text: string, setText: (text: strin
 
   useEffect(() => {
     storage.getItem(key).then((storedText) => setText((typedText) => typedText ?? storedText ?? ''), console.warn)
-    return writer.flush
+    return writer.flushDraft
   }, [storage, key, writer])
 
   function changeText(newText: string): void {
     setText(newText)
-    writer.schedule(newText)
+    writer.scheduleSave(newText)
   }
 
   return [text ?? '', changeText]

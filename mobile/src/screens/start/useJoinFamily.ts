@@ -17,7 +17,7 @@ export function useJoinFamily(): (code: string) => Promise<void> {
   const currentFamily = use(FamilyContext)
   const { confirmAction } = useDialogs()
 
-  function join(code: string): Promise<void> {
+  function requestMembership(code: string): Promise<void> {
     return changeFamily(account, async () => {
       const { data: family } = await account.api.post<FamilyRead>('/family/join', { code })
       showToast(t('start.joined', { name: family.name }))
@@ -41,12 +41,12 @@ export function useJoinFamily(): (code: string) => Promise<void> {
     // Unlike DELETE /family, leaving is refused if someone has joined in the meantime.
     await account.api.post('/family/leave')
     // This screen unmounts with the deleted family, so it cannot show the error.
-    await join(code).catch(showErrorToast)
+    await requestMembership(code).catch(showErrorToast)
   }
 
   return async (code) => {
     try {
-      await join(code)
+      await requestMembership(code)
     } catch (error) {
       // The server reports `membership_exists` only for a code that is otherwise usable.
       if (!hasErrorCode(error, 'membership_exists') || !currentFamily || !isOnlyMember(currentFamily)) throw error

@@ -21,7 +21,7 @@ async function fetchOccurrences(): Promise<Occurrence[]> {
   return (await fetchCalendar(owner, '2027-03-01', HORIZON)).occurrences
 }
 
-function summarize(occurrences: Occurrence[]) {
+function summarizeOccurrences(occurrences: Occurrence[]) {
   return occurrences
     .map((item) => [item.weekIndex, item.occurrenceDate, item.title, getStartTime(item), getEndTime(item)] as const)
     .sort((first, second) => first[0] - second[0])
@@ -37,9 +37,9 @@ async function expectPrediction(request: Pick<QueuedWrite, 'action' | 'method' |
   })
   const after = await fetchOccurrences()
 
-  expect(summarize(after)).not.toEqual(summarize(before))
-  expect(summarize(applyEventWrites(before, [write], HORIZON))).toEqual(summarize(after))
-  expect(summarize(applyEventWrites(after, [write], HORIZON))).toEqual(summarize(after))
+  expect(summarizeOccurrences(after)).not.toEqual(summarizeOccurrences(before))
+  expect(summarizeOccurrences(applyEventWrites(before, [write], HORIZON))).toEqual(summarizeOccurrences(after))
+  expect(summarizeOccurrences(applyEventWrites(after, [write], HORIZON))).toEqual(summarizeOccurrences(after))
 }
 
 it.each([

@@ -38,8 +38,8 @@ export function useDeleteEvent(): (occurrence: Occurrence) => Promise<void> {
     if (!scope) return false
     if (scope === 'series') return deleteWholeEvent(occurrence, t('events.deleteSeriesMessage'))
     await deleteOccurrence(occurrence)
-    const undo = () => void restoreOccurrence(occurrence).catch(showErrorToast)
-    showToast(t('common.deleted', { label: occurrence.title }), { label: t('history.undo'), onPress: undo })
+    const undoDelete = () => void restoreOccurrence(occurrence).catch(showErrorToast)
+    showToast(t('common.deleted', { label: occurrence.title }), { label: t('history.undo'), onPress: undoDelete })
     return true
   }
 

@@ -8,10 +8,10 @@ export function ReminderEffects() {
   const scheduleReminders = useScheduleReminders()
 
   useEffect(() => {
-    const schedule = () => void scheduleReminders().catch(console.warn)
-    schedule()
+    const updateReminders = () => void scheduleReminders().catch(console.warn)
+    updateReminders()
     // The notification permission may have been granted, and earlier reminders may have made room for later ones.
-    const subscription = AppState.addEventListener('change', schedule)
+    const subscription = AppState.addEventListener('change', updateReminders)
     return () => subscription.remove()
   }, [scheduleReminders])
 
