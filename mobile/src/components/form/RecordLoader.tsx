@@ -9,7 +9,7 @@ import type { Loadable } from '@/sync/useOverlaidList'
 
 interface RecordLoaderProps<Item> {
   /** The form's title, for the loading and error states. */
-  title?: string
+  title: string
   query: Loadable<Item | null>
   skeleton?: ReactNode
   children(record: Item): ReactNode

@@ -54,7 +54,7 @@ export const events = {
   thisOne: 'This event only',
   wholeSeries: 'The whole series',
   changeScopeTitle: 'Change this event or the whole series?',
-  newSeriesTiming: 'The whole series would change to “{{rule}}”.',
+  newSeriesTiming: 'The whole series would be “{{rule}}”.',
   deleteEvent: 'Delete event',
   deleteScopeTitle: 'Delete this event or the whole series?',
   deleteSeriesMessage:

@@ -42,9 +42,10 @@ export function ExpenseFormScreen({ route: { params } }: ScreenProps<'ExpenseFor
 }
 
 function EditExpenseForm({ expenseId }: { expenseId: string }) {
+  const { t } = useTranslation()
   const { updateRecord } = useExpenseWriter()
   return (
-    <RecordLoader query={useExpense(expenseId)}>
+    <RecordLoader title={t('expenses.editTitle')} query={useExpense(expenseId)}>
       {(expense) => <ExpenseForm draft={expense} isNew={false} onSave={(values) => updateRecord(expense, values)} />}
     </RecordLoader>
   )

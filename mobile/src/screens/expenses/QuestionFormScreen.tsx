@@ -13,8 +13,9 @@ import type { ScreenProps } from '@/navigation/routes'
 import { formatMoney } from '@/utils/money'
 
 export function QuestionFormScreen({ route: { params } }: ScreenProps<'ExpenseQuestionForm'>) {
+  const { t } = useTranslation()
   return (
-    <RecordLoader query={useExpense(params.expenseId)}>
+    <RecordLoader title={t(`expenses.question.${params.action}`)} query={useExpense(params.expenseId)}>
       {(expense) => <QuestionForm expense={expense} isAnswer={params.action === 'answer'} />}
     </RecordLoader>
   )

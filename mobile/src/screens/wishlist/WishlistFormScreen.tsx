@@ -14,9 +14,14 @@ import type { ScreenProps } from '@/navigation/routes'
 import { selectRecord } from '@/sync/useOverlaidList'
 
 export function WishlistFormScreen({ route: { params } }: ScreenProps<'WishlistForm'>) {
+  const { t } = useTranslation()
   const query = selectRecord(useWishlist(), params.itemId)
   if (!params.itemId) return <WishlistForm childId={params.childId} />
-  return <RecordLoader query={query}>{(item) => <WishlistForm item={item} />}</RecordLoader>
+  return (
+    <RecordLoader title={t('wishlist.editTitle')} query={query}>
+      {(item) => <WishlistForm item={item} />}
+    </RecordLoader>
+  )
 }
 
 function WishlistForm({ item, childId }: { item?: WishlistItem; childId?: string }) {
