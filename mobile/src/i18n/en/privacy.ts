@@ -34,7 +34,7 @@ export const deletion = {
   accountMessage: 'Your account is deleted 14 days after you ask. Until then you can change your mind.',
   personalDetails: 'Your name, email and phone number',
   personalDetailsDetail: 'With your password, settings and any copy we keep for you',
-  ownedFamily: 'All records and files of “{{name}}”',
+  ownedFamily: '“{{name}}” and everything in it',
   ownedFamilyDetail: "You're the owner. Everyone is told now, and has 14 days to export.",
   authoredRecords: 'What you added to a family',
   authoredRecordsDetail: 'Messages, updates and expenses stay for the others, labelled “Former member”',

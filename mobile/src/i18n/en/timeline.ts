@@ -1,6 +1,6 @@
 export const timeline = {
   add: 'Add an update',
-  addFirst: 'Add your first update',
+  addFirst: 'Share an update',
   addFirstHint: 'A photo, a milestone or a note from school',
   edit: 'Edit update',
   delete: 'Delete update',
