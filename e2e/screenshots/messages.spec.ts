@@ -11,9 +11,11 @@ import { captureScreen } from '../support/screenshots'
 test('inbox and chat', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('alex'))
   // Other pictures show the demo family's unread counts.
-  await page.route(/mark-read$/, (route) =>
-    route.fulfill({ status: 204, headers: { 'Access-Control-Allow-Origin': '*' } })
-  )
+  await page.routeWebSocket(/\/ws$/, (socket) => {
+    const server = socket.connectToServer()
+    socket.onMessage((frame) => JSON.parse(String(frame)).type !== 'read' && server.send(frame))
+  })
+  await page.reload()
   await openTab(page, 'Messages')
   await captureScreen(page, 'inbox', { isMainScreen: true })
   await openThread(page, 'Sam')

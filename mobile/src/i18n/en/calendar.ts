@@ -31,7 +31,6 @@ export const calendar = {
 
 export const events = {
   add: 'Add an event',
-  newTitle: 'New event',
   editTitle: 'Edit event',
   detailTitle: 'Event',
   titlePlaceholder: 'Swimming lesson',

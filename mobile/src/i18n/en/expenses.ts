@@ -1,7 +1,6 @@
 export const expenses = {
   add: 'Add an expense',
   menu: 'More options',
-  newTitle: 'New expense',
   editTitle: 'Edit expense',
   deleteExpense: 'Delete expense',
   untitled: 'Expense',

@@ -104,7 +104,7 @@ function ExpenseForm({ draft, isNew, onSave }: ExpenseFormProps) {
   }
 
   return (
-    <FormScreen title={isNew ? t('expenses.newTitle') : t('expenses.editTitle')} form={form} onSubmit={submitExpense}>
+    <FormScreen title={isNew ? t('expenses.add') : t('expenses.editTitle')} form={form} onSubmit={submitExpense}>
       <AmountField
         control={control}
         name="amount"

@@ -6,10 +6,13 @@ import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import type { ScreenProps } from '@/navigation/routes'
+import { formatDateOfInstant } from '@/utils/formatDates'
 
 export function SettledExpensesScreen({ route }: ScreenProps<'SettledExpenses'>) {
   const { t } = useTranslation()
   const query = useExpenses(route.params)
+  const settledAt = query.data?.[0]?.settledAt
+  const subtitle = settledAt ? formatDateOfInstant(settledAt, 'medium') : undefined
   const emptyState = (
     <EmptyState
       icon="rotate-ccw"
@@ -19,7 +22,7 @@ export function SettledExpensesScreen({ route }: ScreenProps<'SettledExpenses'>)
   )
 
   return (
-    <Screen header={<ScreenHeader title={t('expenses.settlement.expensesTitle')} />}>
+    <Screen header={<ScreenHeader title={t('expenses.settlement.expensesTitle')} subtitle={subtitle} />}>
       <ExpenseList query={query} emptyState={emptyState} hidesSettledChip />
     </Screen>
   )

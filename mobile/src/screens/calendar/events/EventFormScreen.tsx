@@ -49,7 +49,7 @@ function EventForm({ occurrence, date = getToday() }: { occurrence?: Occurrence;
   const canChangeRepeat = !isHoliday && !occurrence?.weekIndex
 
   return (
-    <FormScreen title={occurrence ? t('events.editTitle') : t('events.newTitle')} form={form} onSubmit={saveEvent}>
+    <FormScreen title={occurrence ? t('events.editTitle') : t('events.add')} form={form} onSubmit={saveEvent}>
       <TextField
         control={control}
         name="title"
