@@ -7,7 +7,14 @@ export function getInitial(text: string): string {
 /** Returns up to two letters for each label, different even if the labels start alike ("Mum's", "Mama's"). */
 export function getDistinctInitials(firstLabel: string, secondLabel: string): [string, string] {
   const abbreviations = [
-    (label: string) => label.trim().split(/\s+/).slice(0, 2).map(getInitial).join(''),
+    (label: string) =>
+      label
+        .trim()
+        .replace(/^the\s+/i, '')
+        .split(/\s+/)
+        .slice(0, 2)
+        .map(getInitial)
+        .join(''),
     (label: string) => [...label.trim()].slice(0, 2).join('').toUpperCase(),
   ]
   const abbreviate = abbreviations.find((candidate) => candidate(firstLabel) !== candidate(secondLabel))

@@ -10,6 +10,7 @@ export const common = {
   yes: 'Yes',
   no: 'No',
   you: 'You',
+  youInSentence: 'you',
   everyone: 'Everyone',
   loading: 'Loading',
   tryAgain: 'Try again',

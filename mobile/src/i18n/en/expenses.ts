@@ -86,7 +86,6 @@ export const expenses = {
     settledOn: 'Settled on {{date}}',
     settledBy: 'Settled by {{name}} · {{time}}',
     undoneBy: 'Undone by {{name}} · {{time}}',
-    you: 'you',
     undo: 'Undo',
     undoTitle: 'Undo this settlement?',
     undoMessage_one: 'Its expense goes back into the balance.',

@@ -35,7 +35,6 @@ export const history = {
   occurrence: '{{label}} on {{date}}',
   formerMember: 'A former member',
   formerMemberInSentence: 'a former member',
-  youInSentence: 'you',
 
   sentences: {
     created: '{{actor}} added {{subject}}',

@@ -41,7 +41,6 @@ export const messages = {
   readBy: 'Read by {{names}}',
   details: 'Message details',
   sentBy: 'Sent by {{name}}',
-  sentByYou: 'Sent by you',
   notReadYet: 'Not read yet',
   copy: 'Copy text',
   copied: 'Copied',

@@ -72,7 +72,7 @@ function PdfContent({ document: { fileUrl, title, mimeType } }: { document: Docu
 function DocumentFooter({ document }: { document: Synced<DocumentRead> }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const name = useMembers().getMemberName(document.createdBy)
+  const name = useMembers().getNameOrYouInSentence(document.createdBy)
   const date = formatDateOfInstant(document.createdAt, 'medium')
   return (
     <View style={[styles.footer, { paddingBottom: useBottomInset() + spacing.md }]}>

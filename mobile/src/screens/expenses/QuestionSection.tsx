@@ -13,7 +13,6 @@ import { showErrorToast } from '@/components/Toast'
 import { spacing } from '@/constants/layout'
 import { useAction } from '@/hooks/useAction'
 import { useMembers } from '@/hooks/useMembers'
-import { useAccount } from '@/sync/contexts'
 import { formatElapsedTime } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
 
@@ -64,8 +63,7 @@ export function QuestionSection({ expense }: { expense: Expense }) {
 
 function Comment({ userId, instant, text }: { userId: string | null; instant: string; text: string }) {
   const { t } = useTranslation()
-  const { getMemberName } = useMembers()
-  const authorName = useAccount().userId === userId ? t('common.you') : getMemberName(userId)
+  const authorName = useMembers().getNameOrYou(userId)
   return (
     <View style={styles.comment}>
       <MemberAvatar userId={userId} />

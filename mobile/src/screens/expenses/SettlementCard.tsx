@@ -22,14 +22,13 @@ import { formatDateOfInstant, formatTime } from '@/utils/formatDates'
 
 export function SettlementCard({ settlement }: { settlement: Synced<SettlementRead> }) {
   const { t } = useTranslation()
-  const ownUserId = useAccount().userId
-  const { getMemberName } = useMembers()
+  const { getNameOrYouInSentence } = useMembers()
   const { isLargeText } = useFontScale()
   const getBalanceText = useBalanceText()
   const { balances, createdBy, createdAt, undoneBy, undoneAt, syncStatus } = settlement
   const payments = balances.map((balance) => t('expenses.settlement.paid', getBalanceText(balance)))
   const describeChange = (userId: string | null, instant: string) => ({
-    name: userId === ownUserId ? t('expenses.settlement.you') : getMemberName(userId),
+    name: getNameOrYouInSentence(userId),
     time: `${formatDateOfInstant(instant, 'short')}, ${formatTime(instant)}`,
   })
 

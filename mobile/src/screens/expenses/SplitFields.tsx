@@ -22,7 +22,7 @@ export function SplitFields({ control, otherName }: SplitFieldsProps) {
   const { t } = useTranslation()
   const { userId } = useAccount()
   const { isParent } = usePermissions()
-  const { activeMembers, getMemberName } = useMembers()
+  const { activeMembers, getNameOrYou } = useMembers()
   const [payerId, split, customShare] = useWatch({ control, name: ['payerId', 'split', 'customShare'] })
   const isShareInvalid = getPayerSharePct({ payerId, split, customShare }, userId) === undefined
   const payerIds = [...new Set([userId, ...activeMembers.map((member) => member.userId), payerId])]
@@ -37,7 +37,7 @@ export function SplitFields({ control, otherName }: SplitFieldsProps) {
           label={t('fields.payerId')}
           options={payerIds.map((value) => ({
             value,
-            label: value === userId ? t('common.you') : getMemberName(value),
+            label: getNameOrYou(value),
           }))}
         />
       )}

@@ -17,7 +17,7 @@ import { joinDetails } from '@/utils/text'
 
 export function DeletedRecordRow({ record }: { record: DeletedRecordRead }) {
   const { t } = useTranslation()
-  const { getMemberName } = useMembers()
+  const { getNameOrYouInSentence } = useMembers()
   const { occurrence, recordType, area, deletedBy, deletedAt, restorableUntil, canRestore } = record
   const label = occurrence
     ? t('history.occurrence', { label: record.label, date: formatDate(occurrence.startDate, 'weekdayShort') })
@@ -51,7 +51,10 @@ export function DeletedRecordRow({ record }: { record: DeletedRecordRead }) {
       subtitle={joinDetails(t(`recordTypes.${recordType}`), retentionText)}
       footer={
         <Text variant="caption">
-          {t('recentlyDeleted.deletedBy', { name: getMemberName(deletedBy), time: formatElapsedTime(deletedAt) })}
+          {t('recentlyDeleted.deletedBy', {
+            name: getNameOrYouInSentence(deletedBy),
+            time: formatElapsedTime(deletedAt),
+          })}
         </Text>
       }
       trailing={queuedRestore ? syncChip : restoreButton}

@@ -18,7 +18,7 @@ export function useEntryDescription(entry: ActivityEntryRead): EntryDescription 
     getActorName: (userId) =>
       userId === ownUserId ? t('common.you') : (findName(userId) ?? t('history.formerMember')),
     getObjectName: (userId) =>
-      userId === ownUserId ? t('history.youInSentence') : (findName(userId) ?? t('history.formerMemberInSentence')),
+      userId === ownUserId ? t('common.youInSentence') : (findName(userId) ?? t('history.formerMemberInSentence')),
     formatBalance: ({ amount, currency }) => formatMoney(amount, currency),
   })
 }

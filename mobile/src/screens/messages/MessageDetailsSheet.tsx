@@ -10,7 +10,6 @@ import { MemberAvatar } from '@/components/MemberAvatar'
 import { Sheet } from '@/components/Sheet'
 import { showErrorToast, showToast } from '@/components/Toast'
 import { useMembers } from '@/hooks/useMembers'
-import { useAccount } from '@/sync/contexts'
 import type { Synced } from '@/sync/types'
 import { formatDateOfInstant, formatTime } from '@/utils/formatDates'
 
@@ -25,9 +24,7 @@ const formatInstant = (instant: string) => `${formatDateOfInstant(instant, 'week
 /** Who has read the message and when. */
 export function MessageDetailsSheet({ message, thread, onHidden }: MessageDetailsSheetProps) {
   const { t } = useTranslation()
-  const { getMemberName } = useMembers()
-  const ownUserId = useAccount().userId
-  const isOwn = message.senderId === ownUserId
+  const { getNameOrYou, getNameOrYouInSentence } = useMembers()
   const [isVisible, setIsVisible] = useState(true)
   const { senderId, sentAt, readTimes, readBy, syncStatus, text } = message
   const recipientIds = [...new Set([...readBy, ...thread.readerIds])].filter((userId) => userId !== senderId)
@@ -42,14 +39,14 @@ export function MessageDetailsSheet({ message, thread, onHidden }: MessageDetail
       <View>
         <ListRow
           leading={<MemberAvatar userId={senderId} />}
-          title={isOwn ? t('messages.sentByYou') : t('messages.sentBy', { name: getMemberName(senderId) })}
+          title={t('messages.sentBy', { name: getNameOrYouInSentence(senderId) })}
           subtitle={syncStatus ? t(`sync.status.${syncStatus}`) : formatInstant(sentAt)}
         />
         {recipientIds.map((userId) => (
           <ListRow
             key={userId}
             leading={<MemberAvatar userId={userId} />}
-            title={userId === ownUserId ? t('common.you') : getMemberName(userId)}
+            title={getNameOrYou(userId)}
             subtitle={
               readTimes[userId]
                 ? t('messages.readAt', { time: formatInstant(readTimes[userId]) })

@@ -8,13 +8,11 @@ import { ListRow } from '@/components/ListRow'
 import { MemberAvatar } from '@/components/MemberAvatar'
 import { Sheet } from '@/components/Sheet'
 import { useMembers } from '@/hooks/useMembers'
-import { useAccount } from '@/sync/contexts'
 
 /** Opens a sheet that lists `readerIds`, because the header truncates a long list. */
 export function ReadersButton({ readerIds }: { readerIds: string[] }) {
   const { t } = useTranslation()
-  const ownUserId = useAccount().userId
-  const { getMemberName } = useMembers()
+  const { getNameOrYou } = useMembers()
   const [isVisible, setIsVisible] = useState(false)
   const title = t('messages.readers.title')
   const closeSheet = () => setIsVisible(false)
@@ -25,11 +23,7 @@ export function ReadersButton({ readerIds }: { readerIds: string[] }) {
       <Sheet isVisible={isVisible} title={title} onClose={closeSheet}>
         <View>
           {readerIds.map((userId) => (
-            <ListRow
-              key={userId}
-              leading={<MemberAvatar userId={userId} />}
-              title={userId === ownUserId ? t('common.you') : getMemberName(userId)}
-            />
+            <ListRow key={userId} leading={<MemberAvatar userId={userId} />} title={getNameOrYou(userId)} />
           ))}
         </View>
         <Button label={t('common.close')} variant="plain" isCompact onPress={closeSheet} />

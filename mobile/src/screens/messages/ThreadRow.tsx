@@ -12,7 +12,6 @@ import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { spacing } from '@/constants/layout'
 import { useMembers } from '@/hooks/useMembers'
-import { useAccount } from '@/sync/contexts'
 import { getToday, toDateString } from '@/utils/dates'
 import { formatRelativeDate, formatTime } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
@@ -25,8 +24,7 @@ function formatSentAt(sentAt: string): string {
 export function ThreadRow({ thread }: { thread: ThreadRead }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { userId } = useAccount()
-  const { getMemberName } = useMembers()
+  const { getNameOrYou } = useMembers()
   const { title, otherUserId } = useThreadDescription(thread)
   const queuedMessage = useQueuedMessages(thread.id).at(-1)
   const lastMessage = queuedMessage ?? thread.lastMessage
@@ -36,7 +34,7 @@ export function ThreadRow({ thread }: { thread: ThreadRead }) {
     const content = text.replace(/\s+/g, ' ') || t('messages.photo')
     if (senderId === otherUserId) return content
     return t('messages.preview', {
-      name: senderId === userId ? t('common.you') : getMemberName(senderId),
+      name: getNameOrYou(senderId),
       text: content,
     })
   }

@@ -30,12 +30,12 @@ import { joinDetails } from '@/utils/text'
 /** A request in full, with the actions that the user has or with its outcome. */
 export function RequestCard({ request }: { request: Synced<ParentRequest> }) {
   const { t } = useTranslation()
-  const { getMemberName } = useMembers()
+  const { getNameOrYou } = useMembers()
   const { formatChildNames } = useChildNames()
   const { isLargeText } = useFontScale()
   const isRequester = request.requesterId === useAccount().userId
   const isPending = request.status === 'pending'
-  const requesterName = isRequester ? t('common.you') : getMemberName(request.requesterId)
+  const requesterName = getNameOrYou(request.requesterId)
   const duration =
     request.kind === 'holiday' &&
     t('requests.dayCount', { count: countDaysBetween(request.startDate, request.endDate) + 1 })

@@ -5,18 +5,16 @@ import type { ParentRequest } from '@/api/requests'
 import { Divider } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { useMembers } from '@/hooks/useMembers'
-import { useAccount } from '@/sync/contexts'
 import { formatElapsedTime } from '@/utils/formatDates'
 import { joinDetails } from '@/utils/text'
 
 export function RequestOutcome({ request }: { request: ParentRequest }) {
   const { t } = useTranslation()
-  const { userId } = useAccount()
-  const { getMemberName } = useMembers()
+  const { getNameOrYou } = useMembers()
   const { status, responderId, responseNote, respondedAt } = request
   if (status === 'pending') return null
 
-  const name = responderId === userId ? t('common.you') : getMemberName(responderId)
+  const name = getNameOrYou(responderId)
   const outcome =
     status === 'approved' && !responderId ? t('requests.appliedAtOnce') : t(`requests.outcomes.${status}`, { name })
   return (

@@ -22,11 +22,12 @@ interface SearchResultRowProps {
 
 export function SearchResultRow({ result, query, onPress }: SearchResultRowProps) {
   const { t } = useTranslation()
-  const { getMemberName } = useMembers()
+  const { getNameOrYouInSentence } = useMembers()
   const { isLargeText } = useFontScale()
   const childName = useChildNames().findChild(result.childId)?.name
   const { area, title, excerpt, date, createdAt, authorId } = result
-  const source = area === 'messages' ? t('search.messageFrom', { name: getMemberName(authorId) }) : t(`modules.${area}`)
+  const source =
+    area === 'messages' ? t('search.messageFrom', { name: getNameOrYouInSentence(authorId) }) : t(`modules.${area}`)
   const dateText = date ? formatDate(date, 'short') : formatDateOfInstant(createdAt, 'short')
   const nonBreakingDateText = dateText.replaceAll(' ', '\u00A0')
 

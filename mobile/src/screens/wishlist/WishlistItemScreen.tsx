@@ -79,15 +79,14 @@ function ItemDetails({ item: { childId, createdBy, estPrice, url, expenseId } }:
   const { currency } = useFamily()
   const { canView } = usePermissions()
   const { formatChildNames } = useChildNames()
-  const { getMemberName } = useMembers()
-  const isOwn = useAccount().userId === createdBy
+  const { getNameOrYouInSentence } = useMembers()
 
   return (
     <RowCard>
       <ListRow
         leading={<ChildAvatar childId={childId} />}
         title={t('wishlist.forChild', { name: formatChildNames([childId]) })}
-        subtitle={isOwn ? t('wishlist.addedByYou') : t('wishlist.addedBy', { name: getMemberName(createdBy) })}
+        subtitle={t('wishlist.addedBy', { name: getNameOrYouInSentence(createdBy) })}
       />
       {estPrice && <ListRow icon="tag" title={formatMoney(estPrice, currency)} subtitle={t('fields.estPrice')} />}
       {url && (

@@ -5,6 +5,7 @@ import { TEXT_LIMITS } from '../validation'
 
 it.each([
   ['Maple Road', 'Harbour View', ['MR', 'HV']],
+  ['The Old Rectory', 'The Flat', ['OR', 'F']],
   ["Mum's", "Mama's", ['MU', 'MA']],
   ['Home', 'Home', ['A', 'B']],
 ])('abbreviates %s and %s differently', (firstLabel, secondLabel, expectedInitials) => {

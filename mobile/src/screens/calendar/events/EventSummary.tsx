@@ -23,7 +23,7 @@ export function EventSummary({ occurrence }: { occurrence: Occurrence }) {
   const { title, home, repeat, repeatUntil, occurrenceDate, overriddenFields, notes, sourceRequestId } = occurrence
   const { t } = useTranslation()
   const homes = useHomes()
-  const { getMemberName } = useMembers()
+  const { getNameOrYouInSentence } = useMembers()
   const childNames = useChildNames().formatChildNames(occurrence.childIds)
   const tone = home === 'none' ? 'primary' : homes[home].tone
 
@@ -35,7 +35,7 @@ export function EventSummary({ occurrence }: { occurrence: Occurrence }) {
         </Text>
         {/* A holiday's `createdBy` is the parent who approved it, not the one who asked. */}
         {!sourceRequestId && (
-          <Text variant="caption">{t('events.addedBy', { name: getMemberName(occurrence.createdBy) })}</Text>
+          <Text variant="caption">{t('events.addedBy', { name: getNameOrYouInSentence(occurrence.createdBy) })}</Text>
         )}
         <ChipRow>
           {home !== 'none' && <Chip icon="home" tone={tone} label={homes[home].label} />}
