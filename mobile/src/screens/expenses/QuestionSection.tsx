@@ -62,7 +62,6 @@ export function QuestionSection({ expense }: { expense: Expense }) {
 }
 
 function Comment({ userId, instant, text }: { userId: string | null; instant: string; text: string }) {
-  const { t } = useTranslation()
   const authorName = useMembers().getNameOrYou(userId)
   return (
     <View style={styles.comment}>
