@@ -1,4 +1,4 @@
-"""Index deleted records and file sizes"""
+"""Index deleted records, weekly series and file sizes"""
 
 from alembic import op
 
@@ -26,5 +26,6 @@ def upgrade() -> None:
             ["family_id", "deleted_at"],
             postgresql_where="deleted_at IS NOT NULL",
         )
+    op.create_index("ix_events_weekly", "events", ["family_id"], postgresql_where="repeat = 'weekly'")
     op.drop_index("ix_files_family_id")
     op.create_index("ix_files_family_id", "files", ["family_id"], postgresql_include=["size_bytes"])

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.models.base import Base, CreationTime, FamilyId
@@ -33,6 +33,7 @@ class Event(Record):
         Index(None, "family_id", "created_at", "id"),
         build_deletion_index(),
         Index(None, "family_id", "last_date", "first_date"),
+        Index("ix_events_weekly", "family_id", postgresql_where=text("repeat = 'weekly'")),
     )
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
 
