@@ -15,27 +15,31 @@ export interface PagedList<Item> extends Loadable<Item[]> {
  * scroll are dropped when the caller that loaded them unmounts or changes its query.
  */
 export function usePagedList<Item>(options: ReturnType<typeof definePagedQuery<Item>>): PagedList<Item> {
-  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery(options)
+  const { data, error, refetch, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = useInfiniteQuery(options)
   const queryCache = useQueryClient().getQueryCache()
   const queryHash = hashKey(options.queryKey)
-  const hasLoadedMore = useRef(false)
+  const pageCount = data?.pages.length ?? 0
+  const requestedPageCount = useRef(0)
 
   useEffect(
     () => () => {
       const query = queryCache.get(queryHash)
       // Unlike setQueryData, setState leaves a stale list stale.
-      if (hasLoadedMore.current) query?.setState({ data: limitPages(query.state.data) })
-      hasLoadedMore.current = false
+      if (requestedPageCount.current > 0) query?.setState({ data: limitPages(query.state.data) })
+      requestedPageCount.current = 0
     },
     [queryCache, queryHash]
   )
 
-  async function loadNextPage(): Promise<void> {
-    hasLoadedMore.current = true
-    // The first call joins a running refresh, if there is one, and then loads no page.
-    const result = await fetchNextPage({ cancelRefetch: false })
-    if (!result.isError && result.data?.pages.length === data?.pages.length)
-      await fetchNextPage({ cancelRefetch: false })
+  // A refresh can cancel the request for a page or run in its place, and a list reports reaching its end only once.
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !error && pageCount < requestedPageCount.current) void fetchNextPage()
+  }, [hasNextPage, isFetching, error, pageCount, fetchNextPage])
+
+  function loadMore(): void {
+    if (!hasNextPage) return
+    requestedPageCount.current = pageCount + 1
+    void fetchNextPage({ cancelRefetch: false })
   }
 
   return {
@@ -44,6 +48,6 @@ export function usePagedList<Item>(options: ReturnType<typeof definePagedQuery<I
     refetch,
     hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
-    loadMore: () => void (hasNextPage && loadNextPage()),
+    loadMore,
   }
 }
