@@ -8,6 +8,7 @@ import { buildTimeZoneOptions } from './timeZones'
 import { countriesQuery } from '@/api/countries'
 import type { CountryRead, RegionRead } from '@/api/schema'
 import { SelectField } from '@/components/form/SelectField'
+import { useSubmitBlock } from '@/components/form/useSubmitBlock'
 import { QueryContent } from '@/components/QueryContent'
 import type { Option } from '@/components/SegmentedControl'
 import { SkeletonFields } from '@/components/Skeleton'
@@ -19,6 +20,8 @@ const buildNamedOption = ({ code, name }: RegionRead): Option<string> => ({ valu
 /** Country, region, currency and time zone. */
 export function RegionalFields({ form }: { form: FamilyForm }) {
   const query = useQuery(countriesQuery)
+  // LoadedFields supplies a missing currency.
+  useSubmitBlock(query.isPending && !form.getValues('currency'))
   return (
     <QueryContent query={query} isSection skeleton={<SkeletonFields fieldCount={3} />}>
       {(countries) => <LoadedFields form={form} countries={countries} />}
@@ -35,7 +38,7 @@ function LoadedFields({ form, countries }: { form: FamilyForm; countries: Countr
 
   // Some devices report a country and no currency.
   useEffect(() => {
-    if (!currency && country) setValue('currency', country.currency)
+    if (!currency && country) setValue('currency', country.currency, { shouldValidate: true })
   }, [currency, country, setValue])
 
   function applyCountryDefaults(code: string): void {

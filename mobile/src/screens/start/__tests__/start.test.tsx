@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { fillField, pressButton } from '@test/actions'
+import { createFakeServices } from '@test/fakeServices'
+import { startFaultProxy } from '@test/faultProxy'
 import { renderApp } from '@test/renderApp'
 import { createOwner, createUser, listItems, readEmailedCode, type TestUser } from '@test/testApi'
 
@@ -34,6 +36,20 @@ describe('creating a family', () => {
       currency: 'GBP',
       timeZone: 'Europe/London',
     })
+  })
+
+  it('waits for the countries if the device reports no currency', async () => {
+    const localization = jest.requireMock('expo-localization')
+    const [locale] = localization.getLocales()
+    const getLocales = jest.spyOn(localization, 'getLocales').mockReturnValue([{ ...locale, currencyCode: null }])
+    const proxy = await startFaultProxy(({ url }) => (url === '/countries' ? 'withheldResponse' : undefined))
+    await renderApp({ signedInAs: await createUser(), services: { ...createFakeServices(), apiBaseUrl: proxy.url } })
+
+    await pressButton(/Create a family/)
+
+    expect(await screen.findByRole('button', { name: 'Create' })).toBeDisabled()
+    getLocales.mockRestore()
+    proxy.close()
   })
 
   it('requires two different home names', async () => {
