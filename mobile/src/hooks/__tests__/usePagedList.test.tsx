@@ -1,6 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
 import { QueryClient, QueryClientProvider, type QueryFunctionContext } from '@tanstack/react-query'
 import { act, renderHook, waitFor } from '@testing-library/react-native'
-import { setTimeout as sleep } from 'node:timers/promises'
 import type { PropsWithChildren } from 'react'
 
 import { usePagedList } from '../usePagedList'
