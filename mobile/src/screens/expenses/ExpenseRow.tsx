@@ -7,14 +7,13 @@ import { CATEGORY_APPEARANCES } from './categories'
 import { ExpenseStateChip, listExpenseStates } from './ExpenseStateChip'
 import { useBalanceText } from './useBalanceText'
 import { usePayerText } from './usePayerText'
+import { useShareLabel } from './useShareLabel'
 import { getExpenseLabel, type Expense } from '@/api/expenses'
 import { IconBadge } from '@/components/IconBadge'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { spacing } from '@/constants/layout'
 import { useFontScale } from '@/hooks/useFontScale'
-import { useMembers } from '@/hooks/useMembers'
-import { useAccount } from '@/sync/contexts'
 import { formatDate } from '@/utils/formatDates'
 import { formatMoney, toHundredths } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
@@ -71,11 +70,8 @@ export const ExpenseRow = memo(function ExpenseRow({
 /** The share of the parent who did not pay. */
 function OwedShare({ expense }: { expense: Expense }) {
   const { t } = useTranslation()
-  const { userId } = useAccount()
-  const { getMemberName } = useMembers()
   const { counterpartyId, owedAmount, currency } = expense
-  const shareLabel =
-    counterpartyId === userId ? t('expenses.yourShare') : t('expenses.shareOf', { name: getMemberName(counterpartyId) })
+  const shareLabel = useShareLabel()(counterpartyId)
   return (
     <Text variant="caption">
       {counterpartyId ? `${shareLabel} ${formatMoney(owedAmount, currency)}` : t('expenses.notInBalance')}

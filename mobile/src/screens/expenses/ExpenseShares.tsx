@@ -5,6 +5,7 @@ import { useBalanceText } from './useBalanceText'
 import { useConfirmedSettlement } from './useConfirmedSettlement'
 import { useExpenseRights } from './useExpenseRights'
 import { usePayerText } from './usePayerText'
+import { useShareLabel } from './useShareLabel'
 import type { Expense } from '@/api/expenses'
 import type { Balance } from '@/api/schema'
 import { Button } from '@/components/Button'
@@ -13,8 +14,6 @@ import { ListRow } from '@/components/ListRow'
 import { MemberAvatar } from '@/components/MemberAvatar'
 import { Notice } from '@/components/Notice'
 import { useFamily } from '@/hooks/useFamily'
-import { useMembers } from '@/hooks/useMembers'
-import { useAccount } from '@/sync/contexts'
 import { formatDateOfInstant } from '@/utils/formatDates'
 import { formatMoney, splitAmount, toHundredths, type Amount } from '@/utils/money'
 import { joinDetails } from '@/utils/text'
@@ -28,8 +27,7 @@ function getExpenseBalances({ counterpartyId, payerId, owedAmount, currency }: E
 export function ExpenseShares({ expense }: { expense: Expense }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const ownUserId = useAccount().userId
-  const { getMemberName } = useMembers()
+  const getShareLabel = useShareLabel()
   const getPayerText = usePayerText()
   const { canSettle } = useExpenseRights(expense)
   const confirmSettlement = useConfirmedSettlement()
@@ -40,11 +38,7 @@ export function ExpenseShares({ expense }: { expense: Expense }) {
     <ListRow
       leading={<MemberAvatar userId={userId} />}
       title={formatMoney(share, currency)}
-      subtitle={joinDetails(
-        userId === ownUserId ? t('expenses.yourShare') : t('expenses.shareOf', { name: getMemberName(userId) }),
-        `${sharePct}%`,
-        userId === payerId && t('expenses.paidInFull')
-      )}
+      subtitle={joinDetails(getShareLabel(userId), `${sharePct}%`, userId === payerId && t('expenses.paidInFull'))}
     />
   )
 
