@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { fillField, openTab, pressButton, waitUntilAbsent } from '@test/actions'
+import { fillField, pressButton, waitUntilAbsent } from '@test/actions'
 import { createFakeServices } from '@test/fakeServices'
-import { renderApp, setOnline } from '@test/renderApp'
+import { renderApp } from '@test/renderApp'
 import { createApi, createOwner, createUser, readEmailedCode, type TestUser } from '@test/testApi'
+import { openAccountWithUnsentWrite } from '@test/unsentWrites'
 
 const PASSWORD = 'correct horse battery'
 
@@ -73,14 +74,7 @@ describe('signing out', () => {
   })
 
   it('warns about unsent changes', async () => {
-    const services = await renderApp({ signedInAs: await createOwner() })
-    await pressButton('Add your first child')
-    await setOnline(services, false)
-    await fillField('Name', 'Mia')
-    await pressButton('Save')
-    await waitUntilAbsent('Save')
-    await openTab('Family')
-    await pressButton('Account')
+    await openAccountWithUnsentWrite(await createOwner())
 
     await pressButton('Sign out')
 

@@ -9,6 +9,7 @@ import { createFakeServices, type FakeServices } from '@test/fakeServices'
 import { renderApp, setOnline, waitUntilSynced } from '@test/renderApp'
 import { createExpense } from '@test/sampleExpenses'
 import { createOwner, createRecord, listItems, patchRecord, type TestUser } from '@test/testApi'
+import { openAccountWithUnsentWrite } from '@test/unsentWrites'
 
 let owner: TestUser
 
@@ -37,14 +38,7 @@ it('mounts only the visible part of 200 refused changes', async () => {
 })
 
 it('counts the changes that wait for a connection', async () => {
-  const services = await renderApp({ signedInAs: owner })
-  await pressButton('Add your first child')
-  await setOnline(services, false)
-  await fillField('Name', 'Mia')
-  await pressButton('Save')
-  await waitUntilAbsent('Save')
-  await openTab('Family')
-  await pressButton('Account')
+  await openAccountWithUnsentWrite(owner)
 
   await pressButton('Not sent')
 
